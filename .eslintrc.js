@@ -1,0 +1,81 @@
+const forbid = (files, ...patterns) => ({
+  files,
+  rules: {'no-restricted-imports': ['error', {patterns}]},
+});
+const folders = (message, ...names) => ({
+  group: names.flatMap(name => [`**/${name}`, `**/${name}/**`]),
+  message,
+});
+
+const features = ['home', 'import', 'load-entry', 'input-results', 'recap', 'settings'];
+const noServices = {
+  group: ['../**/services', '../**/services/**', '../**/App'],
+  message: 'Only App.tsx, scripts and tests import services. Screens get them from context.',
+};
+const noOtherFeature = own => ({
+  group: features.filter(name => name !== own).map(name => `../${name}`),
+  message: 'Features meet only in components/common.',
+});
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['dist', 'android', 'ios', 'test-results', 'playwright-report', '!.*.js'],
+  rules: {'no-void': ['error', {allowAsStatement: true}]},
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
+      },
+    },
+    // Declaration merging works on interfaces only.
+    {files: ['*.d.ts'], rules: {'@typescript-eslint/consistent-type-definitions': 'off'}},
+    {
+      files: ['*.mjs', '*.mts', 'scripts/**', '__tests__/**', 'e2e/**'],
+      env: {node: true, es2022: true},
+    },
+    {files: ['components/**'], rules: {'react-native/no-color-literals': 'error'}},
+
+    // Imports run one way: components → models ← services.
+    forbid(
+      ['models/**'],
+      {group: ['/*', '!/zod', '!/.', '!/..'], message: 'models imports only zod.'},
+      folders(
+        'models imports only zod.',
+        'services',
+        'components',
+        'stylesheets',
+        'translation',
+        'assets',
+        'App',
+      ),
+    ),
+    forbid(
+      ['services/**'],
+      {
+        group: ['/react', '/react-i18next', '/i18next', '/react-native-paper'],
+        message: 'services never imports React or translations.',
+      },
+      folders(
+        'A service fails with a typed code that a screen words.',
+        'components',
+        'stylesheets',
+        'translation',
+        'App',
+      ),
+    ),
+    forbid(['components/index.tsx'], noServices),
+    forbid(
+      ['stylesheets/**', 'translation/**', 'assets/**'],
+      noServices,
+      folders('Only App.tsx imports components.', 'components'),
+    ),
+    forbid(['web/**', 'index.js'], folders(noServices.message, 'services')),
+    ...[...features, 'common'].map(name =>
+      forbid([`components/${name}/**`], noServices, noOtherFeature(name)),
+    ),
+  ],
+};

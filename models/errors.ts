@@ -1,0 +1,46 @@
+import type {LoadedOn} from './entities';
+
+/** Why a file is refused. `cause` follows "Could not read file" when it is known. */
+export type FileFault =
+  | {code: 'unreadable'; cause?: 'password' | 'damaged' | 'not-a-list' | 'no-access'}
+  | {code: 'unreadable'; cause: 'open-quote'; row: number}
+  | {code: 'too-large'; cause?: 'unpacked'}
+  | {code: 'too-many-rows'};
+
+export class FileError extends Error {
+  constructor(
+    readonly fault: FileFault,
+    options?: ErrorOptions,
+  ) {
+    super(fault.code, options);
+  }
+}
+
+/** Why a write was refused or failed. Either way nothing was changed. */
+export type WriteFault =
+  | {code: 'already-loaded'; logNumber: string; loadedOn: LoadedOn}
+  | {code: 'log-not-found' | 'entry-not-found' | 'no-logs'}
+  | {code: 'name-invalid' | 'name-taken' | 'party-in-use'}
+  | {code: 'disk-full' | 'failed'};
+
+export class WriteError extends Error {
+  constructor(
+    readonly fault: WriteFault,
+    options?: ErrorOptions,
+  ) {
+    super(fault.code, options);
+  }
+}
+
+export type OpenFault = 'cannot-open' | 'newer-than-app' | 'open-elsewhere';
+
+export class OpenError extends Error {
+  constructor(
+    readonly fault: OpenFault,
+    options?: ErrorOptions,
+  ) {
+    super(fault, options);
+  }
+}
+
+export class CancelledError extends Error {}

@@ -1,0 +1,46 @@
+export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_UNPACKED_BYTES = 200 * 1024 * 1024;
+/** Non-blank rows under the header. */
+export const MAX_ROWS = 50_000;
+export const HEADER_SEARCH_ROWS = 30;
+/** A reader may stop here: no header and titles could bring the rest under MAX_ROWS. */
+export const MAX_SHEET_ROWS = MAX_ROWS + HEADER_SEARCH_ROWS + 10;
+/** Cells further right are not read. */
+export const MAX_COLUMNS = 256;
+
+/** Shared by all cells of one format, and applied only to the few cells whose look matters. */
+export type NumberFormat = {isDate: boolean; show: (value: number) => string};
+
+export type FormattedNumber = {value: number; format: NumberFormat};
+
+/** Text as written (errors such as `#REF!` too), or a workbook's stored number. */
+export type Cell = string | number | FormattedNumber;
+
+export type SheetRow = {
+  /** As a spreadsheet shows it, from 1. */
+  number: number;
+  /** From column A. An empty cell is '' or missing. */
+  cells: (Cell | undefined)[];
+  /** A quoted CSV cell holds a line break and the separator, so it may have swallowed rows. */
+  mayHideRows?: boolean;
+};
+
+/** Inclusive. Rows are row numbers; columns count from 0. */
+export type MergedRange = {top: number; bottom: number; left: number; right: number};
+
+export type Sheet = {
+  /** Null for a file without named sheets. */
+  name: string | null;
+  /** Visible sheets that were not read. */
+  otherSheets: number;
+  /** Set for CSV, where a stray separator shifts cells. */
+  separator: string | null;
+  /** Rows with at least one cell that is not blank. */
+  rows: SheetRow[];
+  merges: MergedRange[];
+};
+
+const VISIBLE = /[^\s\u200B-\u200D\u2060]/;
+
+export const isFilled = (cell: Cell | undefined): cell is Cell =>
+  typeof cell === 'string' ? VISIBLE.test(cell) : cell !== undefined;

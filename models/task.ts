@@ -1,0 +1,28 @@
+import {CancelledError} from './errors';
+
+/** How the caller follows, and stops, a long piece of work. */
+export type Task = {
+  signal?: {readonly aborted: boolean};
+  /** From 0 to 1. */
+  onProgress?: (fraction: number) => void;
+};
+
+const SLICE_MS = 50;
+
+/** Shares the only thread with the screen: `if (pacer.isDue()) await pacer.pause(fraction)`. */
+export const createPacer = ({signal, onProgress}: Task) => {
+  let sliceStart = Date.now();
+  return {
+    isDue: () => Date.now() - sliceStart >= SLICE_MS,
+    pause: async (fraction: number) => {
+      onProgress?.(fraction);
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      if (signal?.aborted) {
+        throw new CancelledError();
+      }
+      sliceStart = Date.now();
+    },
+  };
+};
+
+export type Pacer = ReturnType<typeof createPacer>;
