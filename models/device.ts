@@ -28,3 +28,11 @@ export type Exporter = {
   /** Deletes every export that the app still holds. */
   clear(): Promise<void>;
 };
+
+/** Writes into an uncontrolled text input, which React Native has no prop for. */
+export type TextFieldWriter = {
+  /** A phone ignores a write that an unreported keystroke has overtaken. A browser never does. */
+  mayDropWrites: boolean;
+  /** Replaces the text, selected from `selectFrom` to its end. `eventCount` is the input's latest. */
+  write(input: object, text: string, selectFrom: number, eventCount: number): void;
+};

@@ -13,7 +13,10 @@ export type NewLog = {
 
 export type LoadedOn = {date: Day; unit: string};
 
-export type LogMatch = NewLog & {loadedOn: LoadedOn | null};
+export type LogMatch = Pick<NewLog, 'logNumber' | 'volume' | 'species'> & {
+  /** The unit that the log is on, or null while it is available. */
+  unit: string | null;
+};
 
 export type ImportMode = 'add' | 'replace';
 
@@ -43,9 +46,21 @@ export type LoadEntry = SessionHeader & {
 
 export type Totals = {count: number; volume: Volume};
 
+export type Overview = {logCount: number; loaded: Totals};
+
+/** `unit` covers the session's unit over all dates. */
+export type SessionFigures = {session: Totals; unit: Totals};
+
 export type DateRange = {from?: Day; to?: Day};
 
 export type EntryFilter = Partial<Parties> & DateRange & {search?: string};
 
-export type RecapGroup = Totals & {party: Party};
+export type RecapGroup = Totals & {party: Party; logNumbers: string[]};
 export type Recap = {groupBy: PartyKind; range: DateRange; groups: RecapGroup[]; total: Totals};
+
+/** One line of the exported CSV. */
+export type ExportedEntry = Record<PartyKind, string> & {
+  logNumber: string;
+  volume: Volume;
+  date: Day;
+};

@@ -1,3 +1,5 @@
+import {FileError} from '../errors';
+
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 200 * 1024 * 1024;
 /** Non-blank rows under the header. */
@@ -7,6 +9,14 @@ export const HEADER_SEARCH_ROWS = 30;
 export const MAX_SHEET_ROWS = MAX_ROWS + HEADER_SEARCH_ROWS + 10;
 /** Cells further right are not read. */
 export const MAX_COLUMNS = 256;
+/** Filled cells of an XLSX sheet. More would not fit in a phone's memory. */
+export const MAX_CELLS = 3_000_000;
+
+export const refuseOversized = (bytes: number) => {
+  if (bytes > MAX_FILE_BYTES) {
+    throw new FileError({code: 'too-large'});
+  }
+};
 
 /** Shared by all cells of one format, and applied only to the few cells whose look matters. */
 export type NumberFormat = {isDate: boolean; show: (value: number) => string};
@@ -25,8 +35,8 @@ export type SheetRow = {
   mayHideRows?: boolean;
 };
 
-/** Inclusive. Rows are row numbers; columns count from 0. */
-export type MergedRange = {top: number; bottom: number; left: number; right: number};
+/** A merged cell's row number and its first and last column, counted from 0. */
+export type MergedRange = {top: number; left: number; right: number};
 
 export type Sheet = {
   /** Null for a file without named sheets. */

@@ -1,0 +1,5 @@
+import {tidyText} from './text';
+
+export const MAX_LOG_NUMBER_LENGTH = 100;
+
+export const normaliseLogNumber = (text: string) => tidyText(text.toUpperCase());

@@ -1,0 +1,14 @@
+import {today} from './day';
+import type {Preferences, SessionHeader} from './entities';
+
+/** Null until all four parties are picked. */
+export const completeHeader = (preferences: Preferences): SessionHeader | null => {
+  const {date, route, driver, captain, unit} = preferences;
+  return route && driver && captain && unit ? {date, route, driver, captain, unit} : null;
+};
+
+/** A date left over from another day is asked about once a day. */
+export const isDateStale = ({date, dateConfirmedOn}: Preferences) => {
+  const now = today();
+  return date !== now && dateConfirmedOn !== now;
+};

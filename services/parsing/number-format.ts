@@ -1,0 +1,25 @@
+import {format, get_table, is_date} from 'ssf';
+import type {NumberFormat} from '../../models/log-list/sheet';
+
+// Built-in East Asian and Thai date formats, which a file names by id alone.
+const isLocalDateId = (id: number) =>
+  (id >= 27 && id <= 36) || (id >= 50 && id <= 58) || (id >= 71 && id <= 81);
+
+export const builtInFormatCode = (id: number) =>
+  isLocalDateId(id) ? 'yyyy-mm-dd' : get_table()[id];
+
+/** Undefined for a format that shows a number as it is. */
+export const numberFormat = (code = 'General', date1904 = false): NumberFormat | undefined => {
+  if (/^(general|@|)$/i.test(code)) {
+    return undefined;
+  }
+  const show = (value: number) => {
+    try {
+      return format(code, value, {date1904}) || String(value);
+    } catch {
+      // ssf does not know every format that Excel accepts.
+      return String(value);
+    }
+  };
+  return {isDate: is_date(code), show};
+};
