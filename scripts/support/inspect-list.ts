@@ -1,0 +1,83 @@
+import type {FileParser} from '../../models/app-services';
+import type {NewLog} from '../../models/entities';
+import {FileError} from '../../models/errors';
+import {columnIndex, columnLetter} from '../../models/log-list/cell-text';
+import {checkRows} from '../../models/log-list/check-rows';
+import {hasValidRows, planImport, toBatch} from '../../models/log-list/import-plan';
+import {
+  assignColumn,
+  isComplete,
+  secondBlockStart,
+  suggestMapping,
+} from '../../models/log-list/mapping';
+import {formatLogVolume, formatVolume} from '../../models/volume';
+import type {Connection} from '../../services/database/connection';
+import {openRepositories} from '../../services/database';
+
+export type ColumnLetters = {logNumber?: string; volume?: string};
+
+const rowNumbers = (notes: {row: number}[]) => [...new Set(notes.map(({row}) => row))];
+
+const importAndReadBack = async (
+  file: string,
+  letters: ColumnLetters,
+  parser: FileParser,
+  connection: Connection,
+) => {
+  const list = await parser.parse(file);
+  let mapping = suggestMapping(list);
+  for (const field of ['logNumber', 'volume'] as const) {
+    const letter = letters[field];
+    mapping = letter ? assignColumn(list, mapping, field, columnIndex(letter)) : mapping;
+  }
+  if (!isComplete(mapping)) {
+    return {error: list.rows.length > 0 ? 'columns-not-found' : 'no-logs'};
+  }
+  const {logs} = await openRepositories(async () => connection);
+  const plan = await planImport(await checkRows(list, mapping), 'add', logs);
+  if (!hasValidRows(plan)) {
+    return {error: 'no-logs', invalid: plan.invalid};
+  }
+  await logs.importLogs(toBatch(plan, file));
+
+  const stored = (await connection.execute(
+    `SELECT logNumber, volumeTenThousandths AS volume, species, lengthCm, diameterCm
+     FROM MasterLog ORDER BY id`,
+    [],
+  )) as NewLog[];
+  return {
+    sheet: list.sheetName,
+    otherSheets: list.otherSheets,
+    onlyFirstBlockRead: secondBlockStart(list) !== undefined,
+    mapping: Object.fromEntries(
+      Object.entries(mapping.columns).map(([field, at]) => [
+        field,
+        at === null ? null : columnLetter(at),
+      ]),
+    ),
+    totalM3: formatVolume(stored.reduce((sum, {volume}) => sum + volume, 0)),
+    skippedRows: rowNumbers(plan.skipped),
+    invalidRows: rowNumbers(plan.invalid),
+    warningRows: rowNumbers(plan.warnings),
+    invalid: plan.invalid,
+    warnings: plan.warnings,
+    logs: stored.map(({logNumber, volume, ...rest}) => ({
+      logNumber,
+      volumeM3: formatLogVolume(volume),
+      ...rest,
+    })),
+  };
+};
+
+/** Imports a list into an empty database, and reports what is then stored or why it was refused. */
+export const inspectList = async (...args: Parameters<typeof importAndReadBack>) => {
+  try {
+    return await importAndReadBack(...args);
+  } catch (error) {
+    if (error instanceof FileError) {
+      const {code, ...details} = error.fault;
+      return {error: code, ...details};
+    }
+    throw error;
+  }
+};

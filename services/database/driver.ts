@@ -1,0 +1,73 @@
+import {WriteError} from '../../models/errors';
+import type {Connection, SqlValue} from './connection';
+import {isDiskFull, isOutsideTransaction} from './sqlite-errors';
+
+export type Sql = <Row = never>(statement: string, params?: SqlValue[]) => Promise<Row[]>;
+
+export type Database = {
+  /** Has the database to itself, so its statements all see the same data. */
+  read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** One transaction. Resolves after the commit, or rolls back and rejects with a WriteError. */
+  write<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+};
+
+/**
+ * Sends every read and write through one queue. op-sqlite queues only its own transactions, so a
+ * plain statement could land inside another caller's and see half an import.
+ */
+export const createDatabase = (connection: Connection): Database => {
+  const sql: Sql = <Row>(statement: string, params: SqlValue[] = []) =>
+    connection.execute(statement, params) as Promise<Row[]>;
+  let queue: Promise<unknown> = Promise.resolve();
+  let owesRollback = false;
+
+  const rollBack = async () => {
+    owesRollback = true;
+    await sql('ROLLBACK').catch(error => {
+      // On a full disk SQLite has already rolled back.
+      if (!isOutsideTransaction(error)) {
+        throw error;
+      }
+    });
+    owesRollback = false;
+  };
+
+  const read: Database['read'] = work => {
+    const result = queue.then(async () => {
+      if (owesRollback) {
+        await rollBack();
+      }
+      return work(sql);
+    });
+    queue = result.catch(() => {});
+    return result;
+  };
+
+  const write: Database['write'] = work =>
+    read(async () => {
+      try {
+        await sql('BEGIN IMMEDIATE');
+        const result = await work(sql);
+        await sql('COMMIT');
+        return result;
+      } catch (error) {
+        // The first error is the one to report. A failed rollback is retried before the next job.
+        await rollBack().catch(() => {});
+        throw error;
+      }
+    }).catch((cause: unknown) => {
+      throw cause instanceof WriteError
+        ? cause
+        : new WriteError({code: isDiskFull(cause) ? 'disk-full' : 'failed'}, {cause});
+    });
+
+  return {read, write};
+};
+
+/** For statements that always give exactly one row, such as COUNT. */
+export const onlyRow = <Row>([row]: Row[]) => {
+  if (row === undefined) {
+    throw new Error('Expected a row');
+  }
+  return row;
+};

@@ -1,0 +1,12 @@
+// SQLite's own words are the one thing that op-sqlite's phone and browser builds both pass on.
+const says = (error: unknown, words: string) => String(error).includes(words);
+
+export const isUniqueViolation = (error: unknown, column: string) =>
+  says(error, 'UNIQUE constraint failed') && says(error, column);
+
+export const isForeignKeyViolation = (error: unknown) =>
+  says(error, 'FOREIGN KEY constraint failed');
+
+export const isDiskFull = (error: unknown) => says(error, 'database or disk is full');
+
+export const isOutsideTransaction = (error: unknown) => says(error, 'no transaction is active');

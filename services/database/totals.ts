@@ -1,0 +1,83 @@
+import {
+  PARTY_KINDS,
+  type DateRange,
+  type EntryFilter,
+  type ExportedEntry,
+  type Party,
+  type PartyKind,
+  type Recap,
+  type SessionHeader,
+  type Totals,
+} from '../../models/entities';
+import type {LogRepo} from '../../models/repositories';
+import {onlyRow, type Database, type Sql} from './driver';
+import {ENTRIES_WITH_LOGS, JOIN_PARTIES, sessionFilter, whereEntries} from './entry-query';
+
+const COUNT_AND_SUM = 'COUNT(*) AS count, COALESCE(SUM(m.volumeTenThousandths), 0) AS volume';
+
+const readTotals = async (sql: Sql, filter: EntryFilter): Promise<Totals> => {
+  const {where, params} = whereEntries(filter);
+  const {count, volume} = onlyRow(
+    await sql<Totals>(`SELECT ${COUNT_AND_SUM} FROM ${ENTRIES_WITH_LOGS} ${where}`, params),
+  );
+  return {count, volume};
+};
+
+export const readSessionFigures = async (sql: Sql, header: SessionHeader) => ({
+  session: await readTotals(sql, sessionFilter(header)),
+  unit: await readTotals(sql, {unit: header.unit}),
+});
+
+const readRecap = async (sql: Sql, groupBy: PartyKind, range: DateRange): Promise<Recap> => {
+  const {where, params} = whereEntries(range);
+  const rows = await sql<Totals & Party & {logNumbers: string}>(
+    `SELECT id, name, count, volume, logNumbers
+     FROM (
+       SELECT e.${groupBy}Id AS id, ${COUNT_AND_SUM},
+         json_group_array(e.logNumber ORDER BY e.logNumber) AS logNumbers
+       FROM ${ENTRIES_WITH_LOGS} ${where} GROUP BY e.${groupBy}Id
+     ) JOIN Party USING (id)
+     ORDER BY nameKey`,
+    params,
+  );
+  const groups = rows.map(({id, name, count, volume, logNumbers}) => ({
+    party: {id, name},
+    count,
+    volume,
+    logNumbers: JSON.parse(logNumbers) as string[],
+  }));
+  return {groupBy, range, groups, total: await readTotals(sql, range)};
+};
+
+const readExportedEntries = (sql: Sql, groupBy: PartyKind, range: DateRange) => {
+  const {where, params} = whereEntries(range);
+  return sql<ExportedEntry>(
+    `SELECT e.logNumber, m.volumeTenThousandths AS volume, e.date,
+       ${PARTY_KINDS.map(kind => `${kind}.name AS ${kind}`).join(', ')}
+     FROM ${ENTRIES_WITH_LOGS} ${JOIN_PARTIES} ${where}
+     ORDER BY ${groupBy}.nameKey, e.position`,
+    params,
+  );
+};
+
+type Methods = Pick<
+  LogRepo,
+  'overview' | 'totals' | 'sessionFigures' | 'recap' | 'recapWithEntries'
+>;
+
+export const totalsMethods = (db: Database): Methods => ({
+  overview: () =>
+    db.read(async sql => ({
+      logCount: onlyRow(await sql<{count: number}>('SELECT COUNT(*) AS count FROM MasterLog'))
+        .count,
+      loaded: await readTotals(sql, {}),
+    })),
+  totals: filter => db.read(sql => readTotals(sql, filter)),
+  sessionFigures: header => db.read(sql => readSessionFigures(sql, header)),
+  recap: (groupBy, range) => db.read(sql => readRecap(sql, groupBy, range)),
+  recapWithEntries: (groupBy, range) =>
+    db.read(async sql => ({
+      recap: await readRecap(sql, groupBy, range),
+      entries: await readExportedEntries(sql, groupBy, range),
+    })),
+});
