@@ -1,8 +1,8 @@
 import type {LoadedOn} from './entities';
 
-/** Why a file is refused. `cause` follows "Could not read file" when it is known. */
+/** Why a file is refused. */
 export type FileFault =
-  | {code: 'unreadable'; cause?: 'password' | 'damaged' | 'not-a-list' | 'no-access'}
+  | {code: 'unreadable'; cause: 'password' | 'damaged' | 'not-a-list' | 'no-access'}
   | {code: 'unreadable'; cause: 'open-quote'; row: number}
   | {code: 'too-large'; cause?: 'unpacked'}
   | {code: 'too-many-rows'};
@@ -15,6 +15,10 @@ export class FileError extends Error {
     super(fault.code, options);
   }
 }
+
+export const refuseNoAccess = (cause: unknown): never => {
+  throw new FileError({code: 'unreadable', cause: 'no-access'}, {cause});
+};
 
 /** Why a write was refused or failed. Either way nothing was changed. */
 export type WriteFault =

@@ -1,11 +1,17 @@
 import {today} from './day';
-import type {Preferences, SessionHeader} from './entities';
+import type {EntryFilter, Preferences, SessionHeader} from './entities';
 
 /** Null until all four parties are picked. */
 export const completeHeader = (preferences: Preferences): SessionHeader | null => {
   const {date, route, driver, captain, unit} = preferences;
   return route && driver && captain && unit ? {date, route, driver, captain, unit} : null;
 };
+
+export const sessionFilter = ({date, ...parties}: SessionHeader): EntryFilter => ({
+  ...parties,
+  from: date,
+  to: date,
+});
 
 /** A date left over from another day is asked about once a day. */
 export const isDateStale = ({date, dateConfirmedOn}: Preferences) => {

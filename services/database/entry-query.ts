@@ -1,4 +1,4 @@
-import {PARTY_KINDS, type EntryFilter, type SessionHeader} from '../../models/entities';
+import {PARTY_KINDS, type EntryFilter} from '../../models/entities';
 import {normaliseLogNumber} from '../../models/log-number';
 import type {SqlValue} from './connection';
 
@@ -8,12 +8,6 @@ export const ENTRIES_WITH_LOGS = 'LoadEntry e CROSS JOIN MasterLog m ON m.id = e
 export const JOIN_PARTIES = PARTY_KINDS.map(
   kind => `CROSS JOIN Party ${kind} ON ${kind}.id = e.${kind}Id`,
 ).join(' ');
-
-export const sessionFilter = ({date, ...parties}: SessionHeader): EntryFilter => ({
-  ...parties,
-  from: date,
-  to: date,
-});
 
 /** The WHERE clause over `e`. Only fixed text goes into it; the clerk's values are parameters. */
 export const whereEntries = (filter: EntryFilter, before?: number) => {

@@ -10,8 +10,9 @@ import {
   type Totals,
 } from '../../models/entities';
 import type {LogRepo} from '../../models/repositories';
+import {sessionFilter} from '../../models/session';
 import {onlyRow, type Database, type Sql} from './driver';
-import {ENTRIES_WITH_LOGS, JOIN_PARTIES, sessionFilter, whereEntries} from './entry-query';
+import {ENTRIES_WITH_LOGS, JOIN_PARTIES, whereEntries} from './entry-query';
 
 const COUNT_AND_SUM = 'COUNT(*) AS count, COALESCE(SUM(m.volumeTenThousandths), 0) AS volume';
 

@@ -1,0 +1,45 @@
+import {fromBase64} from '@exodus/bytes/base64.js';
+import {keepLocalCopy, pick, types} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import type {FileAccess} from '../../models/device';
+import {refuseNoAccess} from '../../models/errors';
+import {refuseOversized} from '../../models/log-list/sheet';
+import {unlessCancelled} from './picker-cancel';
+
+// The picked name may be missing, or be no valid path.
+const COPY_NAME = 'log-list';
+
+// Android knows a CSV under several MIME types, and would grey some out.
+const acceptedTypes = () =>
+  Platform.OS === 'android' ? [types.allFiles] : [types.csv, types.xls, types.xlsx].flat();
+
+export const files: FileAccess = {
+  async pick() {
+    const [picked] =
+      (await unlessCancelled(pick({type: acceptedTypes()})).catch(refuseNoAccess)) ?? [];
+    if (!picked) {
+      return null;
+    }
+    refuseOversized(picked.size ?? 0);
+    const [copy] = await keepLocalCopy({
+      files: [{uri: picked.uri, fileName: COPY_NAME}],
+      destination: 'cachesDirectory',
+    }).catch(refuseNoAccess);
+    if (copy.status === 'error') {
+      return refuseNoAccess(copy.copyError);
+    }
+    // The URI is percent-encoded, and blob-util does not decode it.
+    const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
+    return {name: picked.name ?? COPY_NAME, path};
+  },
+
+  size: path => BlobUtil.fs.stat(path).then(({size}) => Number(size), refuseNoAccess),
+
+  // As base64, because blob-util's utf8 loses bytes.
+  read: path =>
+    BlobUtil.fs.readFile(path, 'base64').then((text: string) => fromBase64(text), refuseNoAccess),
+
+  // The picker puts each copy in a folder of its own.
+  discard: path => BlobUtil.fs.unlink(path.slice(0, path.lastIndexOf('/'))).catch(() => {}),
+};
