@@ -31,8 +31,14 @@ module.exports = {
         '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
       },
     },
-    // Declaration merging works on interfaces only.
-    {files: ['*.d.ts'], rules: {'@typescript-eslint/consistent-type-definitions': 'off'}},
+    // Declarations merge interfaces and overload methods.
+    {
+      files: ['*.d.ts'],
+      rules: {
+        '@typescript-eslint/consistent-type-definitions': 'off',
+        'no-dupe-class-members': 'off',
+      },
+    },
     {
       files: ['*.mjs', '*.mts', 'scripts/**', '__tests__/**', 'e2e/**'],
       env: {node: true, es2022: true},

@@ -1,0 +1,44 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {KeyboardAvoidingView, StatusBar} from 'react-native';
+import {PaperProvider} from 'react-native-paper';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Screens} from './components';
+import {Icon, type IconName} from './components/common/Icon';
+import {RenderGuard} from './components/common/RenderGuard';
+import {ServicesGate} from './components/common/ServicesGate';
+import {openServices} from './services';
+import {themedStyles, useScheme} from './stylesheets';
+import {libraryThemes} from './stylesheets/library-themes';
+import './translation';
+
+const useStyles = themedStyles(colors => ({page: {flex: 1, backgroundColor: colors.page}}));
+
+const paperSettings = {
+  icon: ({name, color, size}: {name: string; color?: string; size: number}) => (
+    <Icon name={name as IconName} color={color} size={size} />
+  ),
+};
+
+const App = ({open = openServices}) => {
+  const themes = libraryThemes[useScheme()];
+  return (
+    <SafeAreaProvider>
+      {/* The header is sky blue in both themes. */}
+      <StatusBar barStyle="dark-content" />
+      {/* Around Paper's portal too, so that dialogs also make room for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={useStyles().page}>
+        <ServicesGate open={open}>
+          <RenderGuard>
+            <PaperProvider theme={themes.paper} settings={paperSettings}>
+              <NavigationContainer theme={themes.navigation}>
+                <Screens />
+              </NavigationContainer>
+            </PaperProvider>
+          </RenderGuard>
+        </ServicesGate>
+      </KeyboardAvoidingView>
+    </SafeAreaProvider>
+  );
+};
+
+export default App;

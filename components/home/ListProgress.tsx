@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Overview} from '../../models/entities';
+import {formatVolume} from '../../models/volume';
+import {layout} from '../../stylesheets';
+import {AppText} from '../common/AppText';
+import {Figures} from '../common/Figures';
+import {Meter} from '../common/Meter';
+
+const styles = StyleSheet.create({progress: {paddingTop: 28, gap: 20}});
+
+export const ListProgress = ({overview: {logCount, loaded}}: {overview: Overview}) => {
+  const {t} = useTranslation();
+  return (
+    <View style={[layout.block, styles.progress]}>
+      <Figures
+        figures={[
+          {
+            testID: 'home-log-count',
+            label: t('common.logsUnit', {count: logCount}),
+            value: logCount,
+          },
+          {testID: 'home-loaded-count', label: t('home.loaded'), value: loaded.count},
+          {testID: 'home-loaded-volume', label: 'm³', value: formatVolume(loaded.volume)},
+        ]}
+      />
+      {logCount > 0 && (
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <Meter label={t('home.progress')} fraction={loaded.count / logCount} />
+          </View>
+          <AppText size="bold">{t('home.left', {count: logCount - loaded.count})}</AppText>
+        </View>
+      )}
+    </View>
+  );
+};

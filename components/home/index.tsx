@@ -1,0 +1,71 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {layout} from '../../stylesheets';
+import {ActionButton} from '../common/ActionButton';
+import {AppText} from '../common/AppText';
+import {CountPill} from '../common/CountPill';
+import {Icon} from '../common/Icon';
+import {NoList} from '../common/NoList';
+import {ReadStatus} from '../common/ReadStatus';
+import type {ScreenProps} from '../common/routes';
+import {Row} from '../common/Row';
+import {Screen} from '../common/Screen';
+import {useServices} from '../common/services-context';
+import {useRead} from '../common/use-read';
+import {ListProgress} from './ListProgress';
+
+const LINKS = [
+  {route: 'Import', title: 'screens.import', icon: 'tray-arrow-down'},
+  {route: 'LoadEntry', title: 'screens.loadEntry', icon: 'plus'},
+  {route: 'InputResults', title: 'screens.inputResults', icon: 'format-list-bulleted'},
+  {route: 'Recap', title: 'screens.recap', icon: 'sigma'},
+  {route: 'Settings', title: 'screens.settings', icon: 'cog-outline'},
+] as const;
+
+const styles = StyleSheet.create({tall: {minHeight: 64}, link: {minHeight: 60, gap: 14}});
+
+export const HomeScreen = ({navigation}: ScreenProps<'Home'>) => {
+  const {t} = useTranslation();
+  const {data: overview, ...status} = useRead(useServices().logs.overview, useIsFocused());
+  if (!overview) {
+    return <ReadStatus {...status} />;
+  }
+  const mainRoute = overview.logCount > 0 ? 'LoadEntry' : 'Import';
+
+  return (
+    <Screen>
+      <ScrollView>
+        <ListProgress overview={overview} />
+        {mainRoute === 'Import' ? (
+          <NoList onImport={() => navigation.navigate('Import')} />
+        ) : (
+          <View style={layout.block}>
+            <ActionButton
+              label={t('screens.loadEntry')}
+              icon="plus"
+              style={styles.tall}
+              onPress={() => navigation.navigate('LoadEntry')}
+            />
+          </View>
+        )}
+        {LINKS.filter(({route}) => route !== mainRoute).map(({route, title, icon}) => (
+          <Row
+            key={route}
+            aria-label={t(title)}
+            style={styles.link}
+            onPress={() => navigation.navigate(route)}>
+            <Icon name={icon} />
+            <AppText size="large" style={layout.fill}>
+              {t(title)}
+            </AppText>
+            {route === 'InputResults' && overview.loaded.count > 0 && (
+              <CountPill count={overview.loaded.count} />
+            )}
+            <Icon name="chevron-right" tone="muted" />
+          </Row>
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+};

@@ -1,0 +1,52 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {columnLetter} from '../../models/log-list/cell-text';
+import {secondBlockStart} from '../../models/log-list/mapping';
+import {layout, themedStyles} from '../../stylesheets';
+import {ActionButton} from '../common/ActionButton';
+import {AppText} from '../common/AppText';
+import {Notice} from '../common/Notice';
+import type {ListFile} from './use-list-file';
+
+const useStyles = themedStyles(colors => ({
+  panel: {backgroundColor: colors.panel},
+  name: {flexBasis: 150},
+}));
+
+/** Which file and sheet this is, and what of it is not read. */
+export const FileFacts = ({
+  file: {name, list},
+  onChoose,
+}: {
+  file: ListFile;
+  onChoose?: () => void;
+}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const secondBlock = useMemo(() => secondBlockStart(list), [list]);
+  return (
+    <View style={[layout.block, styles.panel]}>
+      <View style={layout.wrap}>
+        <View style={[layout.grow, styles.name]}>
+          <AppText size="title">{name}</AppText>
+          {!!list.sheetName && (
+            <AppText tone="muted">{t('import.sheet', {name: list.sheetName})}</AppText>
+          )}
+        </View>
+        <ActionButton
+          kind="outlined"
+          label={t('import.chooseFile')}
+          disabled={!onChoose}
+          onPress={onChoose}
+        />
+      </View>
+      {list.otherSheets > 0 && (
+        <Notice kind="info" text={t('import.otherSheets', {count: list.otherSheets})} />
+      )}
+      {secondBlock !== undefined && (
+        <Notice kind="info" text={t('import.sideBySide', {column: columnLetter(secondBlock)})} />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layout} from '../../stylesheets';
+import {ActionButton} from '../common/ActionButton';
+import {AppText} from '../common/AppText';
+import {Meter} from '../common/Meter';
+
+type Props = {label: string; fraction: number; onCancel?: () => void};
+
+export const Working = ({label, fraction, onCancel}: Props) => {
+  const {t} = useTranslation();
+  return (
+    <View style={layout.stack}>
+      <AppText size="bold" aria-live="polite">
+        {label}
+      </AppText>
+      <Meter label={label} fraction={fraction} />
+      {onCancel && <ActionButton kind="outlined" label={t('common.cancel')} onPress={onCancel} />}
+    </View>
+  );
+};

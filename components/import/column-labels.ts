@@ -1,0 +1,31 @@
+import {t} from 'i18next';
+import {cellText, columnLetter} from '../../models/log-list/cell-text';
+import {readLogNumber} from '../../models/log-list/log-number-cell';
+import type {LogList} from '../../models/log-list/log-list';
+import type {Mapping} from '../../models/log-list/mapping';
+import type {SheetRow} from '../../models/log-list/sheet';
+
+export const PREVIEW_ROWS = 20;
+const SAMPLES = 3;
+const LONGEST_TEXT = 120;
+
+/** A stray cell can hold a whole page. */
+export const shorten = (text: string) =>
+  text.length > LONGEST_TEXT ? `${text.slice(0, LONGEST_TEXT)}…` : text;
+
+export const columnName = ({headers}: LogList, column: number) => {
+  const letter = columnLetter(column);
+  return headers[column] ? `${letter} · ${shorten(headers[column])}` : t('import.column', {letter});
+};
+
+/** A log number shows as it will be stored, with the zeros that its format gives it. */
+export const shownCell = ({cells}: SheetRow, column: number, {columns}: Mapping) =>
+  shorten(column === columns.logNumber ? readLogNumber(cells[column]) : cellText(cells[column]));
+
+export const sampleValues = ({rows}: LogList, column: number, mapping: Mapping) =>
+  rows
+    .slice(0, PREVIEW_ROWS)
+    .map(row => shownCell(row, column, mapping))
+    .filter(Boolean)
+    .slice(0, SAMPLES)
+    .join('  ·  ');

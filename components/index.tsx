@@ -1,0 +1,61 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import {useTranslation} from 'react-i18next';
+import {fonts} from '../stylesheets';
+import type {Routes} from './common/routes';
+import {HomeScreen} from './home';
+import {HomeTitle} from './home/HomeTitle';
+import {ImportScreen} from './import';
+import {InputResultsScreen} from './input-results';
+import {EditEntryScreen} from './input-results/EditEntryScreen';
+import {LoadEntryScreen} from './load-entry';
+import {RecapScreen} from './recap';
+import {SettingsScreen} from './settings';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const screenOptions: NativeStackNavigationOptions = {
+  headerTitleAlign: 'center',
+  headerTitleStyle: {fontFamily: fonts.bold, fontSize: 20},
+  headerBackButtonDisplayMode: 'minimal',
+  headerShadowVisible: false,
+};
+
+const homeTitle = () => <HomeTitle />;
+
+export const Screens = () => {
+  const {t} = useTranslation();
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{title: t('appName'), headerTitle: homeTitle}}
+      />
+      <Stack.Screen name="Import" component={ImportScreen} options={{title: t('screens.import')}} />
+      <Stack.Screen
+        name="LoadEntry"
+        component={LoadEntryScreen}
+        options={{title: t('screens.loadEntry')}}
+      />
+      <Stack.Screen
+        name="InputResults"
+        component={InputResultsScreen}
+        options={{title: t('screens.inputResults')}}
+      />
+      <Stack.Screen
+        name="EditEntry"
+        component={EditEntryScreen}
+        options={{title: t('screens.editEntry')}}
+      />
+      <Stack.Screen name="Recap" component={RecapScreen} options={{title: t('screens.recap')}} />
+      <Stack.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{title: t('screens.settings')}}
+      />
+    </Stack.Navigator>
+  );
+};

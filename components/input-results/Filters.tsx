@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Searchbar} from 'react-native-paper';
+import {PARTY_KINDS, type EntryFilter} from '../../models/entities';
+import {layout} from '../../stylesheets';
+import {ActionButton} from '../common/ActionButton';
+import {DayFilter} from '../common/DayFilter';
+import {useSessionStore} from '../common/store';
+import {PartyFilter} from './PartyFilter';
+
+const change = (changed: EntryFilter) =>
+  useSessionStore.setState(({filter}) => ({filter: {...filter, ...changed}}));
+
+export const Filters = () => {
+  const {t} = useTranslation();
+  const filter = useSessionStore(state => state.filter);
+  return (
+    <View style={layout.block}>
+      <Searchbar
+        placeholder={t('results.search')}
+        aria-label={t('results.search')}
+        searchAccessibilityLabel={t('results.search')}
+        clearAccessibilityLabel={t('results.clearSearch')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={filter.search ?? ''}
+        onChangeText={search => change({search})}
+      />
+      <View style={layout.wrap}>
+        <DayFilter
+          label={t('common.date')}
+          day={filter.from}
+          onChange={day => change({from: day, to: day})}
+        />
+        {PARTY_KINDS.map(kind => (
+          <PartyFilter
+            key={kind}
+            kind={kind}
+            party={filter[kind]}
+            onChange={party => change({[kind]: party})}
+          />
+        ))}
+        {Object.values(filter).some(Boolean) && (
+          <ActionButton
+            kind="plain"
+            label={t('results.clearFilters')}
+            onPress={() => useSessionStore.setState({filter: {}})}
+          />
+        )}
+      </View>
+    </View>
+  );
+};

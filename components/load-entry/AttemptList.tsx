@@ -1,0 +1,61 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {LoadEntry} from '../../models/entities';
+import {formatDay} from '../../translation/dates';
+import {ActionButton} from '../common/ActionButton';
+import {LogRow} from '../common/LogRow';
+import type {Attempt} from './attempts';
+
+type UndoProps = {onUndo?: (entry: LoadEntry) => void};
+
+const AttemptRow = memo(({attempt, onUndo}: {attempt: Attempt} & UndoProps) => {
+  const {t} = useTranslation();
+  if (attempt.status === 'refused') {
+    const {logNumber, refusal} = attempt;
+    const detail =
+      refusal.code === 'already-loaded'
+        ? t('loading.rowLoaded', {
+            unit: refusal.loadedOn.unit,
+            date: formatDay(refusal.loadedOn.date),
+          })
+        : t(refusal.code === 'log-not-found' ? 'loading.rowNotInList' : 'loading.rowNotSaved');
+    return <LogRow logNumber={logNumber} icon="alert-circle" tone="error" detail={detail} />;
+  }
+  const {logNumber, volume, unit, driver} = attempt.entry;
+  if (attempt.status === 'undone') {
+    return <LogRow logNumber={logNumber} icon="undo" detail={t('loading.rowUndone')} />;
+  }
+  return (
+    <LogRow
+      logNumber={logNumber}
+      volume={volume}
+      icon="check"
+      tone="success"
+      detail={`${unit.name} · ${driver.name}`}>
+      {onUndo && (
+        <ActionButton
+          kind="plain"
+          label={t('loading.undo')}
+          aria-label={t('loading.undoLog', {logNumber})}
+          onPress={() => onUndo(attempt.entry)}
+        />
+      )}
+    </LogRow>
+  );
+});
+
+export const AttemptList = memo(({attempts, onUndo}: {attempts: Attempt[]} & UndoProps) => {
+  const newestEntry = attempts.find(({status}) => status === 'added');
+  return (
+    <View testID="attempts">
+      {attempts.map(attempt => (
+        <AttemptRow
+          key={attempt.key}
+          attempt={attempt}
+          onUndo={attempt === newestEntry ? onUndo : undefined}
+        />
+      ))}
+    </View>
+  );
+});

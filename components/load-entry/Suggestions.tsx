@@ -1,0 +1,47 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layout} from '../../stylesheets';
+import {AppText} from '../common/AppText';
+import {LogRow} from '../common/LogRow';
+import {ReadStatus} from '../common/ReadStatus';
+import {useServices} from '../common/services-context';
+import {useRead} from '../common/use-read';
+
+const MAX_SUGGESTIONS = 10;
+
+export const Suggestions = ({
+  query,
+  onPick,
+}: {
+  query: string;
+  onPick: (logNumber: string) => void;
+}) => {
+  const {t} = useTranslation();
+  const {logs} = useServices();
+  const {data: matches, ...status} = useRead(
+    useCallback(() => logs.suggest(query, MAX_SUGGESTIONS), [logs, query]),
+  );
+
+  return (
+    <View testID="suggestions">
+      {status.hasFailed && <ReadStatus {...status} />}
+      {matches?.length === 0 && (
+        <AppText tone="muted" style={layout.block}>
+          {t('loading.noMatch')}
+        </AppText>
+      )}
+      {matches?.map(({logNumber, volume, species, unit}, index) => (
+        // By position: changing a row's text is cheaper than making a new row at each key.
+        <LogRow
+          key={index}
+          logNumber={logNumber}
+          volume={volume}
+          detail={unit === null ? species : t('loading.loadedOn', {unit})}
+          tone={unit === null ? 'muted' : 'error'}
+          onPress={() => onPick(logNumber)}
+        />
+      ))}
+    </View>
+  );
+};

@@ -1,0 +1,66 @@
+import {useMemo, useState} from 'react';
+import {ScrollView} from 'react-native';
+import type {LoadEntry} from '../../models/entities';
+import {DeleteEntryDialog} from '../common/DeleteEntryDialog';
+import {NoList} from '../common/NoList';
+import {ReadStatus} from '../common/ReadStatus';
+import type {ScreenProps} from '../common/routes';
+import {Screen} from '../common/Screen';
+import {AttemptList} from './AttemptList';
+import {LastResult} from './LastResult';
+import {NumberEntry} from './NumberEntry';
+import {SessionPanel} from './SessionPanel';
+import {SessionTotals} from './SessionTotals';
+import {StaleDateDialog} from './StaleDateDialog';
+import {useAttempts} from './use-attempts';
+import {useRecorder} from './use-recorder';
+import {useSession} from './use-session';
+
+export const LoadEntryScreen = ({navigation}: ScreenProps<'LoadEntry'>) => {
+  const {opening, preferences, header, figures, changeHeader} = useSession();
+  const {attempts, last, report, reportUndo} = useAttempts(header);
+  const {record, dateQuestion} = useRecorder(report, figures.reload);
+  const [undoing, setUndoing] = useState<LoadEntry>();
+  const focusKey = useMemo(() => ({header, undoing}), [header, undoing]);
+
+  if (!opening.data || !preferences) {
+    return <ReadStatus {...opening} />;
+  }
+  if (!opening.data.hasLogs) {
+    return <NoList onImport={() => navigation.navigate('Import')} />;
+  }
+  return (
+    <Screen>
+      <ScrollView keyboardShouldPersistTaps="always">
+        <SessionPanel preferences={preferences} onChange={changeHeader} />
+        {header && (
+          <>
+            {figures.hasFailed ? <ReadStatus {...figures} /> : <SessionTotals />}
+            <LastResult attempt={last} />
+            <NumberEntry onSubmit={record} focusKey={focusKey}>
+              <AttemptList attempts={attempts} onUndo={setUndoing} />
+            </NumberEntry>
+          </>
+        )}
+      </ScrollView>
+      {dateQuestion && (
+        <StaleDateDialog
+          date={preferences.date}
+          onChoose={date => changeHeader({date}).then(() => dateQuestion.answer(date))}
+          onDismiss={() => dateQuestion.answer(null)}
+        />
+      )}
+      {undoing && (
+        <DeleteEntryDialog
+          entry={undoing}
+          onDismiss={() => setUndoing(undefined)}
+          onDeleted={() => {
+            reportUndo(undoing);
+            figures.reload();
+            setUndoing(undefined);
+          }}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,58 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {ExportOutcome} from '../../models/device';
+import type {Recap} from '../../models/entities';
+import {recapFiles, shownVolumesAddUp} from '../../models/recap-files';
+import {layout} from '../../stylesheets';
+import {ActionButton} from '../common/ActionButton';
+import {AppText} from '../common/AppText';
+import {Notice} from '../common/Notice';
+import {useServices} from '../common/services-context';
+import {TotalsLine} from '../common/TotalsLine';
+import {useWrite} from '../common/use-write';
+import {summaryWords} from './summary-words';
+
+/** The grand total, and the export of what it covers. */
+export const RecapFooter = ({recap}: {recap: Recap}) => {
+  const {t} = useTranslation();
+  const {logs, exporter} = useServices();
+  const {run, isBusy, error} = useWrite(() => t('recap.exportFailed'));
+  const [outcome, setOutcome] = useState<ExportOutcome>();
+
+  const exportButton = (how: 'share' | 'save') => ({
+    disabled: isBusy || recap.total.count === 0,
+    style: layout.grow,
+    onPress: () =>
+      run(async () => {
+        setOutcome(undefined);
+        const read = await logs.recapWithEntries(recap.groupBy, recap.range);
+        setOutcome(await exporter[how](recapFiles(read.recap, read.entries, summaryWords(recap))));
+      }),
+  });
+
+  return (
+    <>
+      <View accessible>
+        <AppText size="small" tone="muted" style={layout.centredText}>
+          {t('recap.grandTotal')}
+        </AppText>
+        <TotalsLine totals={recap.total} countID="recap-count" volumeID="recap-total" />
+        {!shownVolumesAddUp(recap) && (
+          <AppText size="small" tone="muted" style={layout.centredText}>
+            {t('recap.roundingNote')}
+          </AppText>
+        )}
+      </View>
+      <Notice kind="error" text={error} />
+      {outcome?.status === 'saved' && <Notice kind="success" text={t('recap.saved')} />}
+      {outcome?.status === 'kept' && (
+        <Notice kind="info" text={t('recap.kept', {folder: outcome.folder})} />
+      )}
+      <View style={layout.wrap}>
+        <ActionButton kind="outlined" label={t('recap.saveToDevice')} {...exportButton('save')} />
+        <ActionButton icon="export-variant" label={t('recap.export')} {...exportButton('share')} />
+      </View>
+    </>
+  );
+};

@@ -1,0 +1,71 @@
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {isReversed} from '../../models/day';
+import {PARTY_KINDS, type DateRange, type PartyKind} from '../../models/entities';
+import {layout} from '../../stylesheets';
+import {AppText} from '../common/AppText';
+import {Choices} from '../common/Choices';
+import {DayFilter} from '../common/DayFilter';
+import {EmptyHint} from '../common/EmptyHint';
+import {Notice} from '../common/Notice';
+import {ReadStatus} from '../common/ReadStatus';
+import {Screen} from '../common/Screen';
+import {useServices} from '../common/services-context';
+import {useRead} from '../common/use-read';
+import {RecapBlocks} from './RecapBlocks';
+import {RecapFooter} from './RecapFooter';
+import {wordRange} from './summary-words';
+
+export const RecapScreen = () => {
+  const {t} = useTranslation();
+  const {logs} = useServices();
+  const [groupBy, setGroupBy] = useState<PartyKind>('unit');
+  const [range, setRange] = useState<DateRange>({});
+  const isRefused = isReversed(range);
+  const {data, ...status} = useRead(
+    useCallback(() => logs.recap(groupBy, range), [logs, groupBy, range]),
+    !isRefused,
+  );
+  // Never figures, or an export, for other choices than the ones that show.
+  const recap = data?.groupBy === groupBy && data.range === range ? data : undefined;
+
+  const choices = (
+    <View style={layout.block}>
+      <AppText size="bold" tone="muted">
+        {t(`recap.title.${groupBy}`)} · {wordRange(range)}
+      </AppText>
+      <Choices
+        label={t('recap.groupBy')}
+        options={PARTY_KINDS}
+        labelOf={kind => t(`party.${kind}`)}
+        value={groupBy}
+        onChange={setGroupBy}
+      />
+      <View style={layout.wrap}>
+        <DayFilter
+          label={t('recap.from')}
+          day={range.from}
+          onChange={from => setRange({...range, from})}
+        />
+        <DayFilter label={t('recap.to')} day={range.to} onChange={to => setRange({...range, to})} />
+      </View>
+      {isRefused && <Notice kind="error" text={t('recap.reversed')} />}
+    </View>
+  );
+  const empty = recap ? (
+    <EmptyHint title={t('common.noEntries')} hint={t('common.noEntriesHint')} />
+  ) : (
+    <ReadStatus {...status} />
+  );
+
+  return (
+    <Screen footer={recap && <RecapFooter recap={recap} />}>
+      <RecapBlocks
+        groups={recap?.groups ?? []}
+        header={choices}
+        empty={isRefused ? undefined : empty}
+      />
+    </Screen>
+  );
+};
