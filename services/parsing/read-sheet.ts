@@ -3,7 +3,7 @@ import {CancelledError, FileError} from '../../models/errors';
 import type {Sheet} from '../../models/log-list/sheet';
 import {createPacer, type Pacer, type Task} from '../../models/task';
 import {readCsv} from './csv';
-import {readXls} from './xls';
+import {readMarkup, readXls, readXlsRecords} from './xls';
 import {readXlsx} from './xlsx';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
@@ -20,15 +20,18 @@ const readByContent = (bytes: Uint8Array, pacer: Pacer) => {
   if (startsWith(ZIP)) {
     return readXlsx(bytes, pacer);
   }
-  if (startsWith(COMPOUND_FILE) || BARE_BIFF.some(startsWith)) {
+  if (startsWith(COMPOUND_FILE)) {
     return readXls(bytes);
+  }
+  if (BARE_BIFF.some(startsWith)) {
+    return readXlsRecords(bytes);
   }
   const text = legacyHookDecode(bytes);
   const opening = text.slice(0, 4096);
   if (NOT_TEXT.test(opening) || text.includes('\0')) {
     throw new FileError({code: 'unreadable', cause: 'not-a-list'});
   }
-  return MARKUP.test(opening) ? readXls(text.trimStart()) : readCsv(text);
+  return MARKUP.test(opening) ? readMarkup(text) : readCsv(text);
 };
 
 /** Bytes to cells. The content decides the format, not the file's name. */

@@ -1,14 +1,16 @@
 import type {CellObject, WorkBook} from '@e965/xlsx';
-import {FileError} from '../../models/errors';
+import {FileError} from '../../../models/errors';
 import {
   MAX_COLUMNS,
   type Cell,
   type NumberFormat,
   type Sheet,
   type SheetRow,
-} from '../../models/log-list/sheet';
-import {addRow} from './add-row';
-import {numberFormat} from './number-format';
+} from '../../../models/log-list/sheet';
+import {addRow} from '../add-row';
+import {numberFormat} from '../number-format';
+import {openCompoundFile} from './compound-file';
+import {keepFirstSheet} from './first-sheet';
 
 // Only values and number formats: the rest is a third of SheetJS's time.
 const OPTIONS = {
@@ -49,8 +51,7 @@ const createCellReader = (date1904?: boolean) => {
 
 const firstVisibleSheet = ({SheetNames, Sheets, Workbook}: WorkBook): Sheet => {
   const [name = '', ...others] = SheetNames.filter(
-    (sheetName, index) =>
-      !Workbook?.Sheets?.[index]?.Hidden && Sheets[sheetName]?.['!type'] !== 'chart',
+    (_, index) => !Workbook?.Sheets?.[index]?.Hidden,
   );
   const sheet = Sheets[name];
   if (!sheet) {
@@ -69,14 +70,40 @@ const firstVisibleSheet = ({SheetNames, Sheets, Workbook}: WorkBook): Sheet => {
   return {name, otherSheets: others.length, separator: null, rows, merges};
 };
 
-/** Reads a binary XLS, or the text of an HTML or XML table saved under that name. */
-export const readXls = async (content: Uint8Array | string) => {
+const readWithSheetJs = async (content: Uint8Array | string) => {
   const {read} = await import('@e965/xlsx');
-  try {
-    const type = typeof content === 'string' ? 'string' : 'array';
-    return firstVisibleSheet(read(content, {...OPTIONS, type}));
-  } catch (error) {
-    const isLocked = error instanceof Error && /password|encrypt/i.test(error.message);
-    throw isLocked ? new FileError({code: 'unreadable', cause: 'password'}) : error;
+  return firstVisibleSheet(
+    read(content, {...OPTIONS, type: typeof content === 'string' ? 'string' : 'array'}),
+  );
+};
+
+/** An HTML or XML table saved as .xls. */
+export const readMarkup = (text: string) => readWithSheetJs(text.trimStart());
+
+/** A workbook's records without their container. Those of Excel 2 to 4 hold a single sheet. */
+export const readXlsRecords = async (stream: Uint8Array): Promise<Sheet> => {
+  const isExcel5OrLater = stream[1] === 0x08;
+  if (!isExcel5OrLater) {
+    return readWithSheetJs(stream);
   }
+  const {records, otherSheets} = keepFirstSheet(stream);
+  return {...(await readWithSheetJs(records)), otherSheets};
+};
+
+export const readXls = (bytes: Uint8Array) => {
+  const streams = openCompoundFile(bytes);
+  const readWorkbook = streams.get('workbook') ?? streams.get('book');
+  if (!readWorkbook) {
+    // A locked XLSX comes in this container too.
+    throw new FileError({
+      code: 'unreadable',
+      cause: streams.has('encryptedpackage') ? 'password' : 'not-a-list',
+    });
+  }
+  const stream = readWorkbook();
+  // SheetJS would guess at anything else, and read it as text.
+  if (stream[0] !== 0x09) {
+    throw new FileError({code: 'unreadable', cause: 'damaged'});
+  }
+  return readXlsRecords(stream);
 };
