@@ -19,7 +19,7 @@ const paperSettings = {
   ),
 };
 
-const App = ({open = openServices}) => {
+const App = () => {
   const themes = libraryThemes[useScheme()];
   return (
     <SafeAreaProvider>
@@ -27,7 +27,7 @@ const App = ({open = openServices}) => {
       <StatusBar barStyle="dark-content" />
       {/* Around Paper's portal too, so that dialogs also make room for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={useStyles().page}>
-        <ServicesGate open={open}>
+        <ServicesGate open={openServices}>
           <RenderGuard>
             <PaperProvider theme={themes.paper} settings={paperSettings}>
               <NavigationContainer theme={themes.navigation}>

@@ -20,6 +20,8 @@ const screenOptions: NativeStackNavigationOptions = {
   headerTitleAlign: 'center',
   headerTitleStyle: {fontFamily: fonts.bold, fontSize: 20},
   headerBackButtonDisplayMode: 'minimal',
+  // Its menu could leave a screen that is asking about unsaved changes.
+  headerBackButtonMenuEnabled: false,
   headerShadowVisible: false,
 };
 

@@ -7,13 +7,21 @@ import {fonts} from './metrics';
 const regular = {fontFamily: fonts.regular, fontWeight: 'normal'} as const;
 const bold = {fontFamily: fonts.bold, fontWeight: 'normal'} as const;
 
+// The calendar writes in Paper's smallest sizes.
+const readable = {fontSize: 16, lineHeight: 22};
+
 const paperTheme = (base: MD3Theme, colors: Colors): MD3Theme => ({
   ...base,
   roundness: 2,
   fonts: Object.fromEntries(
     Object.entries(base.fonts).map(([variant, font]) => [
       variant,
-      {...font, ...(/^(label|title|headline)/.test(variant) ? bold : regular), letterSpacing: 0},
+      {
+        ...font,
+        ...(/^(label|title|headline)/.test(variant) ? bold : regular),
+        ...(/Small$/.test(variant) && readable),
+        letterSpacing: 0,
+      },
     ]),
   ) as MD3Theme['fonts'],
   colors: {
@@ -33,7 +41,7 @@ const paperTheme = (base: MD3Theme, colors: Colors): MD3Theme => ({
     outlineVariant: colors.hairline,
     error: colors.error,
     backdrop: colors.backdrop,
-    elevation: {...base.colors.elevation, level3: colors.panel},
+    elevation: {...base.colors.elevation, level3: colors.page},
   },
 });
 

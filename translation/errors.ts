@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {FileError, WriteError, type WriteFault} from '../models/errors';
+import {formatDay} from './dates';
 
 /** An error that is not ours counts as a failed write, so its raw text never reaches a screen. */
 export const toWriteFault = (error: unknown): WriteFault =>
@@ -7,7 +8,11 @@ export const toWriteFault = (error: unknown): WriteFault =>
 
 export const wordWriteFault = (fault: WriteFault) =>
   fault.code === 'already-loaded'
-    ? t('writeError.already-loaded', {logNumber: fault.logNumber, ...fault.loadedOn})
+    ? t('writeError.already-loaded', {
+        logNumber: fault.logNumber,
+        date: formatDay(fault.loadedOn.date),
+        unit: fault.loadedOn.unit,
+      })
     : t(`writeError.${fault.code}`);
 
 export const wordFileError = (error: unknown) => {

@@ -26,7 +26,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.outline,
     backgroundColor: colors.page,
   },
-  title: {paddingHorizontal: GUTTER, paddingTop: GUTTER},
+  title: {paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4},
   actions: {justifyContent: 'flex-end'},
 }));
 

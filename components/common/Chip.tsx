@@ -15,7 +15,7 @@ const useStyles = themedStyles(colors => ({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    gap: 2,
+    gap: 4,
     paddingHorizontal: 8,
     borderRadius: RADIUS,
     borderWidth: 1,

@@ -13,12 +13,15 @@ type Props = {
   icon?: IconName;
   /** Of the icon and the detail. */
   tone?: Tone;
+  /** For the few lines above a keyboard. */
+  isCompact?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 };
 
 const styles = StyleSheet.create({
-  row: {paddingVertical: 1},
+  roomy: {paddingVertical: 7},
+  compact: {paddingVertical: 0},
   line: {justifyContent: 'space-between', rowGap: 0},
 });
 
@@ -28,10 +31,11 @@ export const LogRow = ({
   detail,
   icon,
   tone = 'muted',
+  isCompact,
   onPress,
   children,
 }: Props) => (
-  <Row onPress={onPress} style={styles.row}>
+  <Row onPress={onPress} style={isCompact ? styles.compact : styles.roomy}>
     {icon && <Icon name={icon} tone={tone} />}
     <View style={layout.fill}>
       <View style={[layout.wrap, styles.line]}>

@@ -1,6 +1,6 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useRef, useState, type ComponentRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type TextInput} from 'react-native';
 import type {Party, PartyKind} from '../../models/entities';
 import {partyNameKey} from '../../models/party-name';
 import {layout} from '../../stylesheets';
@@ -29,6 +29,15 @@ export const PartyPicker = inPortal(({kind, current, onPick, onDismiss}: Props) 
   const {run, error} = useWrite();
   const [typed, setTyped] = useState('');
 
+  // With names to tap, a keyboard would only cover them.
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const isFirst = known.data?.length === 0;
+  useEffect(() => {
+    if (isFirst) {
+      input.current?.focus();
+    }
+  }, [isFirst]);
+
   const pick = (name: string) => run(async () => onPick(await parties.findOrCreate(kind, name)));
 
   const names = known.data?.map(({name}) => name) ?? [];
@@ -56,13 +65,14 @@ export const PartyPicker = inPortal(({kind, current, onPick, onDismiss}: Props) 
       <View style={layout.block}>
         <TextField
           testID="party-name"
+          ref={input}
           label={t('partyPicker.name')}
           autoCapitalize="words"
           value={typed}
           onChangeText={setTyped}
           onSubmitEditing={() => pick(typed)}
         />
-        {known.data?.length === 0 && <AppText tone="muted">{t('partyPicker.hint')}</AppText>}
+        {isFirst && <AppText tone="muted">{t('partyPicker.hint')}</AppText>}
       </View>
       {known.hasFailed && <ReadStatus {...known} />}
       {known.data &&

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {layout} from '../../stylesheets';
 import {AppText, type Tone} from './AppText';
 import {Icon} from './Icon';
@@ -13,9 +13,11 @@ type Props = {
   onPress: () => void;
 };
 
+const styles = StyleSheet.create({row: {paddingVertical: 7}});
+
 /** A labelled value that opens its picker. */
 export const SelectRow = ({label, value, tone, detail, ...props}: Props) => (
-  <Row aria-label={`${label}: ${value}`} {...props}>
+  <Row aria-label={`${label}: ${value}`} style={styles.row} {...props}>
     <View style={layout.fill}>
       <AppText size="small" tone="muted">
         {label}

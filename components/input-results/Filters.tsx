@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Searchbar} from 'react-native-paper';
 import {PARTY_KINDS, type EntryFilter} from '../../models/entities';
-import {layout} from '../../stylesheets';
+import {layout, useColors} from '../../stylesheets';
 import {ActionButton} from '../common/ActionButton';
 import {DayFilter} from '../common/DayFilter';
 import {useSessionStore} from '../common/store';
@@ -17,12 +17,15 @@ export const Filters = () => {
   return (
     <View style={layout.block}>
       <Searchbar
+        icon="magnify"
+        clearIcon="close"
         placeholder={t('results.search')}
         aria-label={t('results.search')}
-        searchAccessibilityLabel={t('results.search')}
+        searchAccessibilityLabel={t('results.searchIcon')}
         clearAccessibilityLabel={t('results.clearSearch')}
         autoCapitalize="characters"
         autoCorrect={false}
+        style={{backgroundColor: useColors().panel}}
         value={filter.search ?? ''}
         onChangeText={search => change({search})}
       />

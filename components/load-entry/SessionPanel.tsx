@@ -32,7 +32,7 @@ export const SessionPanel = memo(({preferences, onChange}: Props) => {
   };
 
   return (
-    <>
+    <View>
       {header ? (
         <View style={[layout.row, styles.bar]}>
           <View accessible style={layout.fill}>
@@ -53,6 +53,6 @@ export const SessionPanel = memo(({preferences, onChange}: Props) => {
         <Heading title={t('loading.chooseHeader')} />
       )}
       {(!header || isChanging) && <HeaderFields header={preferences} onChange={change} />}
-    </>
+    </View>
   );
 });

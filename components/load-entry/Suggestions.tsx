@@ -35,6 +35,7 @@ export const Suggestions = ({
         // By position: changing a row's text is cheaper than making a new row at each key.
         <LogRow
           key={index}
+          isCompact
           logNumber={logNumber}
           volume={volume}
           detail={unit === null ? species : t('loading.loadedOn', {unit})}

@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import type {LoadEntry} from '../../models/entities';
 import {DeleteEntryDialog} from '../common/DeleteEntryDialog';
 import {NoList} from '../common/NoList';
@@ -16,12 +16,20 @@ import {useAttempts} from './use-attempts';
 import {useRecorder} from './use-recorder';
 import {useSession} from './use-session';
 
+// On a small phone, every point above the keyboard is needed for two suggestions.
+const TALL_FROM = 720;
+const styles = StyleSheet.create({spaced: {gap: 8}});
+
 export const LoadEntryScreen = ({navigation}: ScreenProps<'LoadEntry'>) => {
   const {opening, preferences, header, figures, changeHeader} = useSession();
   const {attempts, last, report, reportUndo} = useAttempts(header);
   const {record, dateQuestion} = useRecorder(report, figures.reload);
   const [undoing, setUndoing] = useState<LoadEntry>();
-  const focusKey = useMemo(() => ({header, undoing}), [header, undoing]);
+  const isTall = useWindowDimensions().height >= TALL_FROM;
+  const focusKey = useMemo(
+    () => ({header, undoing, dateQuestion}),
+    [header, undoing, dateQuestion],
+  );
 
   if (!opening.data || !preferences) {
     return <ReadStatus {...opening} />;
@@ -31,7 +39,9 @@ export const LoadEntryScreen = ({navigation}: ScreenProps<'LoadEntry'>) => {
   }
   return (
     <Screen>
-      <ScrollView keyboardShouldPersistTaps="always">
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={isTall && styles.spaced}>
         <SessionPanel preferences={preferences} onChange={changeHeader} />
         {header && (
           <>

@@ -110,7 +110,9 @@ export const entryMethods = (db: Database): Methods => ({
   listEntries: (filter, {limit, before}) => {
     const {where, params} = whereEntries(filter, before);
     // The page is chosen first, so that only its rows are joined.
-    const page = `SELECT position FROM LoadEntry e ${where} ORDER BY position DESC LIMIT ?`;
+    // Left to itself, SQLite would walk the captain's entries on all units to spare a sort.
+    const index = filter.unit ? 'INDEXED BY LoadEntry_session' : '';
+    const page = `SELECT position FROM LoadEntry e ${index} ${where} ORDER BY position DESC LIMIT ?`;
     return db.read(sql =>
       readEntries(sql, `WHERE e.position IN (${page}) ORDER BY e.position DESC`, [
         ...params,

@@ -186,6 +186,7 @@ export const en = {
   },
   results: {
     search: 'Search log number',
+    searchIcon: 'Search',
     clearSearch: 'Clear search',
     clearFilters: 'Clear filters',
     note: 'Note',

@@ -191,6 +191,7 @@ export const id: typeof en = {
   },
   results: {
     search: 'Cari nomor kayu',
+    searchIcon: 'Cari',
     clearSearch: 'Hapus pencarian',
     clearFilters: 'Hapus filter',
     note: 'Catatan',
