@@ -43,6 +43,11 @@ module.exports = {
       files: ['*.mjs', '*.mts', 'scripts/**', '__tests__/**', 'e2e/**'],
       env: {node: true, es2022: true},
     },
+    {
+      files: ['__tests__/**'],
+      env: {jest: true},
+      globals: {sqlite3: 'readonly', setTimeZone: 'readonly', createSqliteFile: 'readonly'},
+    },
     {files: ['components/**'], rules: {'react-native/no-color-literals': 'error'}},
 
     // Imports run one way: components → models ← services.

@@ -11,11 +11,19 @@ const untranspiled = [
   'uuid',
 ];
 
-module.exports = {
+const phone = (platform, tests) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
-  testEnvironment: './__tests__/support/sqlite-environment.js',
-  testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
-  testTimeout: 120_000,
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+  testEnvironment: './__tests__/support/environment.js',
+  testMatch: tests.map(pattern => `<rootDir>/__tests__/${pattern}.test.ts?(x)`),
+  setupFilesAfterEnv: ['./__tests__/support/setup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
+});
+
+module.exports = {
+  testTimeout: 180_000,
+  // What differs between the platforms runs on both.
+  projects: [phone('ios', ['**/*']), phone('android', ['device/*', 'screens/acceptance'])],
 };

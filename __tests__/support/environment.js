@@ -1,10 +1,34 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
-// sqlite-wasm is an ES module, which code inside Jest's sandbox cannot import.
+const originalZone = process.env.TZ;
+
+const setTimeZone = (zone = originalZone) => {
+  if (zone === undefined) {
+    delete process.env.TZ;
+  } else {
+    process.env.TZ = zone;
+  }
+};
+
+// Code inside Jest's sandbox can neither import an ES module nor change the real environment.
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     const {default: loadSqlite} = await import('@sqlite.org/sqlite-wasm');
-    this.global.sqlite3 = await loadSqlite();
+    const sqlite3 = await loadSqlite();
+    // It would print every refusal that a test provokes.
+    sqlite3.config.warn = () => {};
+    Object.assign(this.global, {
+      sqlite3,
+      setTimeZone,
+      // sqlite-wasm does not know the sandbox's Uint8Array.
+      createSqliteFile: (name, bytes) =>
+        sqlite3.capi.sqlite3_js_posix_create_file(name, new Uint8Array(bytes)),
+    });
+  }
+
+  async teardown() {
+    setTimeZone();
+    await super.teardown();
   }
 };

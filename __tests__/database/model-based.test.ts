@@ -1,0 +1,177 @@
+import {PARTY_KINDS} from '../../models/entities';
+import {checkRows} from '../../models/log-list/check-rows';
+import {planImport, toBatch} from '../../models/log-list/import-plan';
+import {toLogList} from '../../models/log-list/log-list';
+import {suggestMapping} from '../../models/log-list/mapping';
+import {formatVolume} from '../../models/volume';
+import {seededRandom} from '../../scripts/support/invented-list';
+import {faultOf, openDatabase} from '../support/database';
+import {createLedger} from '../support/ledger';
+
+const OPERATIONS_PER_SEED = 2500;
+const NAMES = ['Budi', 'BUDI', 'Émile', 'émile', "O'Neil"];
+const DATES = ['2027-01-05', '2027-01-06'];
+const WEIGHTS = {
+  add: 50,
+  edit: 12,
+  undo: 6,
+  remove: 6,
+  importAdd: 12,
+  rename: 6,
+  removeParty: 5,
+  importReplace: 2,
+  clear: 1,
+};
+
+const shown = ({count, volume}) => `${count} ${volume} ${formatVolume(volume)}`;
+
+test.each([1, 2, 3, 4])(
+  '2,500 random operations agree with a BigInt ledger (seed %d)',
+  async seed => {
+    const random = seededRandom(seed * 7919);
+    const below = limit => Math.floor(random() * limit);
+    const oneOf = options => options[below(options.length)];
+    const someLog = () => `L-${below(60)}`;
+    const {logs, parties, sqlite} = await openDatabase();
+    const ledger = createLedger();
+    const outcomes = new Set();
+    let session;
+
+    /** The database refuses exactly when the ledger does, and for the same reason. */
+    const agree = async (write, expected) => {
+      expect((await faultOf(write))?.code).toBe(expected);
+      outcomes.add(expected);
+      return expected === undefined;
+    };
+
+    const someHeader = async () => {
+      const header = {date: oneOf(DATES)};
+      for (const kind of PARTY_KINDS) {
+        header[kind] = await parties.findOrCreate(kind, oneOf(NAMES));
+        ledger.names.set(
+          header[kind].id,
+          ledger.names.get(header[kind].id) ?? {kind, name: header[kind].name},
+        );
+      }
+      return header;
+    };
+
+    const importRows = async mode => {
+      // Five decimals, mostly ending on the half that rounding gets wrong.
+      const rows = Array.from({length: below(25)}, () => [
+        someLog(),
+        BigInt(below(9000) * 100 + oneOf([0, 5, 500, 495, 94])),
+      ]);
+      const cells = rows.map(([logNumber, n]) => [
+        logNumber,
+        `${n / 100_000n},${String(n % 100_000n).padStart(5, '0')}`,
+      ]);
+      const list = toLogList({
+        merges: [],
+        rows: [['Tag', 'Vol'], ...cells].map((row, i) => ({number: i + 1, cells: row})),
+      });
+      const plan = await planImport(await checkRows(list, suggestMapping(list)), mode, logs);
+      const stored = rows.map(([logNumber, n]) => [logNumber, (n + 5n) / 10n]);
+      await agree(logs.importLogs(toBatch(plan, 'list')), ledger.importLogs(stored, mode));
+    };
+
+    const removeEntry = async (entry, id = entry?.id ?? 'gone') => {
+      await agree(logs.deleteEntry(id), entry ? undefined : 'entry-not-found');
+      ledger.entries = ledger.entries.filter(other => other !== entry);
+    };
+
+    const operations = {
+      importAdd: () => importRows('add'),
+      importReplace: () => importRows('replace'),
+      async add() {
+        const logNumber = someLog();
+        const adding = logs.addEntry(` ${logNumber.toLowerCase()} `, session);
+        if (await agree(adding, ledger.refusal(logNumber))) {
+          const {entry, figures} = await adding;
+          ledger.entries.push({...session, logNumber, id: entry.id});
+          expect(figures).toEqual(await logs.sessionFigures(session));
+        }
+      },
+      undo: async () =>
+        removeEntry(ledger.entries.at(-1), (await logs.listEntries({}, {limit: 1}))[0]?.id),
+      remove: () => removeEntry(oneOf(ledger.entries)),
+      async edit() {
+        const entry = oneOf(ledger.entries);
+        const logNumber = oneOf([entry?.logNumber ?? '', someLog()]);
+        const header = await someHeader();
+        const editing = logs.editEntry(entry?.id ?? 'gone', {logNumber, header, note: ''});
+        if (await agree(editing, entry ? ledger.refusal(logNumber, entry) : 'entry-not-found')) {
+          Object.assign(entry, header, {logNumber});
+        }
+      },
+      rename(id = oneOf([...ledger.names.keys()]), name = oneOf(NAMES)) {
+        return agree(parties.rename(id, name), ledger.rename(id, name));
+      },
+      removeParty: (id = oneOf([...ledger.names.keys()])) =>
+        agree(parties.remove(id), ledger.removeParty(id)),
+      clear: () => agree(logs.clearAll(), ledger.clear()),
+    };
+    const bag = Object.entries(WEIGHTS).flatMap(([name, weight]) =>
+      Array(weight).fill(operations[name]),
+    );
+
+    const compare = async () => {
+      const overview = await logs.overview();
+      const figures = await logs.sessionFigures(session);
+      const groupBy = oneOf(PARTY_KINDS);
+      const from = oneOf([undefined, ...DATES]);
+      const recap = await logs.recap(groupBy, {from});
+      const inRange = entry => entry.date >= (from ?? '');
+      const groupIds = new Set(ledger.entries.filter(inRange).map(entry => entry[groupBy].id));
+
+      expect({
+        entries: sqlite.db.selectValues(
+          'SELECT m.logNumber FROM LoadEntry JOIN MasterLog m ON m.id = masterLogId ORDER BY position',
+        ),
+        home: [overview.logCount, shown(overview.loaded)],
+        session: [shown(figures.session), shown(figures.unit)],
+        groups: recap.groups.map(group => `${group.party.name} ${shown(group)}`).sort(),
+        grandTotal: shown(recap.total),
+      }).toEqual({
+        entries: [...new Set(ledger.entries.map(entry => entry.logNumber))],
+        home: [ledger.logs.size, ledger.figures()],
+        session: [
+          ledger.figures(
+            entry =>
+              entry.date === session.date &&
+              PARTY_KINDS.every(kind => entry[kind].id === session[kind].id),
+          ),
+          ledger.figures(entry => entry.unit.id === session.unit.id),
+        ],
+        groups: [...groupIds]
+          .map(
+            id =>
+              `${ledger.names.get(id).name} ${ledger.figures(entry => inRange(entry) && entry[groupBy].id === id)}`,
+          )
+          .sort(),
+        grandTotal: ledger.figures(inRange),
+      });
+    };
+
+    for (let step = 0; step < OPERATIONS_PER_SEED; step++) {
+      if (
+        !session ||
+        below(10) === 0 ||
+        !PARTY_KINDS.every(kind => ledger.names.has(session[kind].id))
+      ) {
+        session = await someHeader();
+      }
+      await oneOf(bag)();
+      await compare();
+    }
+    expect([...outcomes]).toEqual(
+      expect.arrayContaining([
+        undefined,
+        'already-loaded',
+        'log-not-found',
+        'name-taken',
+        'party-in-use',
+      ]),
+    );
+  },
+);

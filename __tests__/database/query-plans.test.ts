@@ -1,0 +1,54 @@
+import {sessionFilter} from '../../models/session';
+import {faultOf, manyLogs, openDatabase} from '../support/database';
+
+const plansOf = async work => {
+  const database = await openDatabase();
+  await database.importLogs(manyLogs(100));
+  const header = await database.header();
+  await database.logs.addEntry('L1', header);
+
+  const steps = [];
+  database.sqlite.intercept = (sql, params) => {
+    const plan = database.sqlite.db.selectObjects(`EXPLAIN QUERY PLAN ${sql}`, params);
+    steps.push(...plan.map(({detail}) => detail));
+  };
+  await work(database.logs, header);
+  return steps;
+};
+
+test.each([
+  [
+    'a keystroke',
+    logs => logs.suggest('L1', 10),
+    'MasterLog_logNumber (logNumber>? AND logNumber<?)',
+  ],
+  [
+    'an Add',
+    (logs, header) => logs.addEntry('L2', header),
+    'COVERING INDEX LoadEntry_session (unitId=? AND date=? AND routeId=?',
+  ],
+  [
+    'a refused Add',
+    (logs, header) => faultOf(logs.addEntry('L1', header)),
+    'LoadEntry_masterLogId (masterLogId=?)',
+  ],
+  [
+    'the unit’s total',
+    (logs, header) => logs.sessionFigures(header),
+    'COVERING INDEX LoadEntry_session (unitId=?)',
+  ],
+  [
+    'the session’s latest entries',
+    (logs, header) => logs.listEntries(sessionFilter(header), {limit: 20}),
+    'LoadEntry_session',
+  ],
+  ['planning an import', logs => logs.storedVolumes(['L1']), 'MasterLog_logNumber (logNumber=?)'],
+])('%s scans no table', async (_, work, index) => {
+  const steps = await plansOf(work);
+  expect(steps.filter(step => /^SCAN (?!json_each)/.test(step))).toEqual([]);
+  expect(steps).toContainEqual(expect.stringContaining(index));
+});
+
+test('suggestions come in order without a sort', async () => {
+  expect((await plansOf(logs => logs.suggest('L', 10))).join()).not.toContain('TEMP B-TREE');
+});

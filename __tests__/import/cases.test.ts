@@ -1,0 +1,13 @@
+import {readFileSync} from 'node:fs';
+import expected from '../fixtures/lists/expected.json';
+import {fixture, inspect} from '../support/lists';
+
+test.each(Object.entries(expected))('%s', async (name, {shows: _shows, columns, ...result}) => {
+  const letters = {logNumber: columns?.log, volume: columns?.volume};
+  expect(await inspect(fixture(name), letters)).toMatchObject(result);
+});
+
+test.each(['log-list.csv', 'office-form.xlsx'])('the sample %s has 300 logs', async name => {
+  const {logs, totalM3} = await inspect(new Uint8Array(readFileSync(`samples/${name}`)));
+  expect([logs.length, totalM3]).toEqual([300, '1391.10']);
+});

@@ -1,0 +1,137 @@
+import {utils, write} from '@e965/xlsx';
+import fc from 'fast-check';
+import {zipSync} from 'fflate';
+import {inventTable, saveAs} from '../../scripts/support/invented-list';
+import {cellsBySheetJs, plainCells} from '../../scripts/support/plain-cells';
+import {readSheet} from '../../services/parsing/read-sheet';
+import {inspect, toBytes, volumesOf, workbook} from '../support/lists';
+import {HEADER_ROW, logRow, xlsxOf} from '../support/xlsx-parts';
+
+const DAMAGED = {error: 'unreadable', cause: 'damaged'};
+
+test('the XLSX reader agrees with SheetJS cell for cell', async () => {
+  const number = fc.double({noNaN: true, min: -1e12, max: 1e12}).map(value => value + 0);
+  const cell = fc.oneof(
+    fc.constant(null),
+    fc.boolean(),
+    number,
+    fc.string({unit: fc.constantFrom(...'aZ0 <>&"\'\n\té木🌲')}),
+    fc.record({
+      t: fc.constant('n'),
+      v: number,
+      z: fc.constantFrom('0000', '0.00', '0%', 'yyyy-mm-dd'),
+    }),
+  );
+  const table = fc.array(fc.array(cell, {maxLength: 30}), {maxLength: 12});
+  await fc.assert(
+    fc.asyncProperty(table, fc.boolean(), fc.boolean(), async (rows, bookSST, compression) => {
+      const bytes = workbook(rows, 'xlsx', {bookSST, compression});
+      expect(plainCells(await readSheet(bytes))).toEqual(cellsBySheetJs(bytes));
+    }),
+    {seed: 5, numRuns: 150},
+  );
+});
+
+test('and on a sheet of many slices, whose edges fall inside characters', async () => {
+  const bytes = saveAs(
+    inventTable(3000, 12, 3).map((row, i) => [...row, `木é🌲${i}`]),
+    'xlsx',
+  );
+  expect(plainCells(await readSheet(bytes))).toEqual(cellsBySheetJs(bytes));
+});
+
+test('rich text, phonetic guides, escapes, CDATA and indented XML', async () => {
+  const strings =
+    '<si>\n <r><t>LG</t></r> <r><t>-1</t></r> <rPh><t>x</t></rPh></si><si/><si><t>a_x000D_&lt;</t></si>';
+  const cells =
+    '<c t="s"><v>0</v></c><c t="s"><v>2</v></c><c><f>1+1</f><v/></c><c t="str"><v><![CDATA[&amp;]]></v></c>';
+  const sheet = await readSheet(
+    xlsxOf(`<sheetData>\n<row r="3">\n${cells}</row></sheetData>`, {strings}),
+  );
+  expect(sheet).toMatchObject({name: 'A & B', rows: [{number: 3}]});
+  expect([...sheet.rows[0].cells]).toEqual(['LG-1', 'a\r<', undefined, '&amp;']);
+});
+
+test('one changed digit inside an XLSX is caught by its checksum', async () => {
+  const bytes = xlsxOf(HEADER_ROW + logRow('A1', 1.777), {level: 0});
+  expect(volumesOf(await inspect(bytes))).toEqual({A1: '1.7770'});
+  bytes[Buffer.from(bytes).indexOf('1.777')] += 1;
+  expect(await inspect(bytes)).toEqual(DAMAGED);
+});
+
+test.each(['xlsx', 'xls', 'xlml', 'html'])(
+  'a cut-off %s file never gives part of its list',
+  async format => {
+    const bytes = workbook(inventTable(200, 5, 1), format, {
+      type: format === 'html' ? 'buffer' : 'array',
+    });
+    const whole = await inspect(bytes);
+    expect(whole.logs).toHaveLength(200);
+    for (let length = 100; length < bytes.length; length += Math.ceil(bytes.length / 60)) {
+      expect([whole, DAMAGED]).toContainEqual(await inspect(bytes.slice(0, length)));
+    }
+  },
+);
+
+describe('an XLS that SheetJS would read for ever', () => {
+  const whole = () => workbook(inventTable(200, 5, 1), 'xls');
+
+  test('with a sector chain that loops', async () => {
+    const bytes = whole();
+    const file = new DataView(bytes.buffer);
+    const fat = 512 * (1 + file.getInt32(76, true));
+    file.setInt32(fat + 4 * 12, 10, true);
+    expect(await inspect(bytes)).toEqual(DAMAGED);
+  });
+
+  test('with a number record turned into a formula', async () => {
+    const bytes = whole();
+    bytes.set([0x06, 0x00], Buffer.from(bytes).indexOf(Buffer.from([0x03, 0x02, 14, 0])));
+    expect(await inspect(bytes)).toEqual(DAMAGED);
+  });
+});
+
+test.each(['xls', 'biff5', 'xlsx', 'xlml'])(
+  '%s: the first visible sheet, and a count of the others',
+  async bookType => {
+    const book = utils.book_new();
+    for (const [index, name] of ['Old', 'Pond', 'Yard', 'Secret'].entries()) {
+      const table = [
+        ['Tag', 'Vol'],
+        [`${name}1`, {t: 'n', v: 1.5, f: '1+0.5'}],
+      ];
+      utils.book_append_sheet(book, utils.aoa_to_sheet(table), name);
+      utils.book_set_sheet_visibility(book, index, [1, 0, 0, 2][index]);
+    }
+    const result = await inspect(new Uint8Array(write(book, {type: 'array', bookType})));
+    expect([result.sheet, result.otherSheets, volumesOf(result)]).toEqual([
+      'Pond',
+      1,
+      {POND1: '1.5000'},
+    ]);
+  },
+);
+
+test.each(['biff2', 'biff3', 'biff4'])('%s, which has no container, is read', async format => {
+  expect(
+    volumesOf(
+      await inspect(
+        workbook(
+          [
+            ['Tag', 'Vol'],
+            ['A1', 1.5],
+          ],
+          format,
+        ),
+      ),
+    ),
+  ).toEqual({A1: '1.5000'});
+});
+
+test.each([
+  ['another zip archive', zipSync({'notes.txt': toBytes('Tag,Vol')})],
+  ['OpenDocument', workbook([['Tag', 'Vol']], 'ods')],
+  ['XLSB', workbook([['Tag', 'Vol']], 'xlsb')],
+])('%s is not a list', async (_, bytes) => {
+  expect(await inspect(bytes)).toEqual({error: 'unreadable', cause: 'not-a-list'});
+});

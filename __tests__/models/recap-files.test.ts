@@ -1,0 +1,72 @@
+import {csvParseRows} from 'd3-dsv';
+import {summaryWords} from '../../components/recap/summary-words';
+import {recapFiles} from '../../models/recap-files';
+import '../../translation';
+import {openDatabase} from '../support/database';
+import {inspect, volumesOf} from '../support/lists';
+
+const exportOf = async (entries, groupBy = 'unit', range = {}) => {
+  const {logs, importLogs, header} = await openDatabase();
+  await importLogs(Object.fromEntries(entries.map(([logNumber, volume]) => [logNumber, volume])));
+  for (const [logNumber, , names] of entries) {
+    await logs.addEntry(logNumber, await header(names));
+  }
+  const read = await logs.recapWithEntries(groupBy, range);
+  return recapFiles(read.recap, read.entries, summaryWords(read.recap));
+};
+
+test('the CSV has a byte-order mark, CRLF, four decimals and no total row', async () => {
+  const {csv} = await exportOf([['007', 12_340]]);
+  expect(csv).toEqual({
+    name: 'recap-by-unit-all-dates.csv',
+    text: '\uFEFFlogNumber,volumeM3,date,route,driver,captain,unit\r\n007,1.2340,2027-01-06,Km 12,Budi,Hasan,BG Sinar 8\r\n',
+  });
+});
+
+test('names stay text', async () => {
+  const drivers = ['=1+1', 'Budi, "Jr."', '@SUM(A1)', '+62 81', '-5', 'a;=1+1'];
+  const {csv} = await exportOf(drivers.map((driver, i) => [`L${i}`, 1, {driver}]));
+  expect(
+    csvParseRows(csv.text)
+      .slice(1)
+      .map(row => row[4]),
+  ).toEqual(["'=1+1", 'Budi, "Jr."', "'@SUM(A1)", "'+62 81", '-5', 'a;=1+1']);
+  expect(csv.text).toContain('"a;=1+1"');
+});
+
+test('the CSV imports back with the same logs, volumes and total', async () => {
+  const logs = {'007': 10_050, '=A1': 26_750, '-B 2': 1, 'C,"3"': 999_999, 'É;4': 0};
+  const {csv, summary} = await exportOf(
+    Object.entries(logs).map(log => [...log, {driver: 'Budi, "Jr."'}]),
+  );
+  const imported = await inspect(csv.text);
+  expect(volumesOf(imported)).toEqual({
+    '007': '1.0050',
+    '=A1': '2.6750',
+    '-B 2': '0.0001',
+    'C,"3"': '99.9999',
+    'É;4': '0.0000',
+  });
+  expect(summary.text).toContain(`Grand total: 5 logs, ${imported.totalM3} m³`);
+});
+
+test('the summary names its grouping and range, and explains a rounding gap', async () => {
+  const entries = [
+    ['A1', 10_050, {driver: 'Budi', date: '2027-01-05'}],
+    ['A2', 10_050, {driver: 'agus', date: '2027-01-06'}],
+    ['A3', 50_000, {driver: 'agus', date: '2027-01-07'}],
+  ];
+  const {summary} = await exportOf(entries, 'driver', {from: '2027-01-05', to: '2027-01-06'});
+  expect(summary).toEqual({
+    name: 'recap-by-driver-from-2027-01-05-to-2027-01-06.txt',
+    text: `Cargo recap by driver
+2027-01-05 to 2027-01-06
+
+• agus: 1 log, 1.01 m³
+• Budi: 1 log, 1.01 m³
+
+Grand total: 2 logs, 2.01 m³
+Totals use unrounded volumes.
+`,
+  });
+});

@@ -1,0 +1,74 @@
+import {openRepositories} from '../../services/database';
+import {wasmConnection} from '../../scripts/support/wasm-connection';
+
+const TABLES = ['MasterLog', 'ImportBatch', 'LoadEntry', 'Party', 'Preferences'];
+
+/** Real SQLite in memory. `intercept` sees each statement first, and may throw or delay it. */
+export const createSqlite = (file = ':memory:') => {
+  const db = new sqlite3.oo1.DB(file);
+  const real = wasmConnection(db);
+  const sqlite = {
+    db,
+    intercept: null,
+    execute: async (sql, params = []) => {
+      await sqlite.intercept?.(sql, params);
+      return real.execute(sql, params);
+    },
+    // The data stays, as a file's would.
+    close: async () => {},
+    /** The next statement that matches fails. */
+    failNext: (pattern, message = 'disk I/O error') => {
+      sqlite.intercept = sql => {
+        if (pattern.test(sql)) {
+          sqlite.intercept = null;
+          throw new Error(message);
+        }
+      };
+    },
+    dump: () => JSON.stringify(TABLES.map(table => db.selectArrays(`SELECT * FROM ${table}`))),
+  };
+  return sqlite;
+};
+
+export const toLogs = volumes =>
+  Object.entries(volumes).map(([logNumber, volume]) => ({
+    logNumber,
+    volume,
+    species: null,
+    lengthCm: null,
+    diameterCm: null,
+  }));
+
+/** `{L1: 10001, L2: 10002, …}` */
+export const manyLogs = (count, prefix = 'L') =>
+  Object.fromEntries(Array.from({length: count}, (_, i) => [`${prefix}${i + 1}`, 10_001 + i]));
+
+export const openDatabase = async (sqlite = createSqlite()) => {
+  const repos = await openRepositories(async () => sqlite);
+  return {
+    ...repos,
+    sqlite,
+    importLogs: (volumes, mode = 'add') =>
+      repos.logs.importLogs({
+        fileName: 'list.csv',
+        mode,
+        logs: toLogs(volumes),
+        skipped: 0,
+        invalid: 0,
+      }),
+    header: async ({date = '2027-01-06', ...names} = {}) => {
+      const header = {date};
+      const all = {route: 'Km 12', driver: 'Budi', captain: 'Hasan', unit: 'BG Sinar 8', ...names};
+      for (const [kind, name] of Object.entries(all)) {
+        header[kind] = await repos.parties.findOrCreate(kind, name);
+      }
+      return header;
+    },
+  };
+};
+
+export const faultOf = promise =>
+  promise.then(
+    () => undefined,
+    error => error.fault ?? error,
+  );
