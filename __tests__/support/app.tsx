@@ -91,9 +91,9 @@ export const deliverEvents = async () => {
     submitEditing: props.onSubmitEditing,
   };
   await act(async () =>
-    nativeInput.events
-      .splice(0)
-      .forEach(([name, nativeEvent]) => void handlers[name]({nativeEvent})),
+    nativeInput.events.splice(0).forEach(([name, nativeEvent]) => {
+      handlers[name]({nativeEvent});
+    }),
   );
 };
 

@@ -27,6 +27,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.page,
   },
   title: {paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4},
+  footer: {borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline},
   actions: {justifyContent: 'flex-end'},
 }));
 
@@ -47,7 +48,7 @@ export const AppDialog = ({title, error, onDismiss, actions, children}: Props) =
           </AppText>
           {children}
         </ScrollView>
-        <View style={layout.block}>
+        <View style={[layout.block, styles.footer]}>
           <Notice kind="error" text={error} />
           <View style={[layout.wrap, styles.actions]}>
             <ActionButton kind="plain" label={t('common.cancel')} onPress={onDismiss} />

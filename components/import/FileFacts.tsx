@@ -11,7 +11,6 @@ import type {ListFile} from './use-list-file';
 
 const useStyles = themedStyles(colors => ({
   panel: {backgroundColor: colors.panel},
-  name: {flexBasis: 150},
 }));
 
 /** Which file and sheet this is, and what of it is not read. */
@@ -28,7 +27,7 @@ export const FileFacts = ({
   return (
     <View style={[layout.block, styles.panel]}>
       <View style={layout.wrap}>
-        <View style={[layout.grow, styles.name]}>
+        <View style={layout.grow}>
           <AppText size="title">{name}</AppText>
           {!!list.sheetName && (
             <AppText tone="muted">{t('import.sheet', {name: list.sheetName})}</AppText>

@@ -20,7 +20,7 @@ export const ImportSummary = ({fileName, plan, onDone}: Props) => {
         <View style={layout.block}>
           <View style={layout.row}>
             <Icon name="check-circle" tone="success" size={32} />
-            <AppText role="alert" size="figure" tone="success" style={layout.shrink}>
+            <AppText role="alert" size="heading" tone="success" style={layout.shrink}>
               {t('import.added', {count: added.length})}
             </AppText>
           </View>

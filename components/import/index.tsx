@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import type {ImportPlan} from '../../models/log-list/import-plan';
+import {layout} from '../../stylesheets';
 import {ActionButton} from '../common/ActionButton';
 import {EmptyHint} from '../common/EmptyHint';
 import {Notice} from '../common/Notice';
@@ -38,8 +39,12 @@ export const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
   return (
     <Screen>
       <ScrollView>
+        {error && (
+          <View style={layout.block}>
+            <Notice kind="error" text={error.title} hint={error.hint} />
+          </View>
+        )}
         <EmptyHint title={t('import.intro')} hint={t('import.introHint')}>
-          <Notice kind="error" text={error?.title} hint={error?.hint} />
           {reading ? (
             <Working
               label={t('import.reading', {file: reading.name})}

@@ -16,7 +16,9 @@ type Props = {
 
 const useStyles = themedStyles(colors => ({
   input: {
-    flex: 1,
+    // With large text, Add moves under the field instead of squeezing it.
+    flexBasis: 200,
+    flexGrow: 100,
     minWidth: 0,
     minHeight: TARGET,
     paddingHorizontal: 12,
@@ -28,7 +30,7 @@ const useStyles = themedStyles(colors => ({
     fontFamily: fonts.bold,
     fontSize: 22,
   },
-  add: {minWidth: 84},
+  add: {minWidth: 84, flexGrow: 1},
   hidden: {display: 'none'},
 }));
 
@@ -40,7 +42,7 @@ export const NumberEntry = ({onSubmit, focusKey, children}: Props) => {
 
   return (
     <>
-      <View style={[layout.row, layout.gutters]}>
+      <View style={[layout.wrap, layout.gutters]}>
         <TextInput
           ref={input}
           {...handlers}

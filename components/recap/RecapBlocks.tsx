@@ -31,10 +31,10 @@ const useStyles = themedStyles(colors => ({
   number: {minWidth: '25%', maxWidth: '100%', paddingRight: 10, paddingVertical: 2},
 }));
 
-type Props = {groups: RecapGroup[]; header: ReactElement; empty?: ReactElement};
+type Props = {groups: RecapGroup[]; header: ReactElement; footer?: ReactElement};
 
 /** Cut into short items, so that a group of 50,000 logs opens at once. */
-export const RecapBlocks = ({groups, header, empty}: Props) => {
+export const RecapBlocks = ({groups, header, footer}: Props) => {
   const styles = useStyles();
   const items = useMemo(() => groups.flatMap(itemsOf), [groups]);
 
@@ -67,7 +67,7 @@ export const RecapBlocks = ({groups, header, empty}: Props) => {
       initialNumToRender={8}
       windowSize={5}
       ListHeaderComponent={header}
-      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
     />
   );
 };

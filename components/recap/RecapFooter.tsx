@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {ExportOutcome} from '../../models/device';
 import type {Recap} from '../../models/entities';
-import {recapFiles, shownVolumesAddUp} from '../../models/recap-files';
+import {recapFiles} from '../../models/recap-files';
 import {layout} from '../../stylesheets';
 import {ActionButton} from '../common/ActionButton';
 import {AppText} from '../common/AppText';
@@ -12,6 +12,9 @@ import {useServices} from '../common/services-context';
 import {TotalsLine} from '../common/TotalsLine';
 import {useWrite} from '../common/use-write';
 import {summaryWords} from './summary-words';
+
+// When they do not fit side by side, Export is the upper one.
+const styles = StyleSheet.create({buttons: {flexWrap: 'wrap-reverse'}});
 
 /** The grand total, and the export of what it covers. */
 export const RecapFooter = ({recap}: {recap: Recap}) => {
@@ -38,18 +41,13 @@ export const RecapFooter = ({recap}: {recap: Recap}) => {
           {t('recap.grandTotal')}
         </AppText>
         <TotalsLine totals={recap.total} countID="recap-count" volumeID="recap-total" />
-        {!shownVolumesAddUp(recap) && (
-          <AppText size="small" tone="muted" style={layout.centredText}>
-            {t('recap.roundingNote')}
-          </AppText>
-        )}
       </View>
       <Notice kind="error" text={error} />
       {outcome?.status === 'saved' && <Notice kind="success" text={t('recap.saved')} />}
       {outcome?.status === 'kept' && (
         <Notice kind="info" text={t('recap.kept', {folder: outcome.folder})} />
       )}
-      <View style={layout.wrap}>
+      <View style={[layout.wrap, styles.buttons]}>
         <ActionButton kind="outlined" label={t('recap.saveToDevice')} {...exportButton('save')} />
         <ActionButton icon="export-variant" label={t('recap.export')} {...exportButton('share')} />
       </View>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isReversed} from '../../models/day';
 import {PARTY_KINDS, type DateRange, type PartyKind} from '../../models/entities';
+import {shownVolumesAddUp} from '../../models/recap-files';
 import {layout} from '../../stylesheets';
 import {AppText} from '../common/AppText';
 import {Choices} from '../common/Choices';
@@ -53,19 +54,23 @@ export const RecapScreen = () => {
       {isRefused && <Notice kind="error" text={t('recap.reversed')} />}
     </View>
   );
-  const empty = recap ? (
-    <EmptyHint title={t('common.noEntries')} hint={t('common.noEntriesHint')} />
-  ) : (
-    <ReadStatus {...status} />
-  );
+  const belowBlocks = () => {
+    if (!recap) {
+      return isRefused ? undefined : <ReadStatus {...status} />;
+    }
+    if (recap.groups.length === 0) {
+      return <EmptyHint title={t('common.noEntries')} hint={t('common.noEntriesHint')} />;
+    }
+    return shownVolumesAddUp(recap) ? undefined : (
+      <AppText tone="muted" style={layout.block}>
+        {t('recap.roundingNote')}
+      </AppText>
+    );
+  };
 
   return (
     <Screen footer={recap && <RecapFooter recap={recap} />}>
-      <RecapBlocks
-        groups={recap?.groups ?? []}
-        header={choices}
-        empty={isRefused ? undefined : empty}
-      />
+      <RecapBlocks groups={recap?.groups ?? []} header={choices} footer={belowBlocks()} />
     </Screen>
   );
 };

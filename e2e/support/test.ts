@@ -19,7 +19,7 @@ export const range = (from, to) => Array.from({length: to - from + 1}, (_, i) =>
 
 /** Every test also fails on an uncaught error, or on a request that leaves the app's origin. */
 export const test = base.extend({
-  clerk: async ({page, context, baseURL}, use) => {
+  clerk: async ({page, context, baseURL}, provide) => {
     const faults = [];
     page.on('pageerror', error => faults.push(error.message));
     context.on(
@@ -27,7 +27,7 @@ export const test = base.extend({
       request => new URL(request.url()).origin === baseURL || faults.push(request.url()),
     );
     await page.goto('/');
-    await use(clerkAt(page));
+    await provide(clerkAt(page));
     expect(faults).toEqual([]);
   },
 });
