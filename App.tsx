@@ -1,5 +1,5 @@
 import {NavigationContainer} from '@react-navigation/native';
-import {KeyboardAvoidingView, StatusBar} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Screens} from './components';
@@ -23,8 +23,6 @@ const App = () => {
   const themes = libraryThemes[useScheme()];
   return (
     <SafeAreaProvider>
-      {/* The header is sky blue in both themes. */}
-      <StatusBar barStyle="dark-content" />
       {/* Around Paper's portal too, so that dialogs also make room for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={useStyles().page}>
         <ServicesGate open={openServices}>

@@ -23,6 +23,8 @@ const screenOptions: NativeStackNavigationOptions = {
   // Its menu could leave a screen that is asking about unsaved changes.
   headerBackButtonMenuEnabled: false,
   headerShadowVisible: false,
+  // The header is sky blue in both themes.
+  statusBarStyle: 'dark',
 };
 
 const homeTitle = () => <HomeTitle />;

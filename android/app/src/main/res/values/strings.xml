@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">TimberLogInventory</string>
+    <string name="app_name">Timber Log Inventory</string>
+    <string name="launcher_name">Timber Log</string>
 </resources>

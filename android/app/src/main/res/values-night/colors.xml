@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#090909</color>
+</resources>

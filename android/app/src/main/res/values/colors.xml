@@ -1,0 +1,4 @@
+<resources>
+    <color name="brand">#3fb9f2</color>
+    <color name="page">#ffffff</color>
+</resources>
