@@ -1,6 +1,7 @@
 import {CancelledError} from '../../models/errors';
 import {checkRows} from '../../models/log-list/check-rows';
 import {suggestMapping} from '../../models/log-list/mapping';
+import {inventTable, saveAs} from '../../scripts/support/invented-list';
 import {createFileParser} from '../../services/parsing/file-parser';
 import {faultOf} from '../support/database';
 import {inspect, parse, volumesOf} from '../support/lists';
@@ -59,6 +60,7 @@ test('a sheet that claims a million rows and 16,384 columns is read', async () =
 });
 
 describe.each([
+  ['reading an XLS', task => parse(saveAs(inventTable(5000, 5, 1), 'xls'), task)],
   [
     'reading an XLSX',
     task => parse(xlsxOf(HEADER_ROW + rows(5000, i => logRow(`A${i}`, 1))), task),

@@ -9,7 +9,7 @@ import {HEADER_ROW, logRow, xlsxOf} from '../support/xlsx-parts';
 
 const DAMAGED = {error: 'unreadable', cause: 'damaged'};
 
-test('the XLSX reader agrees with SheetJS cell for cell', async () => {
+test.each(['xlsx', 'xls'])('the %s reader agrees with SheetJS cell for cell', async format => {
   const number = fc.double({noNaN: true, min: -1e12, max: 1e12}).map(value => value + 0);
   const cell = fc.oneof(
     fc.constant(null),
@@ -25,17 +25,17 @@ test('the XLSX reader agrees with SheetJS cell for cell', async () => {
   const table = fc.array(fc.array(cell, {maxLength: 30}), {maxLength: 12});
   await fc.assert(
     fc.asyncProperty(table, fc.boolean(), fc.boolean(), async (rows, bookSST, compression) => {
-      const bytes = workbook(rows, 'xlsx', {bookSST, compression});
+      const bytes = workbook(rows, format, {bookSST, compression});
       expect(plainCells(await readSheet(bytes))).toEqual(cellsBySheetJs(bytes));
     }),
     {seed: 5, numRuns: 150},
   );
 });
 
-test('and on a sheet of many slices, whose edges fall inside characters', async () => {
+test.each(['xlsx', 'xls'])('and on a long %s, whose pieces end inside characters', async format => {
   const bytes = saveAs(
     inventTable(3000, 12, 3).map((row, i) => [...row, `木é🌲${i}`]),
-    'xlsx',
+    format,
   );
   expect(plainCells(await readSheet(bytes))).toEqual(cellsBySheetJs(bytes));
 });
@@ -51,6 +51,26 @@ test('rich text, phonetic guides, escapes, CDATA and indented XML', async () => 
   expect(sheet).toMatchObject({name: 'A & B', rows: [{number: 3}]});
   expect([...sheet.rows[0].cells]).toEqual(['LG-1', 'a\r<', undefined, '&amp;']);
 });
+
+test.each(['', '\n'])(
+  'plain rows skip the XML parser and others do not, with one result (%j)',
+  async gap => {
+    const row = r =>
+      `<row r="${r}" spans="1:6"><c r="A${r}" t="inlineStr"><is><t>a&amp;${r}</t></is></c>${gap}` +
+      `<c r="B${r}" s="1"/><c r="C${r}" s="0" t="s"><v>1</v></c><c r="D${r}"><f t="shared" si="0"/><v>1.5</v></c>` +
+      `<c r="E${r}" t="str"><f>IF(A1&gt;0,"x")</f><v>x</v></c><c r="AA${r}" t="e"><v>#N/A</v></c><c r="AB${r}"><f>A1</f></c></row>`;
+    const strings = '<si><t>0</t></si><si><t xml:space="preserve"> &lt;1 </t></si>';
+    const cells = plainCells(await readSheet(xlsxOf([1, 2, 3].map(row).join(''), {strings})));
+    const expected = r => ({
+      [`A${r}`]: `a&${r}`,
+      [`C${r}`]: ' <1 ',
+      [`D${r}`]: 1.5,
+      [`E${r}`]: 'x',
+      [`AA${r}`]: '#N/A',
+    });
+    expect(cells).toEqual({...expected(1), ...expected(2), ...expected(3)});
+  },
+);
 
 test('one changed digit inside an XLSX is caught by its checksum', async () => {
   const bytes = xlsxOf(HEADER_ROW + logRow('A1', 1.777), {level: 0});
@@ -73,7 +93,7 @@ test.each(['xlsx', 'xls', 'xlml', 'html'])(
   },
 );
 
-describe('an XLS that SheetJS would read for ever', () => {
+describe('an XLS is damaged', () => {
   const whole = () => workbook(inventTable(200, 5, 1), 'xls');
 
   test('with a sector chain that loops', async () => {
@@ -84,9 +104,9 @@ describe('an XLS that SheetJS would read for ever', () => {
     expect(await inspect(bytes)).toEqual(DAMAGED);
   });
 
-  test('with a number record turned into a formula', async () => {
+  test('with a record of the wrong length', async () => {
     const bytes = whole();
-    bytes.set([0x06, 0x00], Buffer.from(bytes).indexOf(Buffer.from([0x03, 0x02, 14, 0])));
+    bytes.set([0x03, 0x02, 9, 0], Buffer.from(bytes).indexOf(Buffer.from([0x03, 0x02, 14, 0])));
     expect(await inspect(bytes)).toEqual(DAMAGED);
   });
 });

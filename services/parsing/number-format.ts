@@ -1,5 +1,8 @@
 import {format, get_table, is_date} from 'ssf';
-import type {NumberFormat} from '../../models/log-list/sheet';
+import type {Cell, NumberFormat} from '../../models/log-list/sheet';
+
+/** What a workbook's cells refer to by index: shared strings, and each style's number format. */
+export type Lookups = {strings: string[]; formats: (NumberFormat | undefined)[]};
 
 // Built-in East Asian and Thai date formats, which a file names by id alone.
 const isLocalDateId = (id: number) =>
@@ -23,3 +26,6 @@ export const numberFormat = (code = 'General', date1904 = false): NumberFormat |
   };
   return {isDate: is_date(code), show};
 };
+
+export const numberCell = (value: number, cellFormat: NumberFormat | undefined): Cell =>
+  cellFormat ? {value, format: cellFormat} : value;

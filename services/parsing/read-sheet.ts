@@ -3,7 +3,8 @@ import {CancelledError, FileError} from '../../models/errors';
 import type {Sheet} from '../../models/log-list/sheet';
 import {createPacer, type Pacer, type Task} from '../../models/task';
 import {readCsv} from './csv';
-import {readMarkup, readXls, readXlsRecords} from './xls';
+import {readWithSheetJs} from './sheetjs';
+import {readXls, readXlsRecords} from './xls';
 import {readXlsx} from './xlsx';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
@@ -21,24 +22,24 @@ const readByContent = (bytes: Uint8Array, pacer: Pacer) => {
     return readXlsx(bytes, pacer);
   }
   if (startsWith(COMPOUND_FILE)) {
-    return readXls(bytes);
+    return readXls(bytes, pacer);
   }
   if (BARE_BIFF.some(startsWith)) {
-    return readXlsRecords(bytes);
+    return readXlsRecords(bytes, pacer);
   }
   const text = legacyHookDecode(bytes);
   const opening = text.slice(0, 4096);
   if (NOT_TEXT.test(opening) || text.includes('\0')) {
     throw new FileError({code: 'unreadable', cause: 'not-a-list'});
   }
-  return MARKUP.test(opening) ? readMarkup(text) : readCsv(text);
+  return MARKUP.test(opening) ? readWithSheetJs(text.trimStart()) : readCsv(text);
 };
 
 /** Bytes to cells. The content decides the format, not the file's name. */
 export const readSheet = async (bytes: Uint8Array, task: Task = {}): Promise<Sheet> => {
   const pacer = createPacer(task);
   try {
-    // CSV and XLS block while they are parsed, so let the screen say that it is working first.
+    // A CSV blocks while it is parsed, so let the screen say that it is working first.
     await pacer.pause(0);
     const sheet = await readByContent(bytes, pacer);
     await pacer.pause(1);

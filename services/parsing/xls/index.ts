@@ -1,96 +1,45 @@
-import type {CellObject, WorkBook} from '@e965/xlsx';
 import {FileError} from '../../../models/errors';
-import {
-  MAX_COLUMNS,
-  type Cell,
-  type NumberFormat,
-  type Sheet,
-  type SheetRow,
-} from '../../../models/log-list/sheet';
-import {addRow} from '../add-row';
-import {numberFormat} from '../number-format';
+import type {Sheet} from '../../../models/log-list/sheet';
+import type {Pacer} from '../../../models/task';
+import {readWithSheetJs} from '../sheetjs';
 import {openCompoundFile} from './compound-file';
-import {keepFirstSheet} from './first-sheet';
+import {readGlobals} from './globals';
+import {createRecordReader, RECORD} from './records';
+import {readWorksheet} from './worksheet';
 
-// Only values and number formats: the rest is a third of SheetJS's time.
-const OPTIONS = {
-  dense: true,
-  raw: true,
-  cellNF: true,
-  cellText: false,
-  cellFormula: false,
-  cellHTML: false,
-};
+const EXCEL_95 = 0x500;
+const EXCEL_97 = 0x600;
 
-const ERRORS: Record<string, string> = {
-  0: '#NULL!',
-  7: '#DIV/0!',
-  15: '#VALUE!',
-  23: '#REF!',
-  29: '#NAME?',
-  36: '#NUM!',
-};
-
-const createCellReader = (date1904?: boolean) => {
-  const formats = new Map<CellObject['z'], NumberFormat | undefined>();
-  return (cell: CellObject): Cell => {
-    const {t: type, v: value = '', z: code} = cell;
-    if (type === 'n' && typeof value === 'number') {
-      if (!formats.has(code)) {
-        formats.set(code, numberFormat(code?.toString(), date1904));
-      }
-      const format = formats.get(code);
-      return format ? {value, format} : value;
-    }
-    if (type === 'e') {
-      return ERRORS[String(value)] ?? '#N/A';
-    }
-    return type === 'b' ? String(value).toUpperCase() : String(value);
-  };
-};
-
-const firstVisibleSheet = ({SheetNames, Sheets, Workbook}: WorkBook): Sheet => {
-  const [name = '', ...others] = SheetNames.filter(
-    (_, index) => !Workbook?.Sheets?.[index]?.Hidden,
-  );
-  const sheet = Sheets[name];
-  if (!sheet) {
-    throw new FileError({code: 'unreadable', cause: 'damaged'});
-  }
-  const readCell = createCellReader(Workbook?.WBProps?.date1904);
-  const rows: SheetRow[] = [];
-  sheet['!data']?.forEach((cells, index) =>
-    addRow(rows, {number: index + 1, cells: cells.map(readCell)}),
-  );
-  const merges = (sheet['!merges'] ?? []).map(({s: start, e: end}) => ({
-    top: start.r + 1,
-    left: start.c,
-    right: Math.min(end.c, MAX_COLUMNS - 1),
-  }));
-  return {name, otherSheets: others.length, separator: null, rows, merges};
-};
-
-const readWithSheetJs = async (content: Uint8Array | string) => {
-  const {read} = await import('@e965/xlsx');
-  return firstVisibleSheet(
-    read(content, {...OPTIONS, type: typeof content === 'string' ? 'string' : 'array'}),
-  );
-};
-
-/** An HTML or XML table saved as .xls. */
-export const readMarkup = (text: string) => readWithSheetJs(text.trimStart());
-
-/** A workbook's records without their container. Those of Excel 2 to 4 hold a single sheet. */
-export const readXlsRecords = async (stream: Uint8Array): Promise<Sheet> => {
-  const isExcel5OrLater = stream[1] === 0x08;
-  if (!isExcel5OrLater) {
+/**
+ * Walks the first visible sheet of a workbook's records. SheetJS parses every sheet in one block,
+ * under 1.5 times faster even when tuned, and can loop for ever on a damaged record.
+ */
+export const readXlsRecords = async (stream: Uint8Array, pacer: Pacer): Promise<Sheet> => {
+  const records = createRecordReader(stream);
+  const type = records.next();
+  const version = records.u16();
+  if (type !== RECORD.BOF || (version !== EXCEL_95 && version !== EXCEL_97)) {
     return readWithSheetJs(stream);
   }
-  const {records, otherSheets} = keepFirstSheet(stream);
-  return {...(await readWithSheetJs(records)), otherSheets};
+
+  const paced = async <Result>(steps: Generator<undefined, Result>) => {
+    let step = steps.next();
+    for (; !step.done; step = steps.next()) {
+      if (pacer.isDue()) {
+        await pacer.pause(records.position() / stream.length);
+      }
+    }
+    return step.value;
+  };
+  const globals = await paced(readGlobals(records, version === EXCEL_97));
+  // A small exporter writes one sheet alone, with no list of sheets before it.
+  const [first = {name: null, start: 0}, ...others] = globals.sheets;
+  records.seek(first.start);
+  const cells = await paced(readWorksheet(records, globals));
+  return {name: first.name, otherSheets: others.length, separator: null, ...cells};
 };
 
-export const readXls = (bytes: Uint8Array) => {
+export const readXls = (bytes: Uint8Array, pacer: Pacer) => {
   const streams = openCompoundFile(bytes);
   const readWorkbook = streams.get('workbook') ?? streams.get('book');
   if (!readWorkbook) {
@@ -105,5 +54,5 @@ export const readXls = (bytes: Uint8Array) => {
   if (stream[0] !== 0x09) {
     throw new FileError({code: 'unreadable', cause: 'damaged'});
   }
-  return readXlsRecords(stream);
+  return readXlsRecords(stream, pacer);
 };

@@ -2,10 +2,11 @@ import type {Attributes} from 'saxen';
 import {FileError} from '../../../models/errors';
 import {MAX_UNPACKED_BYTES, type Sheet} from '../../../models/log-list/sheet';
 import type {Pacer} from '../../../models/task';
+import type {Lookups} from '../number-format';
 import {decodeText, stringVisitor} from './strings';
 import {stylesVisitor} from './styles';
 import {walkXml, type XmlVisitor} from './walk-xml';
-import {worksheetVisitor, type Lookups} from './worksheet';
+import {worksheetVisitor} from './worksheet';
 import {listZip} from './zip';
 
 const folderOf = (path: string) => path.slice(0, path.lastIndexOf('/') + 1);

@@ -11,12 +11,25 @@ const unescape = (text: string) =>
 
 export const decodeText = (raw: string) => unescape(decode(raw));
 
+const PLAIN_STRING = /<si><t(?: xml:space="preserve")?>([^<]*)<\/t>(?=<\/si>)/y;
+
 /** Joins the runs of each shared or inline string, leaving out phonetic guides. */
 export const stringVisitor = (onString: (text: string) => void): Required<XmlVisitor> => {
   let raw = '';
   let inText = false;
   let inPhonetic = false;
   return {
+    shortcut: {
+      endTag: '</si>',
+      read: (xml, start) => {
+        PLAIN_STRING.lastIndex = start;
+        const text = PLAIN_STRING.exec(xml)?.[1];
+        if (text !== undefined) {
+          onString(decodeText(text));
+        }
+        return text !== undefined;
+      },
+    },
     open: name => {
       inPhonetic ||= name === 'rPh';
       inText = name === 't' && !inPhonetic;

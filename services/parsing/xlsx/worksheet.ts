@@ -5,17 +5,24 @@ import {
   MAX_CELLS,
   MAX_COLUMNS,
   type Cell,
-  type NumberFormat,
   type Sheet,
   type SheetRow,
 } from '../../../models/log-list/sheet';
 import {addRow} from '../add-row';
+import {numberCell, type Lookups} from '../number-format';
 import {decodeText, stringVisitor} from './strings';
 import type {XmlVisitor} from './walk-xml';
 
-export type Lookups = {strings: string[]; formats: (NumberFormat | undefined)[]};
+const PLAIN_ROW = /<row r="(\d+)"[^>/]*>/y;
+const PLAIN_CELL =
+  /<c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="(\w+)")?(?:\/>|>(?:<f[^<]*(?:<\/f>)?)?(?:<v>([^<]*)<\/v>|<is><t>([^<]*)<\/t><\/is>)?<\/c>)/y;
 
-const toCell = (raw: string, {t: type, s: style}: Attributes, lookups: Lookups): Cell => {
+const toCell = (
+  raw: string,
+  type: string | undefined,
+  style: string | undefined,
+  lookups: Lookups,
+): Cell => {
   switch (type) {
     case 's':
       return lookups.strings[+raw] ?? '#REF!';
@@ -26,7 +33,7 @@ const toCell = (raw: string, {t: type, s: style}: Attributes, lookups: Lookups):
       if (Number.isNaN(value) || (value === 0 && raw.trim() === '')) {
         return decodeText(raw);
       }
-      return format ? {value, format} : value;
+      return numberCell(value, format);
     }
     case 'b':
       return raw === '1' || raw === 'true' ? 'TRUE' : 'FALSE';
@@ -66,7 +73,31 @@ export const worksheetVisitor = ({rows, merges}: Sheet, lookups: Lookups): XmlVi
   };
   const inlineString = stringVisitor(put);
 
+  const readPlainRow = (xml: string, start: number, end: number) => {
+    PLAIN_ROW.lastIndex = start;
+    const opening = PLAIN_ROW.exec(xml);
+    if (!opening) {
+      return false;
+    }
+    row = {number: Number(opening[1]), cells: []};
+    PLAIN_CELL.lastIndex = PLAIN_ROW.lastIndex;
+    while (PLAIN_CELL.lastIndex < end) {
+      const cell = PLAIN_CELL.exec(xml);
+      if (!cell) {
+        return false;
+      }
+      const value = cell[4] ?? cell[5];
+      if (value) {
+        column = columnIndex(cell[1] ?? '');
+        put(toCell(value, cell[3], cell[2], lookups));
+      }
+    }
+    addRow(rows, row);
+    return true;
+  };
+
   return {
+    shortcut: {endTag: '</row>', read: readPlainRow},
     open: (name, attributes) => {
       if (name === 'c') {
         cellAttributes = attributes();
@@ -96,7 +127,7 @@ export const worksheetVisitor = ({rows, merges}: Sheet, lookups: Lookups): XmlVi
       if (inValue) {
         inValue = false;
         if (raw !== '') {
-          put(toCell(raw, cellAttributes, lookups));
+          put(toCell(raw, cellAttributes.t, cellAttributes.s, lookups));
         }
       } else if (inInlineString) {
         inInlineString = name !== 'is';

@@ -1,16 +1,17 @@
 import {buf as crc32} from 'crc-32';
-import {Inflate} from 'fflate';
+import {Inflate} from 'pako';
 
 export type ZipEntry = {packed: Uint8Array; isDeflated: boolean; size: number; checksum: number};
 
 const END_OF_DIRECTORY = 0x06054b50;
 const SEE_ZIP64 = 0xffffffff;
 // Small, since 1 KB can unpack to 1 MB.
-const PACKED_CHUNK = 4096;
+const PACKED_CHUNK = 2048;
+const PIECE_BYTES = 32_768;
 
 /**
- * The entries by lower-case name, from the archive's directory. fflate streams only by scanning
- * for signatures, which can misfire, and it checks no checksums. A bad offset throws a RangeError.
+ * The entries by lower-case name, from the archive's directory. The zip libraries that run on
+ * Hermes either unpack an entry in one block or skip its checksum. A bad offset throws a RangeError.
  */
 export const listZip = (bytes: Uint8Array) => {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -47,18 +48,23 @@ export const listZip = (bytes: Uint8Array) => {
 
 /** Unpacks piece by piece, and throws unless the result is what the directory promised. */
 export function* unpack({packed, isDeflated, size, checksum}: ZipEntry) {
-  let piece = packed;
+  const pieces: Uint8Array[] = [];
+  const inflate = new Inflate({raw: true, chunkSize: PIECE_BYTES});
+  inflate.onData = piece => pieces.push(piece);
   let unpackedSize = 0;
   let unpackedChecksum = 0;
-  const inflate = new Inflate(data => (piece = data));
-  for (let at = 0; at < packed.length && unpackedSize <= size; at += PACKED_CHUNK) {
-    piece = packed.subarray(at, at + PACKED_CHUNK);
+  for (let at = 0; at < packed.length && unpackedSize <= size && !inflate.err; at += PACKED_CHUNK) {
+    const chunk = packed.subarray(at, at + PACKED_CHUNK);
     if (isDeflated) {
-      inflate.push(piece, at + PACKED_CHUNK >= packed.length);
+      inflate.push(chunk);
+    } else {
+      pieces.push(chunk);
     }
-    unpackedSize += piece.length;
-    unpackedChecksum = crc32(piece, unpackedChecksum);
-    yield piece;
+    for (const piece of pieces.splice(0)) {
+      unpackedSize += piece.length;
+      unpackedChecksum = crc32(piece, unpackedChecksum);
+      yield piece;
+    }
   }
   if (unpackedSize !== size || unpackedChecksum !== checksum) {
     throw new Error('Zip entry does not match its size or checksum');

@@ -1,0 +1,113 @@
+/* eslint-disable no-bitwise */
+
+/** The record types that are read, by their names in [MS-XLS]. */
+export const RECORD = {
+  BOF: 0x809,
+  EOF: 0x0a,
+  Continue: 0x3c,
+  FilePass: 0x2f,
+  CodePage: 0x42,
+  Date1904: 0x22,
+  BoundSheet: 0x85,
+  Format: 0x41e,
+  XF: 0xe0,
+  SST: 0xfc,
+  LabelSst: 0xfd,
+  Label: 0x204,
+  RString: 0xd6,
+  Number: 0x203,
+  RK: 0x27e,
+  MulRk: 0xbd,
+  BoolErr: 0x205,
+  Formula: 0x06,
+  String: 0x207,
+  MergeCells: 0xe5,
+} as const;
+
+const HIGHEST_TYPE = 0x1100;
+const STRING_FLAGS = {wide: 1, phonetic: 4, rich: 8};
+
+/** A cursor over a workbook's records. It throws on reading past one, so damage is never data. */
+export const createRecordReader = (stream: Uint8Array) => {
+  const view = new DataView(stream.buffer, stream.byteOffset, stream.length);
+  let at = 0;
+  let end = 0;
+
+  const next = () => {
+    const type = view.getUint16(end, true);
+    at = end + 4;
+    end = at + view.getUint16(end + 2, true);
+    if (type > HIGHEST_TYPE || end > stream.length) {
+      throw new Error('Records are out of step');
+    }
+    return type;
+  };
+
+  /** A long record goes on in the Continue records after it. */
+  const hasMore = () => {
+    while (at === end && view.getUint16(end, true) === RECORD.Continue) {
+      next();
+    }
+    return at < end;
+  };
+
+  const take = (length: number) => {
+    if (at + length > end && !(hasMore() && at + length <= end)) {
+      throw new Error('Record is cut short');
+    }
+    at += length;
+    return at - length;
+  };
+  const u8 = () => view.getUint8(take(1));
+  const u16 = () => view.getUint16(take(2), true);
+  const u32 = () => view.getUint32(take(4), true);
+
+  const skip = (length: number) => {
+    for (let left = length; left > 0 && hasMore();) {
+      const step = Math.min(left, end - at);
+      at += step;
+      left -= step;
+    }
+  };
+
+  const unicodeText = (length: number) => {
+    let flags = u8();
+    const extras =
+      (flags & STRING_FLAGS.rich ? 4 * u16() : 0) + (flags & STRING_FLAGS.phonetic ? u32() : 0);
+    let text = '';
+    while (text.length < length) {
+      // Each Continue record says again how wide its characters are.
+      flags = at === end ? u8() : flags;
+      const width = flags & STRING_FLAGS.wide ? 2 : 1;
+      const count = Math.max(1, Math.min(length - text.length, Math.floor((end - at) / width)));
+      const codes: number[] = [];
+      for (let from = take(count * width); from < at; from += width) {
+        codes.push(width === 2 ? view.getUint16(from, true) : view.getUint8(from));
+      }
+      text += String.fromCharCode(...codes);
+    }
+    skip(extras);
+    return text;
+  };
+
+  return {
+    ...{view, next, hasMore, take, u8, u16, u32, unicodeText},
+    bytes: (length: number) => stream.subarray(take(length), at),
+    left: () => end - at,
+    position: () => at,
+    seek: (position: number) => {
+      at = end = position;
+    },
+  };
+};
+
+export type RecordReader = ReturnType<typeof createRecordReader>;
+
+const scratch = new DataView(new ArrayBuffer(8));
+
+/** Excel's four-byte number: an integer or a double's top bits, perhaps in hundredths. */
+export const fromRk = (rk: number) => {
+  scratch.setInt32(0, rk & ~3);
+  const value = rk & 2 ? rk >> 2 : scratch.getFloat64(0);
+  return rk & 1 ? value / 100 : value;
+};
