@@ -60,7 +60,6 @@ test('killed while loading, every confirmed entry is there afterwards', async ({
 test('killed during Replace all, the list is wholly the old one or wholly the new', async ({
   baseURL,
 }) => {
-  // Large enough for SQLite to write into the database file before the commit.
   const sizes = {A: 40_000, B: 45_000};
   let phone = await switchOn(baseURL);
   await phone.clerk.importList(numberedList(sizes.A, 'A'));
@@ -81,9 +80,10 @@ test('killed during Replace all, the list is wholly the old one or wholly the ne
           ? bar.ariaValueNow >= percent
           : document.querySelector('[data-testid=import-summary]');
       },
-      Math.min(round * 14, 97),
+      Math.min(round * 25, 97),
     );
-    await sleep(round > 7 ? (round - 7) * 60 : 0);
+    // The later rounds fall in and around the commit, when the database file itself is written.
+    await sleep(Math.max(0, round - 4) ** 2 * 40);
     await phone.kill();
 
     phone = await switchOn(baseURL);

@@ -17,6 +17,8 @@ const migrate = async (db: Database, migrations: string[][]) => {
     await sql('PRAGMA synchronous = EXTRA');
     // Android has no temporary folder that SQLite can find for large sorts.
     await sql('PRAGMA temp_store = MEMORY');
+    // 50,000 logs with their entries take about 40 MB. The cache grows only as it is used.
+    await sql('PRAGMA cache_size = -40000');
     // Cleared data does not linger in the file.
     await sql('PRAGMA secure_delete = ON');
     return onlyRow(await sql<{user_version: number}>('PRAGMA user_version'));

@@ -35,7 +35,7 @@ const readRecap = async (sql: Sql, groupBy: PartyKind, range: DateRange): Promis
     `SELECT id, name, count, volume, logNumbers
      FROM (
        SELECT e.${groupBy}Id AS id, ${COUNT_AND_SUM},
-         json_group_array(e.logNumber ORDER BY e.logNumber) AS logNumbers
+         json_group_array(m.logNumber ORDER BY m.logNumber) AS logNumbers
        FROM ${ENTRIES_WITH_LOGS} ${where} GROUP BY e.${groupBy}Id
      ) JOIN Party USING (id)
      ORDER BY nameKey`,
@@ -50,15 +50,19 @@ const readRecap = async (sql: Sql, groupBy: PartyKind, range: DateRange): Promis
   return {groupBy, range, groups, total: await readTotals(sql, range)};
 };
 
-const readExportedEntries = (sql: Sql, groupBy: PartyKind, range: DateRange) => {
+// As one JSON text, which crosses from SQLite several times faster than 50,000 rows.
+const readExportedEntries = async (sql: Sql, groupBy: PartyKind, range: DateRange) => {
   const {where, params} = whereEntries(range);
-  return sql<ExportedEntry>(
-    `SELECT e.logNumber, m.volumeTenThousandths AS volume, e.date,
-       ${PARTY_KINDS.map(kind => `${kind}.name AS ${kind}`).join(', ')}
-     FROM ${ENTRIES_WITH_LOGS} ${JOIN_PARTIES} ${where}
-     ORDER BY ${groupBy}.nameKey, e.position`,
+  const rows = await sql<{entries: string}>(
+    `SELECT json_group_array(
+       json_object('logNumber', e.logNumber, 'volume', m.volumeTenThousandths, 'date', e.date,
+         ${PARTY_KINDS.map(kind => `'${kind}', ${kind}.name`).join(', ')})
+       ORDER BY ${groupBy}.nameKey, e.position
+     ) AS entries
+     FROM ${ENTRIES_WITH_LOGS} ${JOIN_PARTIES} ${where}`,
     params,
   );
+  return JSON.parse(onlyRow(rows).entries) as ExportedEntry[];
 };
 
 type Methods = Pick<
