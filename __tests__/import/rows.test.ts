@@ -64,6 +64,17 @@ test.each([
   expect(reasonsOf((await inspect(csv)).invalid)).toEqual(['2 extra-cells']);
 });
 
+test.each([
+  ['with a formula', '1;2;3;4;5=3x4', []],
+  ['as Excel stores (1)', '-1;-2;-3;-4;-5', []],
+  ['with a column moved', '1;2;5;4;3', [2]],
+  ['with a column removed', '1;2;3;4;6', [2]],
+  ['with a column added', '1;2;new;3;4', [2]],
+])('a row that numbers the columns, %s, is never a log', async (_, row, invalidRows) => {
+  const result = await inspect(`No;Log No;Length;Dia;Volume\n${row}\n1;2;8;50;3`);
+  expect([volumesOf(result), result.invalidRows]).toEqual([{2: '3.0000'}, invalidRows]);
+});
+
 test('odd rows are added with a warning', async () => {
   const result = await inspect(
     'Tag,Vol,Species,Length,Dia\nA1,0,,,\nA2,100.01,,,\nLOOSE,1,,,\nA4,100,Ip\uFFFD,n/a,?',

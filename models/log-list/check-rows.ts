@@ -1,6 +1,6 @@
 import {createPacer, type Task} from '../task';
 import {cellText} from './cell-text';
-import {numbersTheColumns} from './header';
+import {looksLikeColumnNumbers, numbersTheColumns} from './column-numbers';
 import type {LogList} from './log-list';
 import {readLogNumber} from './log-number-cell';
 import {secondBlockStart, type CompleteMapping} from './mapping';
@@ -40,7 +40,7 @@ export const checkRows = async (list: LogList, mapping: CompleteMapping, task: T
     if (sheetRow.mayHideRows) {
       checked.warnings.push({row, reason: 'may-hide-rows', text: wholeRow(sheetRow)});
     }
-    if (numbersTheColumns(sheetRow)) {
+    if (numbersTheColumns(sheetRow) || looksLikeColumnNumbers(sheetRow, logColumn, volumeColumn)) {
       checked.invalid.push({row, reason: 'column-numbers', text: wholeRow(sheetRow)});
       return;
     }

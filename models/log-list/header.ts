@@ -1,28 +1,15 @@
 import {cellText, storedNumber} from './cell-text';
+import {numbersTheColumns} from './column-numbers';
 import {isLogHeading, recognise} from './column-words';
 import {HEADER_SEARCH_ROWS, isFilled, type MergedRange, type SheetRow} from './sheet';
 
 const MAX_SUB_HEADING_ROWS = 5;
 
-export type Header = {
+type Header = {
   /** Each column's header cells, top to bottom. */
   columns: string[][];
   /** The index of the first row under the header. */
   end: number;
-};
-
-// Excel turns a typed (1) into -1.
-const COLUMN_NUMBER = /^[([-]? ?(\d+)\.? ?[)\]]?$/;
-
-/** Forms often number their columns 1, 2, 3… in a row of their own. */
-export const numbersTheColumns = ({cells}: SheetRow) => {
-  let count = 0;
-  for (const cell of cells) {
-    if (isFilled(cell) && Number(COLUMN_NUMBER.exec(cellText(cell))?.[1]) !== ++count) {
-      return false;
-    }
-  }
-  return count >= 3;
 };
 
 /** One header row with each merged heading repeated over its columns. */

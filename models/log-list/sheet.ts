@@ -1,6 +1,6 @@
 import {FileError} from '../errors';
 
-export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 200 * 1024 * 1024;
 /** Non-blank rows under the header. */
 export const MAX_ROWS = 50_000;
