@@ -10,7 +10,7 @@ const KINDS = {
   info: {icon: 'information-outline', tone: 'accent'},
 } as const;
 
-export type NoticeKind = keyof typeof KINDS;
+type NoticeKind = keyof typeof KINDS;
 
 type Props = {kind: NoticeKind; text: string | undefined; hint?: string};
 

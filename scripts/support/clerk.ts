@@ -5,7 +5,7 @@ import {en} from '../../translation/resources/en';
 export const PHONE = {width: 390, height: 844};
 export const HEADER = {route: 'Km 12', driver: 'Budi', captain: 'Hasan', unit: 'BG Sinar 8'};
 
-export type ListFile = string | {name: string; mimeType: string; buffer: Buffer};
+type ListFile = string | {name: string; mimeType: string; buffer: Buffer};
 
 export const listFile = (name: string, content: string | Uint8Array): ListFile => ({
   name,

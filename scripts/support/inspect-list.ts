@@ -14,7 +14,7 @@ import {formatLogVolume, formatVolume} from '../../models/volume';
 import type {Connection} from '../../services/database/connection';
 import {openRepositories} from '../../services/database';
 
-export type ColumnLetters = {logNumber?: string; volume?: string};
+type ColumnLetters = {logNumber?: string; volume?: string};
 
 const rowNumbers = (notes: {row: number}[]) => [...new Set(notes.map(({row}) => row))];
 

@@ -2,8 +2,8 @@ import {dsvFormat} from 'd3-dsv';
 import {utils, write} from '@e965/xlsx';
 
 export const FORMATS = ['csv', 'xlsx', 'xls'] as const;
-export type Format = (typeof FORMATS)[number];
-export type Table = (string | number)[][];
+type Format = (typeof FORMATS)[number];
+type Table = (string | number)[][];
 
 /** Repeatable numbers from 0 up to 1 (the Park–Miller generator). */
 export const seededRandom = (seed: number) => {
@@ -45,7 +45,7 @@ export const inventTable = (count: number, columns: 5 | 12, seed: number): Table
   return [columns === 5 ? HEADER : [...HEADER, ...MORE_HEADER], ...rows];
 };
 
-/** The table as a file: compressed and with shared strings, as Excel saves it. */
+/** The table as a file: compressed and with shared strings, as SheetJS saves it. */
 export const saveAs = (table: Table, format: Format): Uint8Array => {
   if (format === 'csv') {
     const text = dsvFormat(',').formatRows(table.map(row => row.map(String)));
