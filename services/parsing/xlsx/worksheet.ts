@@ -13,6 +13,8 @@ import {numberCell, type Lookups} from '../number-format';
 import {decodeText, stringVisitor} from './strings';
 import type {XmlVisitor} from './walk-xml';
 
+// A row and a cell as Excel, LibreOffice and Google Sheets write them. The groups are the cell's
+// column, style and type, and its value or inline text.
 const PLAIN_ROW = /<row r="(\d+)"[^>/]*>/y;
 const PLAIN_CELL =
   /<c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="(\w+)")?(?:\/>|>(?:<f[^<]*(?:<\/f>)?)?(?:<v>([^<]*)<\/v>|<is><t>([^<]*)<\/t><\/is>)?<\/c>)/y;
