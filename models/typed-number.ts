@@ -14,6 +14,7 @@ export const createTypedNumber = (mayDropClear: boolean) => {
   let unconfirmedClearAt: number | undefined;
   let number = '';
   let isUnclear = false;
+  let isRestored = false;
 
   const change = (text: string) => {
     if (unconfirmedClearAt !== undefined) {
@@ -28,6 +29,7 @@ export const createTypedNumber = (mayDropClear: boolean) => {
       isUnclear = false;
     }
     fieldText = text;
+    isRestored = false;
     number = isUnclear ? text : text.slice(alreadySubmitted.length);
   };
 
@@ -43,15 +45,17 @@ export const createTypedNumber = (mayDropClear: boolean) => {
     },
 
     /** Hands over the number, after which the caller clears the field. */
-    submit: (text = fieldText) => {
-      if (text !== fieldText && text !== number) {
+    submit: (text = isRestored ? number : fieldText) => {
+      if (isRestored && text === number) {
+        fieldText = text;
+      } else if (text !== fieldText && text !== number) {
         change(text);
       }
       const submitted = {number, isUnclear};
       if (number !== '') {
         unconfirmedClearAt = mayDropClear ? Date.now() : undefined;
         alreadySubmitted = number = '';
-        isUnclear = false;
+        isUnclear = isRestored = false;
       }
       return submitted;
     },
@@ -59,6 +63,7 @@ export const createTypedNumber = (mayDropClear: boolean) => {
     /** The caller has put a refused number back, which a key may overtake like the clear. */
     restore: (text: string) => {
       number = text;
+      isRestored = true;
     },
 
     /** The caller has filled the field with a tapped suggestion. */

@@ -62,6 +62,24 @@ test('an input that drops every clear still gives each number once', async () =>
   expect([nativeInput.text, storedEntries()]).toEqual(['12345126', ['12', '3', '45', '6']]);
 });
 
+test('a refused number that is tried again does not join the next scan', async () => {
+  await openLoadEntry();
+  freezeClock();
+  for (const key of '5\n5\n') {
+    nativeInput.press(key);
+    await deliverEvents();
+  }
+  await type('');
+  expect(nativeInput.text).toBe('5');
+
+  nativeInput.press('\n');
+  nativeInput.from = 1;
+  nativeInput.press('7');
+  await deliverEvents();
+  await type('\n');
+  expect(storedEntries()).toEqual(['5', '7']);
+});
+
 test('text that may be a paste or a dropped clear is handed back, not guessed at', async () => {
   await openLoadEntry();
   await type('12\n');
