@@ -17,6 +17,7 @@ import {
 } from '../support/app';
 import {fixture} from '../support/lists';
 import {disk, picker, storage} from '../support/phone';
+import {library} from '../support/phone/picker';
 
 const expectPlan = (added, volume, skipped, invalid) =>
   expectFigures({
@@ -70,6 +71,20 @@ test('cancelling the picker keeps the file, and a refused file takes its place',
   await chooseFile('picture.csv');
   await see('Could not read file');
   expect(screen.queryByText('ten-logs.csv')).toBeNull();
+});
+
+test('a second tap while the picker is open is no error, and a picker that never answers no dead end', async () => {
+  await openImport();
+  const pick = jest.spyOn(library, 'pick');
+  pick
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockRejectedValueOnce({code: 'ASYNC_OP_IN_PROGRESS'});
+  await userEvent.press(screen.getByRole('button', {name: 'Choose file'}));
+  await tap('Choose file');
+  expect(screen.queryByText('Could not read file')).toBeNull();
+
+  await chooseFile('ten-logs.csv');
+  await expectPlan(9, '20.85', 1, 0);
 });
 
 test('Cancel while reading leaves nothing behind', async () => {

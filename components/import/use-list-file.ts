@@ -1,10 +1,11 @@
 import {useEffect, useRef, useState} from 'react';
+import type {PickedFile} from '../../models/device';
 import {CancelledError} from '../../models/errors';
 import type {LogList} from '../../models/log-list/log-list';
 import {wordFileError} from '../../translation/errors';
 import {useServices} from '../common/services-context';
 
-export type ListFile = {name: string; path: string; list: LogList};
+export type ListFile = PickedFile & {list: LogList};
 
 /** Picks a file and reads it, once. */
 export const useListFile = () => {
@@ -17,37 +18,31 @@ export const useListFile = () => {
   const cancel = () => current.current?.abort();
   useEffect(() => cancel, []);
 
-  const read = async (signal: AbortSignal) => {
-    const picked = await files.pick();
-    if (!picked) {
-      return;
-    }
+  const read = async (picked: PickedFile) => {
+    const {signal} = (current.current = new AbortController());
     const onProgress = (fraction: number) => setReading({name: picked.name, fraction});
     try {
       setError(undefined);
       onProgress(0);
       setFile({...picked, list: await parser.parse(picked.path, {signal, onProgress})});
     } finally {
+      setReading(undefined);
       void files.discard(picked.path);
     }
   };
 
   const choose = async () => {
-    if (current.current) {
-      return;
-    }
-    current.current = new AbortController();
     try {
-      await read(current.current.signal);
+      const picked = await files.pick();
+      if (picked) {
+        await read(picked);
+      }
     } catch (failure) {
       if (!(failure instanceof CancelledError)) {
         // The clerk must not take the earlier file for the one just refused.
         setFile(undefined);
         setError(wordFileError(failure));
       }
-    } finally {
-      current.current = null;
-      setReading(undefined);
     }
   };
 

@@ -18,7 +18,7 @@ export const resetPicker = () =>
   });
 
 export const library = {
-  errorCodes: {OPERATION_CANCELED},
+  errorCodes: {OPERATION_CANCELED, IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS'},
   isErrorWithCode: error => typeof error === 'object' && error !== null && 'code' in error,
   types: Platform.select({
     android: {
