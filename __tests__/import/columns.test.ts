@@ -152,6 +152,7 @@ test.each([
   ['Length;Diam.', '820;65', 820, 65],
   ['Length (cm);Dia (cm)', '1.250;65.125', 1250, 65.13],
   ['Length (mm);Dia (mm)', '12,500;1.250', 1250, 125],
+  ['Length;Dia (mm)', '1 250;1\u202F050,5', 1250, 105.05],
   ['Length (m);Dia (m)', '800 cm;650mm', 800, 65],
   ['Length;Dia\n;;(mm);(m)', '8200;0.65', 820, 65],
 ])('sizes under %j', async (headings, cells, lengthCm, diameterCm) => {

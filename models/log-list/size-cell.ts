@@ -6,6 +6,7 @@ export type SizeField = 'length' | 'diameter';
 
 const CM_PER = {m: 100, cm: 1, mm: 0.1};
 const SIZE = /^(\d{1,6}(?:[.,]\d*)?|[.,]\d+) ?(m|cm|mm)?$/i;
+const SPACED_THOUSANDS = /^(\d\d?) (?=\d{3})/;
 const THOUSANDS = /^[1-9]\d?[.,]\d{3}$/;
 
 type Size = {value: number; unit?: SizeUnit; mayBeThousands?: boolean};
@@ -15,7 +16,7 @@ export const readSize = (cell: Cell | undefined): Size | undefined => {
     const value = storedNumber(cell);
     return value !== undefined && value >= 0 && value < 1e6 ? {value} : undefined;
   }
-  const match = SIZE.exec(cellText(cell));
+  const match = SIZE.exec(cellText(cell).replace(SPACED_THOUSANDS, '$1'));
   const digits = match?.[1];
   return digits === undefined
     ? undefined
