@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {FIELDS, SIZE_UNITS, type Field} from '../../models/log-list/column-words';
 import type {LogList} from '../../models/log-list/log-list';
 import {assignColumn, type Mapping} from '../../models/log-list/mapping';
+import {isSizeField} from '../../models/log-list/size-cell';
 import {layout} from '../../stylesheets';
 import {AppDialog, inPortal} from '../common/AppDialog';
 import {Choices} from '../common/Choices';
@@ -66,7 +67,7 @@ export const ColumnMapping = (props: Props) => {
             {...shown(field, mapping.columns[field])}
             onPress={() => setPicking(field)}
           />
-          {(field === 'length' || field === 'diameter') && mapping.columns[field] !== null && (
+          {isSizeField(field) && mapping.columns[field] !== null && (
             <Row>
               <View testID={`unit-${field}`} style={layout.fill}>
                 <Choices

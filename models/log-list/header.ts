@@ -1,7 +1,7 @@
 import {cellText, storedNumber} from './cell-text';
 import {numbersTheColumns} from './column-numbers';
 import {isLogHeading, recognise} from './column-words';
-import {HEADER_SEARCH_ROWS, isFilled, type MergedRange, type SheetRow} from './sheet';
+import {HEADER_SEARCH_ROWS, isFilled, MAX_COLUMNS, type MergedRange, type SheetRow} from './sheet';
 
 const MAX_SUB_HEADING_ROWS = 5;
 
@@ -17,7 +17,7 @@ const spread = (row: SheetRow, below: SheetRow | undefined, merges: MergedRange[
   const texts = Array.from(row.cells, cell => cellText(cell));
   const merged = merges.filter(({top}) => top === row.number);
   for (const {left, right} of merged) {
-    for (let column = left + 1; column <= right; column++) {
+    for (let column = left + 1; column <= right && column < MAX_COLUMNS; column++) {
       texts[column] ||= texts[left] ?? '';
     }
   }

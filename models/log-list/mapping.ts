@@ -12,7 +12,7 @@ import {
   type SizeUnit,
 } from './column-words';
 import type {LogList} from './log-list';
-import {readSize, type SizeField} from './size-cell';
+import {isSizeField, readSize, type SizeField} from './size-cell';
 import {hasTotalWord} from './total-rows';
 
 export type Mapping = {
@@ -119,8 +119,7 @@ export const assignColumn = (
     columns[other] = columns[other] === column ? null : columns[other];
   }
   columns[field] = column;
-  const needsUnit =
-    (field === 'length' || field === 'diameter') && column !== mapping.columns[field];
+  const needsUnit = isSizeField(field) && column !== mapping.columns[field];
   const units = needsUnit
     ? {...mapping.units, [field]: guessUnit(list, field, column)}
     : mapping.units;

@@ -1,8 +1,11 @@
 import {cellText, storedNumber} from './cell-text';
-import type {SizeUnit} from './column-words';
+import type {Field, SizeUnit} from './column-words';
 import type {Cell} from './sheet';
 
 export type SizeField = 'length' | 'diameter';
+
+export const isSizeField = (field: Field): field is SizeField =>
+  field === 'length' || field === 'diameter';
 
 const CM_PER = {m: 100, cm: 1, mm: 0.1};
 const SIZE = /^(\d{1,6}(?:[.,]\d*)?|[.,]\d+) ?(m|cm|mm)?$/i;

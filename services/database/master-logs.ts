@@ -6,7 +6,7 @@ import type {Volume} from '../../models/volume';
 import {onlyRow, type Database} from './driver';
 import {newId} from './new-id';
 
-// Rows cross to SQLite as one JSON parameter, several times faster than a parameter per cell.
+// Rows cross to SQLite as one JSON parameter, rather than as a bound parameter per cell.
 const ROWS_PER_STATEMENT = 1000;
 const LAST_CHARACTER = '\u{10FFFF}';
 

@@ -18,10 +18,9 @@ const COUNT_AND_SUM = 'COUNT(*) AS count, COALESCE(SUM(m.volumeTenThousandths), 
 
 const readTotals = async (sql: Sql, filter: EntryFilter): Promise<Totals> => {
   const {where, params} = whereEntries(filter);
-  const {count, volume} = onlyRow(
+  return onlyRow(
     await sql<Totals>(`SELECT ${COUNT_AND_SUM} FROM ${ENTRIES_WITH_LOGS} ${where}`, params),
   );
-  return {count, volume};
 };
 
 export const readSessionFigures = async (sql: Sql, header: SessionHeader) => ({

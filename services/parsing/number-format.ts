@@ -8,8 +8,7 @@ export type Lookups = {strings: string[]; formats: (NumberFormat | undefined)[]}
 const isLocalDateId = (id: number) =>
   (id >= 27 && id <= 36) || (id >= 50 && id <= 58) || (id >= 71 && id <= 81);
 
-export const builtInFormatCode = (id: number) =>
-  isLocalDateId(id) ? 'yyyy-mm-dd' : get_table()[id];
+const builtInFormatCode = (id: number) => (isLocalDateId(id) ? 'yyyy-mm-dd' : get_table()[id]);
 
 /** Undefined for a format that shows a number as it is. */
 export const numberFormat = (code = 'General', date1904 = false): NumberFormat | undefined => {
@@ -26,6 +25,10 @@ export const numberFormat = (code = 'General', date1904 = false): NumberFormat |
   };
   return {isDate: is_date(code), show};
 };
+
+/** A style names its format by id: one of the workbook's own, or else a built-in one. */
+export const formatById = (id: number, customCodes: Map<number, string>, date1904: boolean) =>
+  numberFormat(customCodes.get(id) ?? builtInFormatCode(id), date1904);
 
 export const numberCell = (value: number, cellFormat: NumberFormat | undefined): Cell =>
   cellFormat ? {value, format: cellFormat} : value;

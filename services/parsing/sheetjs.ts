@@ -1,12 +1,6 @@
 import type {CellObject, WorkBook} from '@e965/xlsx';
 import {FileError} from '../../models/errors';
-import {
-  MAX_COLUMNS,
-  type Cell,
-  type NumberFormat,
-  type Sheet,
-  type SheetRow,
-} from '../../models/log-list/sheet';
+import {type Cell, type NumberFormat, type Sheet, type SheetRow} from '../../models/log-list/sheet';
 import {addRow} from './add-row';
 import {numberCell, numberFormat} from './number-format';
 import {errorValue} from './xls/error-values';
@@ -54,7 +48,7 @@ const firstVisibleSheet = ({SheetNames, Sheets, Workbook}: WorkBook): Sheet => {
   const merges = (sheet['!merges'] ?? []).map(({s: start, e: end}) => ({
     top: start.r + 1,
     left: start.c,
-    right: Math.min(end.c, MAX_COLUMNS - 1),
+    right: end.c,
   }));
   return {name, otherSheets: others.length, separator: null, rows, merges};
 };

@@ -1,6 +1,6 @@
 import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding-lite.js';
 import {FileError} from '../../../models/errors';
-import {builtInFormatCode, numberFormat} from '../number-format';
+import {formatById} from '../number-format';
 import {RECORD, type RecordReader} from './records';
 
 const STRINGS_PER_STEP = 200;
@@ -51,8 +51,6 @@ export function* readGlobals(records: RecordReader, isUnicode: boolean) {
       }
     }
   }
-  const formats = formatIds.map(id =>
-    numberFormat(customCodes.get(id) ?? builtInFormatCode(id), date1904),
-  );
+  const formats = formatIds.map(id => formatById(id, customCodes, date1904));
   return {sheets, strings, formats, text};
 }

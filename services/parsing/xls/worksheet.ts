@@ -85,7 +85,7 @@ export function* readWorksheet(records: RecordReader, {strings, formats, text}: 
     [RECORD.MergeCells]: () => {
       for (take(2); records.left() >= 8;) {
         const [top, , left, right] = [u16(), u16(), u16(), u16()];
-        merges.push({top: top + 1, left, right: Math.min(right, MAX_COLUMNS - 1)});
+        merges.push({top: top + 1, left, right});
       }
     },
   };

@@ -1,6 +1,6 @@
 import {decode} from 'saxen';
 import type {NumberFormat} from '../../../models/log-list/sheet';
-import {builtInFormatCode, numberFormat} from '../number-format';
+import {formatById} from '../number-format';
 import type {XmlVisitor} from './walk-xml';
 
 /** Fills `formats` with the number format of each cell style, by the style's index. */
@@ -18,7 +18,7 @@ export const stylesVisitor = (
         customCodes.set(Number(numFmtId), decode(formatCode));
       } else if (name === 'xf' && inCellStyles) {
         const id = Number(attributes().numFmtId ?? 0);
-        formats.push(numberFormat(customCodes.get(id) ?? builtInFormatCode(id), date1904));
+        formats.push(formatById(id, customCodes, date1904));
       }
     },
     close: name => {

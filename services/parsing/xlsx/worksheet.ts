@@ -48,8 +48,11 @@ const toCell = (
 
 const toMergedRange = (reference = '') => {
   const [first = '', last = first] = reference.split(':');
-  const right = Math.min(columnIndex(last), MAX_COLUMNS - 1);
-  return {top: Number(first.replace(/\D/g, '')), left: columnIndex(first), right};
+  return {
+    top: Number(first.replace(/\D/g, '')),
+    left: columnIndex(first),
+    right: columnIndex(last),
+  };
 };
 
 /** Fills the sheet's rows and merges. A row or cell without an address follows the last one. */

@@ -10,8 +10,8 @@ const PACKED_CHUNK = 2048;
 const PIECE_BYTES = 32_768;
 
 /**
- * The entries by lower-case name, from the archive's directory. The zip libraries that run on
- * Hermes either unpack an entry in one block or skip its checksum. A bad offset throws a RangeError.
+ * The entries by lower-case name, from the archive's directory. fflate would either unpack an
+ * entry in one block or scan for signatures, and checks no checksum. A bad offset throws a RangeError.
  */
 export const listZip = (bytes: Uint8Array) => {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
