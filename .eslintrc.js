@@ -1,20 +1,38 @@
 const forbid = (files, ...patterns) => ({
   files,
-  rules: {'no-restricted-imports': ['error', {patterns}]},
+  rules: {
+    // components/app is not App.tsx.
+    'no-restricted-imports': [
+      'error',
+      {patterns: patterns.map(pattern => ({...pattern, caseSensitive: true}))},
+    ],
+  },
 });
 const folders = (message, ...names) => ({
   group: names.flatMap(name => [`**/${name}`, `**/${name}/**`]),
   message,
 });
 
-const features = ['home', 'import', 'load-entry', 'input-results', 'recap', 'settings'];
+const features = [
+  'home',
+  'import',
+  'load-entry',
+  'logs-left',
+  'input-results',
+  'recap',
+  'settings',
+];
 const noServices = {
   group: ['../**/services', '../**/services/**', '../**/App'],
   message: 'Only App.tsx, scripts and tests import services. Screens get them from context.',
 };
+// Each of these may import only the ones before it.
+const shared = ['ui', 'app', 'entries'];
 const noOtherFeature = own => ({
-  group: features.filter(name => name !== own).map(name => `../${name}`),
-  message: 'Features meet only in components/common.',
+  group: [...(shared.includes(own) ? shared.slice(shared.indexOf(own)) : []), ...features]
+    .filter(name => name !== own)
+    .map(name => `../${name}`),
+  message: 'Features meet only in entries, which builds on app, which builds on ui.',
 });
 
 module.exports = {
@@ -85,7 +103,7 @@ module.exports = {
       folders('Only App.tsx imports components.', 'components'),
     ),
     forbid(['web/**', 'index.js'], folders(noServices.message, 'services')),
-    ...[...features, 'common'].map(name =>
+    ...[...features, ...shared].map(name =>
       forbid([`components/${name}/**`], noServices, noOtherFeature(name)),
     ),
   ],

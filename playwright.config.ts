@@ -2,7 +2,7 @@ import {defineConfig} from '@playwright/test';
 import {chromiumOptions} from './scripts/support/chromium';
 import {PHONE} from './scripts/support/clerk';
 
-const PORT = 4317;
+const PORT = Number(process.env.E2E_PORT ?? 4317);
 
 export default defineConfig({
   testDir: 'e2e',

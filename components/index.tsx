@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 import {fonts} from '../stylesheets';
-import type {Routes} from './common/routes';
+import type {Routes} from './app/routes';
 import {HomeScreen} from './home';
 import {HomeTitle} from './home/HomeTitle';
 import {ImportScreen} from './import';

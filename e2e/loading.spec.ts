@@ -1,4 +1,4 @@
-import {HEADER} from '../scripts/support/clerk';
+import {SESSION} from '../scripts/support/clerk';
 import {expect, fixture, numberedList, range, test, totalOf} from './support/test';
 
 test('200 numbers with no pause, with repeats and unknown ones, give the exact figures', async ({
@@ -27,7 +27,7 @@ test('above a small phone’s keyboard there is room for two suggestions', async
 
   const second = clerk.byId('suggestions').getByRole('button').nth(1);
   for (const part of [
-    page.getByText(HEADER.unit, {exact: true}),
+    page.getByText(SESSION.unit, {exact: true}),
     clerk.byId('session-volume'),
     clerk.byId('last-result'),
     clerk.field,

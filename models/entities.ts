@@ -1,10 +1,11 @@
+import type {LogNumber} from './log-number';
 import type {Volume} from './volume';
 
 /** A local calendar day, YYYY-MM-DD. */
 export type Day = string;
 
 export type NewLog = {
-  logNumber: string;
+  logNumber: LogNumber;
   volume: Volume;
   species: string | null;
   lengthCm: number | null;
@@ -25,21 +26,21 @@ export type PartyKind = (typeof PARTY_KINDS)[number];
 export type Party = {id: string; name: string};
 export type Parties = Record<PartyKind, Party>;
 
-/** A session is all entries that share one header. */
-export type SessionHeader = Parties & {date: Day};
+/** Where and when logs are loaded. Its figures count all entries that share these five values. */
+export type Session = Parties & {date: Day};
 
-/** The header as last left, which lacks parties until the clerk has picked all four. */
+/** The session as last left, which lacks parties until the clerk has picked all four. */
 export type Preferences = Partial<Parties> & {
   date: Day;
   /** The day on which the clerk last chose or kept `date`. */
   dateConfirmedOn: Day;
 };
 
-export type LoadEntry = SessionHeader & {
+export type LoadEntry = Session & {
   id: string;
   /** Rises in the order of recording. */
   position: number;
-  logNumber: string;
+  logNumber: LogNumber;
   volume: Volume;
   note: string | null;
 };
@@ -54,13 +55,3 @@ export type SessionFigures = {session: Totals; unit: Totals};
 export type DateRange = {from?: Day; to?: Day};
 
 export type EntryFilter = Partial<Parties> & DateRange & {search?: string};
-
-export type RecapGroup = Totals & {party: Party; logNumbers: string[]};
-export type Recap = {groupBy: PartyKind; range: DateRange; groups: RecapGroup[]; total: Totals};
-
-/** One line of the exported CSV. */
-export type ExportedEntry = Record<PartyKind, string> & {
-  logNumber: string;
-  volume: Volume;
-  date: Day;
-};

@@ -1,25 +1,5 @@
 import type {LoadedOn} from './entities';
 
-/** Why a file is refused. */
-export type FileFault =
-  | {code: 'unreadable'; cause: 'password' | 'damaged' | 'not-a-list' | 'no-access'}
-  | {code: 'unreadable'; cause: 'open-quote'; row: number}
-  | {code: 'too-large'; cause?: 'unpacked'}
-  | {code: 'too-many-rows'};
-
-export class FileError extends Error {
-  constructor(
-    readonly fault: FileFault,
-    options?: ErrorOptions,
-  ) {
-    super(fault.code, options);
-  }
-}
-
-export const refuseNoAccess = (cause: unknown): never => {
-  throw new FileError({code: 'unreadable', cause: 'no-access'}, {cause});
-};
-
 /** Why a write was refused or failed. Either way nothing was changed. */
 export type WriteFault =
   | {code: 'already-loaded'; logNumber: string; loadedOn: LoadedOn}

@@ -2,4 +2,9 @@ import {tidyText} from './text';
 
 export const MAX_LOG_NUMBER_LENGTH = 100;
 
-export const normaliseLogNumber = (text: string) => tidyText(text.toUpperCase());
+declare const normalised: unique symbol;
+
+/** Only `normaliseLogNumber` makes one, so text as typed can never be stored or compared. */
+export type LogNumber = string & {readonly [normalised]: true};
+
+export const normaliseLogNumber = (text: string) => tidyText(text.toUpperCase()) as LogNumber;

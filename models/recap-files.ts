@@ -1,6 +1,7 @@
 import type {RecapFiles} from './device';
-import {PARTY_KINDS, type DateRange, type ExportedEntry, type Recap, type Totals} from './entities';
+import {PARTY_KINDS, type DateRange, type Totals} from './entities';
 import {guardFormula} from './formula-guard';
+import type {ExportedEntry, Recap} from './repositories';
 import {formatLogVolume, formatVolume, roundToHundredths} from './volume';
 
 const BYTE_ORDER_MARK = '\uFEFF';

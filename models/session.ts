@@ -1,13 +1,13 @@
 import {today} from './day';
-import type {EntryFilter, Preferences, SessionHeader} from './entities';
+import type {EntryFilter, Preferences, Session} from './entities';
 
 /** Null until all four parties are picked. */
-export const completeHeader = (preferences: Preferences): SessionHeader | null => {
+export const completeSession = (preferences: Preferences): Session | null => {
   const {date, route, driver, captain, unit} = preferences;
   return route && driver && captain && unit ? {date, route, driver, captain, unit} : null;
 };
 
-export const sessionFilter = ({date, ...parties}: SessionHeader): EntryFilter => ({
+export const sessionFilter = ({date, ...parties}: Session): EntryFilter => ({
   ...parties,
   from: date,
   to: date,

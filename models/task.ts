@@ -1,8 +1,10 @@
 import {CancelledError} from './errors';
 
+export type Signal = {readonly aborted: boolean};
+
 /** How the caller follows, and stops, a long piece of work. */
 export type Task = {
-  signal?: {readonly aborted: boolean};
+  signal?: Signal;
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void;
 };

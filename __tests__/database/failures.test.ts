@@ -3,11 +3,11 @@ import {faultOf, manyLogs, openDatabase} from '../support/database';
 const populated = async () => {
   const database = await openDatabase();
   await database.importLogs(manyLogs(50));
-  const header = await database.header();
-  const other = await database.header({driver: 'Agus', date: '2027-01-07'});
+  const session = await database.session();
+  const other = await database.session({driver: 'Agus', date: '2027-01-07'});
   await database.prefs.save({...other, dateConfirmedOn: other.date});
-  const {entry} = await database.logs.addEntry('L1', header);
-  return {...database, session: header, other, entry};
+  const {entry} = await database.logs.addEntry('L1', session);
+  return {...database, session: session, other, entry};
 };
 
 const WRITES = {
@@ -15,12 +15,12 @@ const WRITES = {
   'replace import': db => db.importLogs(manyLogs(2500, 'N'), 'replace'),
   'add entry': db => db.logs.addEntry('L2', db.session),
   'edit entry': db =>
-    db.logs.editEntry(db.entry.id, {logNumber: 'L3', header: db.other, note: 'split'}),
+    db.logs.editEntry(db.entry.id, {logNumber: 'L3', session: db.other, note: 'split'}),
   'delete entry': db => db.logs.deleteEntry(db.entry.id),
   'create party': db => db.parties.findOrCreate('unit', 'Rakit 3'),
   'rename party': db => db.parties.rename(db.session.unit.id, 'BG Sinar 9'),
   'delete party': db => db.parties.remove(db.other.driver.id),
-  'save header': db => db.prefs.save({...db.session, dateConfirmedOn: db.session.date}),
+  'save session': db => db.prefs.save({...db.session, dateConfirmedOn: db.session.date}),
   'clear all': db => db.logs.clearAll(),
 };
 

@@ -44,16 +44,16 @@ test.each([1, 2, 3, 4])(
       return expected === undefined;
     };
 
-    const someHeader = async () => {
-      const header = {date: oneOf(DATES)};
+    const someSession = async () => {
+      const picked = {date: oneOf(DATES)};
       for (const kind of PARTY_KINDS) {
-        header[kind] = await parties.findOrCreate(kind, oneOf(NAMES));
+        picked[kind] = await parties.findOrCreate(kind, oneOf(NAMES));
         ledger.names.set(
-          header[kind].id,
-          ledger.names.get(header[kind].id) ?? {kind, name: header[kind].name},
+          picked[kind].id,
+          ledger.names.get(picked[kind].id) ?? {kind, name: session[kind].name},
         );
       }
-      return header;
+      return picked;
     };
 
     const importRows = async mode => {
@@ -98,10 +98,10 @@ test.each([1, 2, 3, 4])(
       async edit() {
         const entry = oneOf(ledger.entries);
         const logNumber = oneOf([entry?.logNumber ?? '', someLog()]);
-        const header = await someHeader();
-        const editing = logs.editEntry(entry?.id ?? 'gone', {logNumber, header, note: ''});
+        const moved = await someSession();
+        const editing = logs.editEntry(entry?.id ?? 'gone', {logNumber, session: moved, note: ''});
         if (await agree(editing, entry ? ledger.refusal(logNumber, entry) : 'entry-not-found')) {
-          Object.assign(entry, header, {logNumber});
+          Object.assign(entry, moved, {logNumber});
         }
       },
       rename(id = oneOf([...ledger.names.keys()]), name = oneOf(NAMES)) {
@@ -159,7 +159,7 @@ test.each([1, 2, 3, 4])(
         below(10) === 0 ||
         !PARTY_KINDS.every(kind => ledger.names.has(session[kind].id))
       ) {
-        session = await someHeader();
+        session = await someSession();
       }
       await oneOf(bag)();
       await compare();

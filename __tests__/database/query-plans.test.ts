@@ -4,15 +4,15 @@ import {faultOf, manyLogs, openDatabase} from '../support/database';
 const plansOf = async work => {
   const database = await openDatabase();
   await database.importLogs(manyLogs(100));
-  const header = await database.header();
-  await database.logs.addEntry('L1', header);
+  const session = await database.session();
+  await database.logs.addEntry('L1', session);
 
   const steps = [];
   database.sqlite.intercept = (sql, params) => {
     const plan = database.sqlite.db.selectObjects(`EXPLAIN QUERY PLAN ${sql}`, params);
     steps.push(...plan.map(({detail}) => detail));
   };
-  await work(database.logs, header);
+  await work(database.logs, session);
   return steps;
 };
 
@@ -24,22 +24,22 @@ test.each([
   ],
   [
     'an Add',
-    (logs, header) => logs.addEntry('L2', header),
+    (logs, session) => logs.addEntry('L2', session),
     'COVERING INDEX LoadEntry_session (unitId=? AND date=? AND routeId=?',
   ],
   [
     'a refused Add',
-    (logs, header) => faultOf(logs.addEntry('L1', header)),
+    (logs, session) => faultOf(logs.addEntry('L1', session)),
     'LoadEntry_masterLogId (masterLogId=?)',
   ],
   [
     'the unit’s total',
-    (logs, header) => logs.sessionFigures(header),
+    (logs, session) => logs.sessionFigures(session),
     'COVERING INDEX LoadEntry_session (unitId=?)',
   ],
   [
     'the session’s latest entries',
-    (logs, header) => logs.listEntries(sessionFilter(header), {limit: 20}),
+    (logs, session) => logs.listEntries(sessionFilter(session), {limit: 20}),
     'LoadEntry_session',
   ],
   ['planning an import', logs => logs.storedVolumes(['L1']), 'MasterLog_logNumber (logNumber=?)'],

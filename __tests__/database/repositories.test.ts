@@ -4,9 +4,9 @@ import {faultOf, manyLogs, openDatabase} from '../support/database';
 const numbersOf = rows => rows.map(({logNumber}) => logNumber);
 
 test('suggestions are prefix matches, the exact one first, loaded ones with their unit', async () => {
-  const {logs, importLogs, header} = await openDatabase();
+  const {logs, importLogs, session} = await openDatabase();
   await importLogs({120: 1, '12 A': 2, 12: 3, 112: 4, '12É': 5, 13: 6});
-  await logs.addEntry('120', await header());
+  await logs.addEntry('120', await session());
   const matches = await logs.suggest(' 12', 10);
   expect(matches.map(({logNumber, unit}) => [logNumber, unit])).toEqual([
     ['12', null],
@@ -17,11 +17,11 @@ test('suggestions are prefix matches, the exact one first, loaded ones with thei
 });
 
 test('%, _ and quotes are ordinary characters, and 007 is not 7', async () => {
-  const {logs, importLogs, header} = await openDatabase();
+  const {logs, importLogs, session} = await openDatabase();
   const numbers = ['A%1', 'A_1', "A'1", 'A"1', 'AB1', '007', '7'];
   await importLogs(Object.fromEntries(numbers.map(logNumber => [logNumber, 1])));
   for (const logNumber of numbers) {
-    await logs.addEntry(logNumber, await header({driver: "'); DROP TABLE Party; --"}));
+    await logs.addEntry(logNumber, await session({driver: "'); DROP TABLE Party; --"}));
   }
   for (const search of ['a%', 'a_', "a'", 'a"', '00']) {
     const expected = numbers.filter(logNumber => logNumber.startsWith(search.toUpperCase()));
@@ -31,23 +31,23 @@ test('%, _ and quotes are ordinary characters, and 007 is not 7', async () => {
 });
 
 test('the largest volumes sum exactly', async () => {
-  const {logs, importLogs, header} = await openDatabase();
+  const {logs, importLogs, session} = await openDatabase();
   await importLogs({A1: 10_000_000_000, A2: 9_999_999_999});
-  await logs.addEntry('A1', await header());
-  expect((await logs.addEntry('A2', await header())).figures.session).toEqual({
+  await logs.addEntry('A1', await session());
+  expect((await logs.addEntry('A2', await session())).figures.session).toEqual({
     count: 2,
     volume: 19_999_999_999,
   });
 });
 
 test('entries come newest first in pages, whatever their dates or edits', async () => {
-  const {logs, importLogs, header} = await openDatabase();
+  const {logs, importLogs, session} = await openDatabase();
   await importLogs(manyLogs(5));
-  const {entry} = await logs.addEntry('L3', await header({date: '2027-02-01'}));
+  const {entry} = await logs.addEntry('L3', await session({date: '2027-02-01'}));
   for (const logNumber of ['L1', 'L5', 'L2']) {
-    await logs.addEntry(logNumber, await header());
+    await logs.addEntry(logNumber, await session());
   }
-  await logs.editEntry(entry.id, {logNumber: 'l3', header: entry, note: ' split '});
+  await logs.editEntry(entry.id, {logNumber: 'l3', session: entry, note: ' split '});
 
   const first = await logs.listEntries({}, {limit: 3});
   const second = await logs.listEntries({}, {limit: 3, before: first[2].position});
@@ -66,9 +66,9 @@ test('a name is found in any case, and belongs to one kind', async () => {
   expect(await parties.list('driver')).toEqual([{id: budi.id, name: 'BUDI'}]);
 });
 
-test('the header is remembered through Replace all, loses a deleted party, and goes with Clear all', async () => {
-  const {logs, parties, prefs, importLogs, header, sqlite} = await openDatabase();
-  const saved = {...(await header()), dateConfirmedOn: '2027-01-07'};
+test('the session is remembered through Replace all, loses a deleted party, and goes with Clear all', async () => {
+  const {logs, parties, prefs, importLogs, session, sqlite} = await openDatabase();
+  const saved = {...(await session()), dateConfirmedOn: '2027-01-07'};
   await prefs.save(saved);
   await importLogs(manyLogs(1), 'replace');
   expect(await prefs.load()).toEqual(saved);

@@ -44,10 +44,16 @@ test('a large file is refused before it is copied or, with its size unknown, bef
   const {files, parser} = await openServices();
   const bytes = new Uint8Array(20 * 1024 * 1024 + 1);
   picker.file = {bytes};
-  expect([await faultOf(files.pick()), picker.copies]).toEqual([{code: 'too-large'}, 0]);
+  expect([await faultOf(files.pick()), picker.copies]).toEqual([
+    {code: 'too-large', cause: 'size'},
+    0,
+  ]);
 
   picker.file = {bytes, size: null};
-  expect(await faultOf(parser.parse((await files.pick()).path))).toEqual({code: 'too-large'});
+  expect(await faultOf(parser.parse((await files.pick()).path))).toEqual({
+    code: 'too-large',
+    cause: 'size',
+  });
   expect(BlobUtil.fs.readFile).not.toHaveBeenCalled();
 });
 

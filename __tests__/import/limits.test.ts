@@ -17,19 +17,19 @@ test('over 20 MB is refused before the bytes are read', async () => {
   const read = jest.fn(async () => new Uint8Array());
   const parseSized = size =>
     faultOf(createFileParser({size: async () => size, read}).parse('list'));
-  expect(await parseSized(20 * MB + 1)).toEqual({code: 'too-large'});
+  expect(await parseSized(20 * MB + 1)).toEqual({code: 'too-large', cause: 'size'});
   expect(read).not.toHaveBeenCalled();
   expect(await parseSized(20 * MB)).toBeUndefined();
 });
 
 test('50,000 rows are read and 50,001 refused; titles and blank rows do not count', async () => {
   expect((await parse(csvOf(50_000))).rows).toHaveLength(50_000);
-  expect(await faultOf(parse(csvOf(50_001)))).toEqual({code: 'too-many-rows'});
+  expect(await faultOf(parse(csvOf(50_001)))).toEqual({code: 'too-many-rows', cause: 'rows'});
 });
 
 test('an XLSX is given up at the row limit, before the fault further on', async () => {
   const bytes = xlsxOf(`${HEADER_ROW}${rows(51_000, i => logRow(i, 1))}</broken>`);
-  expect(await faultOf(parse(bytes))).toEqual({code: 'too-many-rows'});
+  expect(await faultOf(parse(bytes))).toEqual({code: 'too-many-rows', cause: 'rows'});
 });
 
 const withDeclaredSize = (bytes, name, size) => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {FileError} from '../../models/errors';
+import {FileError} from '../../models/file-error';
 import {checkRows} from '../../models/log-list/check-rows';
 import {planImport, toBatch} from '../../models/log-list/import-plan';
 import {isComplete, suggestMapping} from '../../models/log-list/mapping';

@@ -19,10 +19,10 @@ test.each([
 
 test('a date goes stale at local midnight, unless it was chosen on the new day', () => {
   setTimeZone('Asia/Jakarta');
-  const header = {date: '2027-01-06', dateConfirmedOn: '2027-01-06'};
+  const session = {date: '2027-01-06', dateConfirmedOn: '2027-01-06'};
   jest.useFakeTimers({now: new Date('2027-01-06T23:59:59+07:00')});
-  expect(isDateStale(header)).toBe(false);
+  expect(isDateStale(session)).toBe(false);
   jest.advanceTimersByTime(1000);
-  expect(isDateStale(header)).toBe(true);
-  expect(isDateStale({...header, dateConfirmedOn: '2027-01-07'})).toBe(false);
+  expect(isDateStale(session)).toBe(true);
+  expect(isDateStale({...session, dateConfirmedOn: '2027-01-07'})).toBe(false);
 });

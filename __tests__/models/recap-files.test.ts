@@ -6,10 +6,10 @@ import {openDatabase} from '../support/database';
 import {inspect, volumesOf} from '../support/lists';
 
 const exportOf = async (entries, groupBy = 'unit', range = {}) => {
-  const {logs, importLogs, header} = await openDatabase();
+  const {logs, importLogs, session} = await openDatabase();
   await importLogs(Object.fromEntries(entries.map(([logNumber, volume]) => [logNumber, volume])));
   for (const [logNumber, , names] of entries) {
-    await logs.addEntry(logNumber, await header(names));
+    await logs.addEntry(logNumber, await session(names));
   }
   const read = await logs.recapWithEntries(groupBy, range);
   return recapFiles(read.recap, read.entries, summaryWords(read.recap));

@@ -111,11 +111,11 @@ test('9: a deleted entry frees its log', async () => {
 });
 
 test('10, 11: the recap of two units, and its export', async () => {
-  const {logs, header} = await prepare(
+  const {logs, session} = await prepare(
     {A1: 12_340, A2: 21_000, A3: 26_750},
     {loaded: ['A1', 'A2']},
   );
-  await logs.addEntry('A3', await header({unit: 'Rakit 3'}));
+  await logs.addEntry('A3', await session({unit: 'Rakit 3'}));
   await startApp();
   await tap('Recap');
   await expectFigures({'recap-count': 3, 'recap-total': '6.01'});

@@ -145,7 +145,7 @@ test('switching the driver takes three taps and keeps the typed number', async (
   await expectSession(1, '0.50');
 });
 
-test('a header that cannot be saved keeps the picker and its text', async () => {
+test('a session that cannot be saved keeps the picker and its text', async () => {
   await openLoadEntry();
   await tap('Change');
   storage.sqlite.failNext(/Preferences/);

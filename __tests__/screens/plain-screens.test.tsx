@@ -33,9 +33,9 @@ const pickDay = async (label, day) => {
 
 const open = async name => {
   const database = await prepare({A1: 10_050, A2: 10_050, B1: 30_000, FREE: 5000});
-  await database.logs.addEntry('A1', await database.header({date: '2027-01-04'}));
-  await database.logs.addEntry('B1', await database.header({date: '2027-01-06', driver: 'Agus'}));
-  await database.logs.addEntry('A2', await database.header({date: '2027-01-05', unit: 'Rakit 3'}));
+  await database.logs.addEntry('A1', await database.session({date: '2027-01-04'}));
+  await database.logs.addEntry('B1', await database.session({date: '2027-01-06', driver: 'Agus'}));
+  await database.logs.addEntry('A2', await database.session({date: '2027-01-05', unit: 'Rakit 3'}));
   await startApp();
   await tap(name);
   return database;

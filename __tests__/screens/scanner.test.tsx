@@ -1,5 +1,6 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {useRead} from '../../components/common/use-read';
+import {ServicesContext} from '../../components/app/services-context';
+import {useRead} from '../../components/app/use-read';
 import {seededRandom} from '../../scripts/support/invented-list';
 import {
   deliverEvents,
@@ -105,9 +106,11 @@ test('where the phone reports the clear, a scanner that inserts whole numbers ne
 
 test('suggestions for an older keystroke never replace newer ones', async () => {
   const answers = [];
+  const services = {until: () => {}};
   const slowRead = () => () => new Promise(resolve => answers.push(resolve));
   const {result, rerender} = await renderHook(({read}) => useRead(read), {
     initialProps: {read: slowRead()},
+    wrapper: ({children}) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await rerender({read: slowRead()});
   await act(async () => answers[1]('newer'));

@@ -8,7 +8,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import App from '../../App';
-import {resetSessionStore} from '../../components/common/store';
+import {resetSessionStore} from '../../components/entries/store';
 import {today} from '../../models/day';
 import {openDatabase} from './database';
 import {fixture, toBytes} from './lists';
@@ -108,14 +108,14 @@ export const type = async keys => {
   nativeInput.applyWrites();
 };
 
-/** Puts a list, a remembered header and entries on the phone before the app starts. */
+/** Puts a list, a remembered session and entries on the phone before the app starts. */
 export const prepare = async (volumes, {loaded = [], date = today()} = {}) => {
   const database = await openDatabase(storage.sqlite);
   await database.importLogs(volumes);
-  const header = await database.header({date});
-  await database.prefs.save({...header, dateConfirmedOn: date});
+  const session = await database.session({date});
+  await database.prefs.save({...session, dateConfirmedOn: date});
   for (const logNumber of loaded) {
-    await database.logs.addEntry(logNumber, header);
+    await database.logs.addEntry(logNumber, session);
   }
   return database;
 };

@@ -56,13 +56,13 @@ export const openDatabase = async (sqlite = createSqlite()) => {
         skipped: 0,
         invalid: 0,
       }),
-    header: async ({date = '2027-01-06', ...names} = {}) => {
-      const header = {date};
+    session: async ({date = '2027-01-06', ...names} = {}) => {
+      const session = {date};
       const all = {route: 'Km 12', driver: 'Budi', captain: 'Hasan', unit: 'BG Sinar 8', ...names};
       for (const [kind, name] of Object.entries(all)) {
-        header[kind] = await repos.parties.findOrCreate(kind, name);
+        session[kind] = await repos.parties.findOrCreate(kind, name);
       }
-      return header;
+      return session;
     },
   };
 };

@@ -38,6 +38,7 @@ export const BOTH_PLATFORMS = [
   '@op-engineering/op-sqlite',
   '@react-native-documents/picker',
   '@react-native-vector-icons/material-design-icons',
+  '@sayem314/react-native-keep-awake',
   'react-native-blob-util',
   'react-native-localize',
   'react-native-safe-area-context',
@@ -45,4 +46,4 @@ export const BOTH_PLATFORMS = [
   'react-native-svg',
 ];
 
-export const LANGUAGES = readdirSync('translation/resources').map(name => name.replace('.ts', ''));
+export const LANGUAGES = readdirSync('translation/resources');

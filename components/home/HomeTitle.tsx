@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {SvgXml} from 'react-native-svg';
 import {logoSvg} from '../../assets/logo';
 import {layout, useColors} from '../../stylesheets';
-import {AppText} from '../common/AppText';
+import {AppText} from '../ui/AppText';
 
 export const HomeTitle = () => {
   const {t} = useTranslation();

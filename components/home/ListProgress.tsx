@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import type {Overview} from '../../models/entities';
 import {formatVolume} from '../../models/volume';
 import {layout} from '../../stylesheets';
-import {AppText} from '../common/AppText';
-import {Figures} from '../common/Figures';
-import {Meter} from '../common/Meter';
+import {AppText} from '../ui/AppText';
+import {Figures} from '../ui/Figures';
+import {Meter} from '../ui/Meter';
 
 const styles = StyleSheet.create({progress: {paddingTop: 28, gap: 20}});
 

@@ -2,17 +2,17 @@ import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {layout} from '../../stylesheets';
-import {ActionButton} from '../common/ActionButton';
-import {AppText} from '../common/AppText';
-import {CountPill} from '../common/CountPill';
-import {Icon} from '../common/Icon';
-import {NoList} from '../common/NoList';
-import {ReadStatus} from '../common/ReadStatus';
-import type {ScreenProps} from '../common/routes';
-import {Row} from '../common/Row';
-import {Screen} from '../common/Screen';
-import {useServices} from '../common/services-context';
-import {useRead} from '../common/use-read';
+import {ActionButton} from '../ui/ActionButton';
+import {AppText} from '../ui/AppText';
+import {CountPill} from '../ui/CountPill';
+import {Icon} from '../ui/Icon';
+import {NoList} from '../entries/NoList';
+import {ReadStatus} from '../app/ReadStatus';
+import type {ScreenProps} from '../app/routes';
+import {Row} from '../ui/Row';
+import {Screen} from '../ui/Screen';
+import {useServices} from '../app/services-context';
+import {useRead} from '../app/use-read';
 import {ListProgress} from './ListProgress';
 
 const LINKS = [

@@ -6,11 +6,11 @@ import type {LogList} from '../../models/log-list/log-list';
 import {assignColumn, type Mapping} from '../../models/log-list/mapping';
 import {isSizeField} from '../../models/log-list/size-cell';
 import {layout} from '../../stylesheets';
-import {AppDialog, inPortal} from '../common/AppDialog';
-import {Choices} from '../common/Choices';
-import {OptionRow} from '../common/OptionRow';
-import {Row} from '../common/Row';
-import {SelectRow} from '../common/SelectRow';
+import {AppDialog, inPortal} from '../ui/AppDialog';
+import {Choices} from '../ui/Choices';
+import {OptionRow} from '../ui/OptionRow';
+import {Row} from '../ui/Row';
+import {SelectRow} from '../ui/SelectRow';
 import {columnName, sampleValues} from './column-labels';
 
 type Props = {list: LogList; mapping: Mapping; onChange: (mapping: Mapping) => void};

@@ -4,9 +4,9 @@ import {View} from 'react-native';
 import {columnLetter} from '../../models/log-list/cell-text';
 import {secondBlockStart} from '../../models/log-list/mapping';
 import {layout, themedStyles} from '../../stylesheets';
-import {ActionButton} from '../common/ActionButton';
-import {AppText} from '../common/AppText';
-import {Notice} from '../common/Notice';
+import {ActionButton} from '../ui/ActionButton';
+import {AppText} from '../ui/AppText';
+import {Notice} from '../ui/Notice';
 import type {ListFile} from './use-list-file';
 
 const useStyles = themedStyles(colors => ({

@@ -3,10 +3,10 @@ import {View} from 'react-native';
 import type {ImportPlan} from '../../models/log-list/import-plan';
 import {formatVolume} from '../../models/volume';
 import {layout} from '../../stylesheets';
-import {ActionButton} from '../common/ActionButton';
-import {AppText} from '../common/AppText';
-import {Icon} from '../common/Icon';
-import {Screen} from '../common/Screen';
+import {ActionButton} from '../ui/ActionButton';
+import {AppText} from '../ui/AppText';
+import {Icon} from '../ui/Icon';
+import {Screen} from '../ui/Screen';
 import {RowNotes} from './RowNotes';
 
 type Props = {fileName: string; plan: ImportPlan; onDone: () => void};

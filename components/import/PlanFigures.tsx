@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {ImportPlan} from '../../models/log-list/import-plan';
 import {formatVolume} from '../../models/volume';
-import {Figures} from '../common/Figures';
+import {Figures} from '../ui/Figures';
 
 const PENDING = '…';
 

@@ -6,7 +6,7 @@ import type {ImportPlan} from '../../models/log-list/import-plan';
 import type {LogList} from '../../models/log-list/log-list';
 import type {Mapping} from '../../models/log-list/mapping';
 import {themedStyles} from '../../stylesheets';
-import {AppText, type Tone} from '../common/AppText';
+import {AppText, type Tone} from '../ui/AppText';
 import {columnName, PREVIEW_ROWS, shownCell} from './column-labels';
 
 const MAX_PREVIEW_COLUMNS = 26;

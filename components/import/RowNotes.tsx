@@ -10,9 +10,9 @@ import type {
 } from '../../models/log-list/row-notes';
 import {formatLogVolume} from '../../models/volume';
 import {layout} from '../../stylesheets';
-import {AppText} from '../common/AppText';
-import {Heading} from '../common/Heading';
-import {Row} from '../common/Row';
+import {AppText} from '../ui/AppText';
+import {Heading} from '../ui/Heading';
+import {Row} from '../ui/Row';
 import {shorten} from './column-labels';
 
 type Note = RowNote<InvalidReason | WarningReason> | SkippedRow;

@@ -3,11 +3,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Overview} from '../../models/entities';
 import {toBatch, type ImportPlan} from '../../models/log-list/import-plan';
-import {ActionButton} from '../common/ActionButton';
-import {ConfirmDialog} from '../common/ConfirmDialog';
-import {Notice} from '../common/Notice';
-import {useServices} from '../common/services-context';
-import {useWrite} from '../common/use-write';
+import {ActionButton} from '../ui/ActionButton';
+import {ConfirmDialog} from '../app/ConfirmDialog';
+import {ErrorNotice} from '../ui/ErrorNotice';
+import {useServices} from '../app/services-context';
+import {useWrite} from '../app/use-write';
 import {Working} from './Working';
 
 type Props = {
@@ -45,7 +45,7 @@ export const RunImport = ({plan, fileName, isSaving, onSavingChange, onImported}
   }
   return (
     <>
-      <Notice kind="error" text={error} />
+      <ErrorNotice error={error} />
       <ActionButton
         testID="import-run"
         label={t('import.run', {count: plan.added.length})}

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import type {ImportPlan} from '../../models/log-list/import-plan';
 import {layout} from '../../stylesheets';
-import {ActionButton} from '../common/ActionButton';
-import {EmptyHint} from '../common/EmptyHint';
-import {Notice} from '../common/Notice';
-import type {ScreenProps} from '../common/routes';
-import {Screen} from '../common/Screen';
+import {ActionButton} from '../ui/ActionButton';
+import {EmptyHint} from '../ui/EmptyHint';
+import {ErrorNotice} from '../ui/ErrorNotice';
+import type {ScreenProps} from '../app/routes';
+import {Screen} from '../ui/Screen';
 import {ImportSummary} from './ImportSummary';
 import {ListReview} from './ListReview';
 import {useListFile} from './use-list-file';
@@ -39,9 +39,9 @@ export const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
   return (
     <Screen>
       <ScrollView>
-        {error && (
+        {error !== undefined && (
           <View style={layout.block}>
-            <Notice kind="error" text={error.title} hint={error.hint} />
+            <ErrorNotice error={error} />
           </View>
         )}
         <EmptyHint title={t('import.intro')} hint={t('import.introHint')}>

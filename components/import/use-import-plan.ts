@@ -5,8 +5,8 @@ import {checkRows, type CheckedRows} from '../../models/log-list/check-rows';
 import {planImport} from '../../models/log-list/import-plan';
 import type {LogList} from '../../models/log-list/log-list';
 import {isComplete, type Mapping} from '../../models/log-list/mapping';
-import {useServices} from '../common/services-context';
-import {useRead} from '../common/use-read';
+import {useServices} from '../app/services-context';
+import {useRead} from '../app/use-read';
 
 type Check = {mapping: Mapping; rows?: CheckedRows};
 

@@ -2,8 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import type {PickedFile} from '../../models/device';
 import {CancelledError} from '../../models/errors';
 import type {LogList} from '../../models/log-list/log-list';
-import {wordFileError} from '../../translation/errors';
-import {useServices} from '../common/services-context';
+import {useServices} from '../app/services-context';
 
 export type ListFile = PickedFile & {list: LogList};
 
@@ -12,7 +11,7 @@ export const useListFile = () => {
   const {files, parser} = useServices();
   const [file, setFile] = useState<ListFile>();
   const [reading, setReading] = useState<{name: string; fraction: number}>();
-  const [error, setError] = useState<{title: string; hint?: string}>();
+  const [error, setError] = useState<unknown>();
   const current = useRef<AbortController>(null);
 
   const cancel = () => current.current?.abort();
@@ -41,7 +40,7 @@ export const useListFile = () => {
       if (!(failure instanceof CancelledError)) {
         // The clerk must not take the earlier file for the one just refused.
         setFile(undefined);
-        setError(wordFileError(failure));
+        setError(failure);
       }
     }
   };

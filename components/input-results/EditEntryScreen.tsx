@@ -2,27 +2,27 @@ import {usePreventRemove, type NavigationAction} from '@react-navigation/native'
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {PARTY_KINDS, type SessionHeader} from '../../models/entities';
+import {PARTY_KINDS, type Session} from '../../models/entities';
 import {layout} from '../../stylesheets';
-import {ActionButton} from '../common/ActionButton';
-import {ConfirmDialog} from '../common/ConfirmDialog';
-import {DeleteEntryDialog} from '../common/DeleteEntryDialog';
-import {HeaderFields} from '../common/HeaderFields';
-import {Notice} from '../common/Notice';
-import type {ScreenProps} from '../common/routes';
-import {Screen} from '../common/Screen';
-import {useServices} from '../common/services-context';
-import {TextField} from '../common/TextField';
-import {useWrite} from '../common/use-write';
+import {ActionButton} from '../ui/ActionButton';
+import {ConfirmDialog} from '../app/ConfirmDialog';
+import {DeleteEntryDialog} from '../entries/DeleteEntryDialog';
+import {SessionFields} from '../entries/SessionFields';
+import {ErrorNotice} from '../ui/ErrorNotice';
+import type {ScreenProps} from '../app/routes';
+import {Screen} from '../ui/Screen';
+import {useServices} from '../app/services-context';
+import {TextField} from '../ui/TextField';
+import {useWrite} from '../app/use-write';
 
 export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) => {
   const {entry} = route.params;
   const {t} = useTranslation();
   const {logs} = useServices();
   const {run, error} = useWrite();
-  const [logNumber, setLogNumber] = useState(entry.logNumber);
+  const [logNumber, setLogNumber] = useState<string>(entry.logNumber);
   const [note, setNote] = useState(entry.note ?? '');
-  const [header, setHeader] = useState<SessionHeader>(entry);
+  const [session, setHeader] = useState<Session>(entry);
   const [isDeleting, setDeleting] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction>();
   const [isDone, setDone] = useState(false);
@@ -30,8 +30,8 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
   const isChanged =
     logNumber !== entry.logNumber ||
     note !== (entry.note ?? '') ||
-    header.date !== entry.date ||
-    PARTY_KINDS.some(kind => header[kind].id !== entry[kind].id);
+    session.date !== entry.date ||
+    PARTY_KINDS.some(kind => session[kind].id !== entry[kind].id);
   usePreventRemove(isChanged && !isDone, ({data}) => setLeaving(data.action));
   useEffect(() => {
     if (isDone) {
@@ -40,11 +40,11 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
   }, [isDone, navigation]);
 
   const finish = () => setDone(true);
-  const save = () => run(() => logs.editEntry(entry.id, {logNumber, header, note}).then(finish));
+  const save = () => run(() => logs.editEntry(entry.id, {logNumber, session, note}).then(finish));
 
   const footer = (
     <>
-      <Notice kind="error" text={error} />
+      <ErrorNotice error={error} />
       <ActionButton label={t('common.save')} onPress={save} />
     </>
   );
@@ -60,9 +60,9 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
           />
           <TextField label={t('results.note')} autoCorrect value={note} onChangeText={setNote} />
         </View>
-        <HeaderFields
-          header={header}
-          onChange={async change => setHeader({...header, ...change})}
+        <SessionFields
+          session={session}
+          onChange={async change => setHeader({...session, ...change})}
         />
         <View style={layout.block}>
           <ActionButton

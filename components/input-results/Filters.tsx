@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {Searchbar} from 'react-native-paper';
 import {PARTY_KINDS, type EntryFilter} from '../../models/entities';
 import {layout, useColors} from '../../stylesheets';
-import {ActionButton} from '../common/ActionButton';
-import {DayFilter} from '../common/DayFilter';
-import {useSessionStore} from '../common/store';
+import {ActionButton} from '../ui/ActionButton';
+import {DayFilter} from '../entries/DayFilter';
+import {useSessionStore} from '../entries/store';
 import {PartyFilter} from './PartyFilter';
 
 const change = (changed: EntryFilter) =>

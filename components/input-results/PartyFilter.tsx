@@ -1,12 +1,12 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Party, PartyKind} from '../../models/entities';
-import {AppDialog, inPortal} from '../common/AppDialog';
-import {Chip} from '../common/Chip';
-import {OptionRow} from '../common/OptionRow';
-import {ReadStatus} from '../common/ReadStatus';
-import {useServices} from '../common/services-context';
-import {useRead} from '../common/use-read';
+import {AppDialog, inPortal} from '../ui/AppDialog';
+import {Chip} from '../ui/Chip';
+import {OptionRow} from '../ui/OptionRow';
+import {ReadStatus} from '../app/ReadStatus';
+import {useServices} from '../app/services-context';
+import {useRead} from '../app/use-read';
 
 type Props = {
   kind: PartyKind;

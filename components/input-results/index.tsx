@@ -2,14 +2,14 @@ import {memo, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import type {LoadEntry} from '../../models/entities';
-import {describeHeader} from '../common/describe-header';
-import {EmptyHint} from '../common/EmptyHint';
-import {LogRow} from '../common/LogRow';
-import {ReadStatus} from '../common/ReadStatus';
-import type {ScreenProps} from '../common/routes';
-import {Screen} from '../common/Screen';
-import {useSessionStore} from '../common/store';
-import {TotalsLine} from '../common/TotalsLine';
+import {describeSession} from '../entries/describe-session';
+import {EmptyHint} from '../ui/EmptyHint';
+import {LogRow} from '../entries/LogRow';
+import {ReadStatus} from '../app/ReadStatus';
+import type {ScreenProps} from '../app/routes';
+import {Screen} from '../ui/Screen';
+import {useSessionStore} from '../entries/store';
+import {TotalsLine} from '../entries/TotalsLine';
 import {Filters} from './Filters';
 import {useEntries} from './use-entries';
 
@@ -17,7 +17,7 @@ const EntryRow = memo(({entry, onOpen}: {entry: LoadEntry; onOpen: (entry: LoadE
   <LogRow
     logNumber={entry.logNumber}
     volume={entry.volume}
-    detail={[`${entry.unit.name} · ${describeHeader(entry)}`, entry.note]
+    detail={[`${entry.unit.name} · ${describeSession(entry)}`, entry.note]
       .filter(Boolean)
       .join('\n')}
     onPress={() => onOpen(entry)}

@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import type {EntryFilter, LoadEntry} from '../../models/entities';
-import {useServices} from '../common/services-context';
-import {useRead} from '../common/use-read';
+import {useServices} from '../app/services-context';
+import {useRead} from '../app/use-read';
 
 const PAGE_SIZE = 50;
 

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {LoadEntry} from '../../models/entities';
 import {formatDay} from '../../translation/dates';
-import {ActionButton} from '../common/ActionButton';
-import {LogRow} from '../common/LogRow';
+import {ActionButton} from '../ui/ActionButton';
+import {LogRow} from '../entries/LogRow';
 import type {Attempt} from './attempts';
 
 type UndoProps = {onUndo?: (entry: LoadEntry) => void};
@@ -15,16 +15,16 @@ const AttemptRow = memo(({attempt, onUndo}: {attempt: Attempt} & UndoProps) => {
     const {logNumber, refusal} = attempt;
     const detail =
       refusal.code === 'already-loaded'
-        ? t('loading.rowLoaded', {
+        ? t('loadEntry.rowLoaded', {
             unit: refusal.loadedOn.unit,
             date: formatDay(refusal.loadedOn.date),
           })
-        : t(refusal.code === 'log-not-found' ? 'loading.rowNotInList' : 'loading.rowNotSaved');
+        : t(refusal.code === 'log-not-found' ? 'loadEntry.rowNotInList' : 'loadEntry.rowNotSaved');
     return <LogRow logNumber={logNumber} icon="alert-circle" tone="error" detail={detail} />;
   }
   const {logNumber, volume, unit, driver} = attempt.entry;
   if (attempt.status === 'undone') {
-    return <LogRow logNumber={logNumber} icon="undo" detail={t('loading.rowUndone')} />;
+    return <LogRow logNumber={logNumber} icon="undo" detail={t('loadEntry.rowUndone')} />;
   }
   return (
     <LogRow
@@ -36,8 +36,8 @@ const AttemptRow = memo(({attempt, onUndo}: {attempt: Attempt} & UndoProps) => {
       {onUndo && (
         <ActionButton
           kind="plain"
-          label={t('loading.undo')}
-          aria-label={t('loading.undoLog', {logNumber})}
+          label={t('loadEntry.undo')}
+          aria-label={t('loadEntry.undoLog', {logNumber})}
           onPress={() => onUndo(attempt.entry)}
         />
       )}

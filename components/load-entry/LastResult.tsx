@@ -2,8 +2,8 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout} from '../../stylesheets';
-import {AppText} from '../common/AppText';
-import {Notice} from '../common/Notice';
+import {AppText} from '../ui/AppText';
+import {Notice} from '../ui/Notice';
 import type {Attempt} from './attempts';
 import {wordOutcome} from './word-outcome';
 
@@ -20,7 +20,7 @@ export const LastResult = memo(({attempt}: {attempt: Attempt | undefined}) => {
         // The key has the same words announced again for a second refusal.
         <Notice key={attempt.key} kind={KINDS[attempt.status]} text={wordOutcome(attempt)} />
       ) : (
-        <AppText tone="muted">{t('loading.ready')}</AppText>
+        <AppText tone="muted">{t('loadEntry.ready')}</AppText>
       )}
     </View>
   );

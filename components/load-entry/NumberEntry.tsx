@@ -2,7 +2,7 @@ import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {fonts, layout, RADIUS, TARGET, themedStyles, useColors} from '../../stylesheets';
-import {ActionButton} from '../common/ActionButton';
+import {ActionButton} from '../ui/ActionButton';
 import {Suggestions} from './Suggestions';
 import {useNumberField, type Submission} from './use-number-field';
 
@@ -57,7 +57,7 @@ export const NumberEntry = ({onSubmit, focusKey, children}: Props) => {
           submitBehavior="submit"
           style={styles.input}
         />
-        <ActionButton label={t('loading.add')} style={styles.add} onPress={add} />
+        <ActionButton label={t('loadEntry.add')} style={styles.add} onPress={add} />
       </View>
       {query !== '' && <Suggestions query={query} onPick={fill} />}
       {/* Hidden, not unmounted: it comes back after every log. */}

@@ -1,18 +1,18 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Preferences, SessionHeader} from '../../models/entities';
-import {completeHeader} from '../../models/session';
+import type {Preferences, Session} from '../../models/entities';
+import {completeSession} from '../../models/session';
 import {GUTTER, layout, themedStyles} from '../../stylesheets';
-import {ActionButton} from '../common/ActionButton';
-import {AppText} from '../common/AppText';
-import {describeHeader} from '../common/describe-header';
-import {HeaderFields} from '../common/HeaderFields';
-import {Heading} from '../common/Heading';
+import {ActionButton} from '../ui/ActionButton';
+import {AppText} from '../ui/AppText';
+import {describeSession} from '../entries/describe-session';
+import {SessionFields} from '../entries/SessionFields';
+import {Heading} from '../ui/Heading';
 
 type Props = {
   preferences: Preferences;
-  onChange: (change: Partial<SessionHeader>) => Promise<void>;
+  onChange: (change: Partial<Session>) => Promise<void>;
 };
 
 const useStyles = themedStyles(colors => ({
@@ -24,35 +24,35 @@ export const SessionPanel = memo(({preferences, onChange}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const [isChanging, setChanging] = useState(false);
-  const header = completeHeader(preferences);
+  const session = completeSession(preferences);
 
-  const change = async (changed: Partial<SessionHeader>) => {
+  const change = async (changed: Partial<Session>) => {
     await onChange(changed);
     setChanging(false);
   };
 
   return (
     <View>
-      {header ? (
+      {session ? (
         <View style={[layout.row, styles.bar]}>
           <View accessible style={layout.fill}>
             <AppText size="title" tone="accent">
-              {header.unit.name}
+              {session.unit.name}
             </AppText>
             <AppText size="small" tone="muted">
-              {describeHeader(header)}
+              {describeSession(session)}
             </AppText>
           </View>
           <ActionButton
             kind="plain"
-            label={t(isChanging ? 'loading.done' : 'loading.change')}
+            label={t(isChanging ? 'loadEntry.done' : 'loadEntry.change')}
             onPress={() => setChanging(!isChanging)}
           />
         </View>
       ) : (
-        <Heading title={t('loading.chooseHeader')} />
+        <Heading title={t('loadEntry.chooseSession')} />
       )}
-      {(!header || isChanging) && <HeaderFields header={preferences} onChange={change} />}
+      {(!session || isChanging) && <SessionFields session={preferences} onChange={change} />}
     </View>
   );
 });

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatVolume} from '../../models/volume';
 import {layout} from '../../stylesheets';
-import {AppText} from '../common/AppText';
-import {useSessionStore} from '../common/store';
-import {TotalsLine} from '../common/TotalsLine';
+import {AppText} from '../ui/AppText';
+import {useSessionStore} from '../entries/store';
+import {TotalsLine} from '../entries/TotalsLine';
 
 // Holds its place while the figures are read, so that the field does not jump.
 const styles = StyleSheet.create({totals: {minHeight: 50, justifyContent: 'center'}});
@@ -19,7 +19,7 @@ export const SessionTotals = memo(() => {
         <>
           <TotalsLine totals={figures.session} countID="session-count" volumeID="session-volume" />
           <AppText size="small" tone="muted" style={layout.centredText}>
-            {t('loading.unitTotal', {
+            {t('loadEntry.unitTotal', {
               count: figures.unit.count,
               volume: formatVolume(figures.unit.volume),
             })}

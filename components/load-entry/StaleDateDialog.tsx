@@ -4,10 +4,10 @@ import {today} from '../../models/day';
 import type {Day} from '../../models/entities';
 import {layout} from '../../stylesheets';
 import {formatDay} from '../../translation/dates';
-import {ActionButton} from '../common/ActionButton';
-import {AppDialog, inPortal} from '../common/AppDialog';
-import {AppText} from '../common/AppText';
-import {useWrite} from '../common/use-write';
+import {ActionButton} from '../ui/ActionButton';
+import {AppDialog, inPortal} from '../ui/AppDialog';
+import {AppText} from '../ui/AppText';
+import {useWrite} from '../app/use-write';
 
 type Props = {date: Day; onChoose: (date: Day) => Promise<void>; onDismiss: () => void};
 
@@ -19,25 +19,25 @@ export const StaleDateDialog = inPortal(({date, onChoose, onDismiss}: Props) => 
     <>
       <ActionButton
         kind="outlined"
-        label={t('loading.keepDate', {date: formatDay(date)})}
+        label={t('loadEntry.keepDate', {date: formatDay(date)})}
         onPress={() => choose(date)}
       />
       <ActionButton
         testID="confirm"
-        label={t('loading.useToday')}
+        label={t('loadEntry.useToday')}
         onPress={() => choose(today())}
       />
     </>
   );
   return (
     <AppDialog
-      title={t('loading.staleTitle')}
+      title={t('loadEntry.staleTitle')}
       error={error}
       actions={actions}
       onDismiss={onDismiss}>
       <View style={layout.block}>
         <AppText>
-          {t('loading.staleBody', {date: formatDay(date), today: formatDay(today())})}
+          {t('loadEntry.staleBody', {date: formatDay(date), today: formatDay(today())})}
         </AppText>
       </View>
     </AppDialog>

@@ -2,11 +2,11 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../stylesheets';
-import {AppText} from '../common/AppText';
-import {LogRow} from '../common/LogRow';
-import {ReadStatus} from '../common/ReadStatus';
-import {useServices} from '../common/services-context';
-import {useRead} from '../common/use-read';
+import {AppText} from '../ui/AppText';
+import {LogRow} from '../entries/LogRow';
+import {ReadStatus} from '../app/ReadStatus';
+import {useServices} from '../app/services-context';
+import {useRead} from '../app/use-read';
 
 const MAX_SUGGESTIONS = 10;
 
@@ -28,7 +28,7 @@ export const Suggestions = ({
       {status.hasFailed && <ReadStatus {...status} />}
       {matches?.length === 0 && (
         <AppText tone="muted" style={layout.block}>
-          {t('loading.noMatch')}
+          {t('loadEntry.noMatch')}
         </AppText>
       )}
       {matches?.map(({logNumber, volume, species, unit}, index) => (
@@ -38,7 +38,7 @@ export const Suggestions = ({
           isCompact
           logNumber={logNumber}
           volume={volume}
-          detail={unit === null ? species : t('loading.loadedOn', {unit})}
+          detail={unit === null ? species : t('loadEntry.loadedOn', {unit})}
           tone={unit === null ? 'muted' : 'error'}
           onPress={() => onPick(logNumber)}
         />

@@ -1,11 +1,11 @@
 import {useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import type {LoadEntry} from '../../models/entities';
-import {DeleteEntryDialog} from '../common/DeleteEntryDialog';
-import {NoList} from '../common/NoList';
-import {ReadStatus} from '../common/ReadStatus';
-import type {ScreenProps} from '../common/routes';
-import {Screen} from '../common/Screen';
+import {DeleteEntryDialog} from '../entries/DeleteEntryDialog';
+import {NoList} from '../entries/NoList';
+import {ReadStatus} from '../app/ReadStatus';
+import type {ScreenProps} from '../app/routes';
+import {Screen} from '../ui/Screen';
 import {AttemptList} from './AttemptList';
 import {LastResult} from './LastResult';
 import {NumberEntry} from './NumberEntry';
@@ -21,14 +21,14 @@ const TALL_FROM = 720;
 const styles = StyleSheet.create({spaced: {gap: 8}});
 
 export const LoadEntryScreen = ({navigation}: ScreenProps<'LoadEntry'>) => {
-  const {opening, preferences, header, figures, changeHeader} = useSession();
-  const {attempts, last, report, reportUndo} = useAttempts(header);
+  const {opening, preferences, session, figures, changeSession} = useSession();
+  const {attempts, last, report, reportUndo} = useAttempts(session);
   const {record, dateQuestion} = useRecorder(report, figures.reload);
   const [undoing, setUndoing] = useState<LoadEntry>();
   const isTall = useWindowDimensions().height >= TALL_FROM;
   const focusKey = useMemo(
-    () => ({header, undoing, dateQuestion}),
-    [header, undoing, dateQuestion],
+    () => ({session, undoing, dateQuestion}),
+    [session, undoing, dateQuestion],
   );
 
   if (!opening.data || !preferences) {
@@ -42,8 +42,8 @@ export const LoadEntryScreen = ({navigation}: ScreenProps<'LoadEntry'>) => {
       <ScrollView
         keyboardShouldPersistTaps="always"
         contentContainerStyle={isTall && styles.spaced}>
-        <SessionPanel preferences={preferences} onChange={changeHeader} />
-        {header && (
+        <SessionPanel preferences={preferences} onChange={changeSession} />
+        {session && (
           <>
             {figures.hasFailed ? <ReadStatus {...figures} /> : <SessionTotals />}
             <LastResult attempt={last} />
@@ -56,7 +56,7 @@ export const LoadEntryScreen = ({navigation}: ScreenProps<'LoadEntry'>) => {
       {dateQuestion && (
         <StaleDateDialog
           date={preferences.date}
-          onChoose={date => changeHeader({date}).then(() => dateQuestion.answer(date))}
+          onChoose={date => changeSession({date}).then(() => dateQuestion.answer(date))}
           onDismiss={() => dateQuestion.answer(null)}
         />
       )}

@@ -1,8 +1,8 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {Vibration} from 'react-native';
-import type {LoadEntry, SessionHeader} from '../../models/entities';
+import type {LoadEntry, Session} from '../../models/entities';
 import {sessionFilter} from '../../models/session';
-import {useServices} from '../common/services-context';
+import {useServices} from '../app/services-context';
 import {LATEST_ATTEMPTS, withAttempt, type Attempt, type Outcome} from './attempts';
 
 // They differ in number, because iOS has only one length of buzz.
@@ -11,14 +11,14 @@ const VIBRATIONS = {added: 40, refused: [0, 150, 300, 150, 300, 150]};
 type State = {attempts: Attempt[]; last?: Attempt};
 
 /** What happened to each number. Until the first one, the list is the session's latest entries. */
-export const useAttempts = (header: SessionHeader | null) => {
+export const useAttempts = (session: Session | null) => {
   const {logs} = useServices();
   const [state, setState] = useState<State>({attempts: []});
   const count = useRef(0);
 
   useEffect(() => {
-    if (header && count.current === 0) {
-      logs.listEntries(sessionFilter(header), {limit: LATEST_ATTEMPTS}).then(
+    if (session && count.current === 0) {
+      logs.listEntries(sessionFilter(session), {limit: LATEST_ATTEMPTS}).then(
         entries => {
           const attempts = entries.map(entry => ({key: entry.id, status: 'added' as const, entry}));
           setState(previous => (previous.last ? previous : {attempts}));
@@ -27,7 +27,7 @@ export const useAttempts = (header: SessionHeader | null) => {
         () => {},
       );
     }
-  }, [logs, header]);
+  }, [logs, session]);
 
   const report = useCallback((outcome: Outcome) => {
     const last = {...outcome, key: String(count.current++)};

@@ -1,8 +1,8 @@
 import {useMemo, useRef, useState, type ComponentRef} from 'react';
 import type {TextInput, TextInputProps} from 'react-native';
 import {normaliseLogNumber} from '../../models/log-number';
-import {createTypedNumber} from '../../models/typed-number';
-import {useServices} from '../common/services-context';
+import {createTypedNumber} from './typed-number';
+import {useServices} from '../app/services-context';
 
 export type Submission = {logNumber: string; isUnclear: boolean};
 

@@ -1,9 +1,9 @@
 import {useCallback, useRef, useState} from 'react';
 import type {Day} from '../../models/entities';
-import {completeHeader, isDateStale} from '../../models/session';
-import {toWriteFault} from '../../translation/errors';
-import {useServices} from '../common/services-context';
-import {useSessionStore} from '../common/store';
+import {completeSession, isDateStale} from '../../models/session';
+import {WriteError} from '../../models/errors';
+import {useServices} from '../app/services-context';
+import {useSessionStore} from '../entries/store';
 import type {Outcome, Refusal} from './attempts';
 import type {Submission} from './use-number-field';
 
@@ -20,8 +20,8 @@ export const useRecorder = (report: (outcome: Outcome) => void, rereadFigures: (
         return false;
       };
       const {preferences} = useSessionStore.getState();
-      const header = preferences && completeHeader(preferences);
-      if (!header || isUnclear) {
+      const session = preferences && completeSession(preferences);
+      if (!session || isUnclear) {
         return refuse({code: isUnclear ? 'unclear' : 'failed'});
       }
 
@@ -37,13 +37,13 @@ export const useRecorder = (report: (outcome: Outcome) => void, rereadFigures: (
         );
       }
       // Numbers scanned while the question is open wait behind it.
-      const date = await (pendingDate.current ?? header.date);
+      const date = await (pendingDate.current ?? session.date);
       if (!date) {
         return refuse({code: 'dateUnanswered'});
       }
 
       try {
-        const {entry, figures} = await logs.addEntry(logNumber, {...header, date});
+        const {entry, figures} = await logs.addEntry(logNumber, {...session, date});
         if (useSessionStore.getState().preferences === preferences) {
           useSessionStore.setState({figures});
         } else {
@@ -52,7 +52,7 @@ export const useRecorder = (report: (outcome: Outcome) => void, rereadFigures: (
         report({status: 'added', entry});
         return true;
       } catch (error) {
-        return refuse(toWriteFault(error));
+        return refuse(error instanceof WriteError ? error.fault : {code: 'failed'});
       }
     },
     [logs, report, rereadFigures],

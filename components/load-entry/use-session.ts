@@ -1,13 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
 import {today} from '../../models/day';
-import type {SessionHeader} from '../../models/entities';
-import {completeHeader} from '../../models/session';
-import {useServices} from '../common/services-context';
-import {useSessionStore} from '../common/store';
-import {useRead} from '../common/use-read';
+import type {Session} from '../../models/entities';
+import {completeSession} from '../../models/session';
+import {useServices} from '../app/services-context';
+import {useSessionStore} from '../entries/store';
+import {useRead} from '../app/use-read';
 
-/** The remembered header and its figures, read again whenever the screen is shown. */
+/** The remembered session and its figures, read again whenever the screen is shown. */
 export const useSession = () => {
   const {logs, prefs} = useServices();
 
@@ -20,20 +20,20 @@ export const useSession = () => {
   );
 
   const preferences = useSessionStore(state => state.preferences);
-  const header = useMemo(() => preferences && completeHeader(preferences), [preferences]);
+  const session = useMemo(() => preferences && completeSession(preferences), [preferences]);
 
   const figures = useRead(
     useCallback(async () => {
-      const read = header && (await logs.sessionFigures(header));
+      const read = session && (await logs.sessionFigures(session));
       if (useSessionStore.getState().preferences === preferences) {
         useSessionStore.setState({figures: read});
       }
-    }, [logs, header, preferences]),
+    }, [logs, session, preferences]),
     !!opening.data,
   );
 
-  const changeHeader = useCallback(
-    async (change: Partial<SessionHeader>) => {
+  const changeSession = useCallback(
+    async (change: Partial<Session>) => {
       const saved = useSessionStore.getState().preferences ?? (await prefs.load());
       const changed = {...saved, ...change, ...(change.date && {dateConfirmedOn: today()})};
       await prefs.save(changed);
@@ -42,5 +42,5 @@ export const useSession = () => {
     [prefs],
   );
 
-  return {opening, preferences, header, figures, changeHeader};
+  return {opening, preferences, session, figures, changeSession};
 };

@@ -1,10 +1,10 @@
 import {useMemo, type ReactElement} from 'react';
 import {FlatList, View} from 'react-native';
-import type {RecapGroup} from '../../models/entities';
+import type {RecapGroup} from '../../models/repositories';
 import {formatVolume} from '../../models/volume';
 import {GUTTER, layout, themedStyles} from '../../stylesheets';
-import {AppText} from '../common/AppText';
-import {CountPill} from '../common/CountPill';
+import {AppText} from '../ui/AppText';
+import {CountPill} from '../ui/CountPill';
 
 const NUMBERS_PER_ITEM = 24;
 

@@ -2,15 +2,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ExportOutcome} from '../../models/device';
-import type {Recap} from '../../models/entities';
+import type {Recap} from '../../models/repositories';
 import {recapFiles} from '../../models/recap-files';
 import {layout} from '../../stylesheets';
-import {ActionButton} from '../common/ActionButton';
-import {AppText} from '../common/AppText';
-import {Notice} from '../common/Notice';
-import {useServices} from '../common/services-context';
-import {TotalsLine} from '../common/TotalsLine';
-import {useWrite} from '../common/use-write';
+import {ActionButton} from '../ui/ActionButton';
+import {AppText} from '../ui/AppText';
+import {Notice} from '../ui/Notice';
+import {useServices} from '../app/services-context';
+import {TotalsLine} from '../entries/TotalsLine';
+import {useWrite} from '../app/use-write';
 import {summaryWords} from './summary-words';
 
 // When they do not fit side by side, Export is the upper one.
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({buttons: {flexWrap: 'wrap-reverse'}});
 export const RecapFooter = ({recap}: {recap: Recap}) => {
   const {t} = useTranslation();
   const {logs, exporter} = useServices();
-  const {run, isBusy, error} = useWrite(() => t('recap.exportFailed'));
+  const {run, isBusy, error} = useWrite();
   const [outcome, setOutcome] = useState<ExportOutcome>();
 
   const exportButton = (how: 'share' | 'save') => ({
@@ -42,7 +42,7 @@ export const RecapFooter = ({recap}: {recap: Recap}) => {
         </AppText>
         <TotalsLine totals={recap.total} countID="recap-count" volumeID="recap-total" />
       </View>
-      <Notice kind="error" text={error} />
+      <Notice kind="error" text={error ? t('recap.exportFailed') : undefined} />
       {outcome?.status === 'saved' && <Notice kind="success" text={t('recap.saved')} />}
       {outcome?.status === 'kept' && (
         <Notice kind="info" text={t('recap.kept', {folder: outcome.folder})} />

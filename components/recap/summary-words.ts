@@ -1,5 +1,6 @@
 import {t} from 'i18next';
-import type {DateRange, Recap} from '../../models/entities';
+import type {DateRange} from '../../models/entities';
+import type {Recap} from '../../models/repositories';
 import type {SummaryWords} from '../../models/recap-files';
 
 export const wordRange = ({from, to}: DateRange) => {

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../stylesheets';
-import {ActionButton} from '../common/ActionButton';
-import {inPortal} from '../common/AppDialog';
-import {Confirmation} from '../common/ConfirmDialog';
-import {Notice} from '../common/Notice';
-import {useServices} from '../common/services-context';
-import {TextField} from '../common/TextField';
+import {ActionButton} from '../ui/ActionButton';
+import {inPortal} from '../ui/AppDialog';
+import {Confirmation} from '../app/ConfirmDialog';
+import {Notice} from '../ui/Notice';
+import {useServices} from '../app/services-context';
+import {TextField} from '../ui/TextField';
 
 // The same in every language.
 const CONFIRMING_WORD = 'DELETE';

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {PartyUsage} from '../../models/repositories';
 import {layout} from '../../stylesheets';
-import {AppText} from '../common/AppText';
-import {ConfirmDialog} from '../common/ConfirmDialog';
-import {CountPill} from '../common/CountPill';
-import {IconButton} from '../common/IconButton';
-import {Notice} from '../common/Notice';
-import {Row} from '../common/Row';
-import {useServices} from '../common/services-context';
+import {AppText} from '../ui/AppText';
+import {ConfirmDialog} from '../app/ConfirmDialog';
+import {CountPill} from '../ui/CountPill';
+import {IconButton} from '../ui/IconButton';
+import {Notice} from '../ui/Notice';
+import {Row} from '../ui/Row';
+import {useServices} from '../app/services-context';
 import {RenameDialog} from './RenameDialog';
 
 export const PartyRow = ({party, onChanged}: {party: PartyUsage; onChanged: () => void}) => {

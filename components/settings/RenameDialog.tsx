@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Party} from '../../models/entities';
 import {layout} from '../../stylesheets';
-import {ActionButton} from '../common/ActionButton';
-import {AppDialog, inPortal} from '../common/AppDialog';
-import {useServices} from '../common/services-context';
-import {TextField} from '../common/TextField';
-import {useWrite} from '../common/use-write';
+import {ActionButton} from '../ui/ActionButton';
+import {AppDialog, inPortal} from '../ui/AppDialog';
+import {useServices} from '../app/services-context';
+import {TextField} from '../ui/TextField';
+import {useWrite} from '../app/use-write';
 
 type Props = {party: Party; onRenamed: () => void; onDismiss: () => void};
 

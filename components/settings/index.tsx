@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {SectionList, View} from 'react-native';
 import {PARTY_KINDS} from '../../models/entities';
 import {layout} from '../../stylesheets';
-import {AppText} from '../common/AppText';
-import {Heading} from '../common/Heading';
-import {ReadStatus} from '../common/ReadStatus';
-import {Screen} from '../common/Screen';
-import {useServices} from '../common/services-context';
-import {resetSessionStore} from '../common/store';
-import {useRead} from '../common/use-read';
+import {AppText} from '../ui/AppText';
+import {Heading} from '../ui/Heading';
+import {ReadStatus} from '../app/ReadStatus';
+import {Screen} from '../ui/Screen';
+import {useServices} from '../app/services-context';
+import {resetSessionStore} from '../entries/store';
+import {useRead} from '../app/use-read';
 import {ClearAllData} from './ClearAllData';
 import {PartyRow} from './PartyRow';
 
@@ -20,7 +20,7 @@ export const SettingsScreen = () => {
     : [];
 
   const onChanged = () => {
-    // The header and the filters in the store may hold the old name.
+    // The session and the filters in the store may hold the old name.
     resetSessionStore();
     status.reload();
   };

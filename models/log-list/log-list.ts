@@ -1,4 +1,4 @@
-import {FileError} from '../errors';
+import {FileError} from '../file-error';
 import {findHeader} from './header';
 import {isFilled, MAX_ROWS, type Sheet, type SheetRow} from './sheet';
 
@@ -18,7 +18,7 @@ export const toLogList = (sheet: Sheet): LogList => {
   const header = findHeader(sheet.rows, sheet.merges);
   const rows = sheet.rows.slice(header?.end);
   if (rows.length > MAX_ROWS) {
-    throw new FileError({code: 'too-many-rows'});
+    throw new FileError({code: 'too-many-rows', cause: 'rows'});
   }
   const headerCells = header?.columns ?? [];
   const headers = headerCells.map(cells => cells.join(' '));

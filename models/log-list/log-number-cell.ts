@@ -19,9 +19,9 @@ const asPainted = ({value, format}: FormattedNumber) => {
 
 export const readLogNumber = (cell: Cell | undefined = '') => {
   if (typeof cell === 'string') {
-    return unguardFormula(normaliseLogNumber(cell));
+    return normaliseLogNumber(unguardFormula(cell.trim()));
   }
-  return typeof cell === 'number' ? plainNumber(cell) : normaliseLogNumber(asPainted(cell));
+  return normaliseLogNumber(typeof cell === 'number' ? plainNumber(cell) : asPainted(cell));
 };
 
 // 1.2E+17 or an error such as #REF!, but not 12E3, which is a fair log number.

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {NewLog} from '../entities';
-import {MAX_LOG_NUMBER_LENGTH} from '../log-number';
+import {MAX_LOG_NUMBER_LENGTH, type LogNumber} from '../log-number';
 import {LOST_CHARACTER} from '../text';
 import {ONE_M3, type Volume} from '../volume';
 import {cellText} from './cell-text';
@@ -30,7 +30,7 @@ export type LogRow = NewLog & {row: number; warnings: RowNote<WarningReason>[]};
 export const readLog = (
   {number: row, cells}: SheetRow,
   {columns, units}: CompleteMapping,
-  required: {logNumber: string; volume: Volume | undefined},
+  required: {logNumber: LogNumber; volume: Volume | undefined},
 ): LogRow | RowNote<InvalidReason> => {
   const textAt = (column: number | null) => (column === null ? '' : cellText(cells[column]));
 
@@ -62,7 +62,8 @@ export const readLog = (
     return centimetres;
   };
 
-  const {logNumber, volume} = data;
+  const {logNumber} = required;
+  const {volume} = data;
   const species = textAt(columns.species) || null;
   if (volume === 0 || volume > LARGE_VOLUME) {
     warn(volume === 0 ? 'volume-zero' : 'volume-large', columns.volume);

@@ -1,4 +1,4 @@
-import {FileError} from '../errors';
+import {FileError} from '../file-error';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 200 * 1024 * 1024;
@@ -14,7 +14,7 @@ export const MAX_CELLS = 3_000_000;
 
 export const refuseOversized = (bytes: number) => {
   if (bytes > MAX_FILE_BYTES) {
-    throw new FileError({code: 'too-large'});
+    throw new FileError({code: 'too-large', cause: 'size'});
   }
 };
 

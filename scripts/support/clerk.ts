@@ -3,7 +3,7 @@ import {PARTY_KINDS, type PartyKind} from '../../models/entities';
 import {en} from '../../translation/resources/en';
 
 export const PHONE = {width: 390, height: 844};
-export const HEADER = {route: 'Km 12', driver: 'Budi', captain: 'Hasan', unit: 'BG Sinar 8'};
+export const SESSION = {route: 'Km 12', driver: 'Budi', captain: 'Hasan', unit: 'BG Sinar 8'};
 
 type ListFile = string | {name: string; mimeType: string; buffer: Buffer};
 
@@ -54,15 +54,15 @@ export const clerkAt = (page: Page, words = en) => {
   };
 
   /** From Home to a field that is ready. */
-  const startSession = async (header = HEADER) => {
+  const startSession = async (session = SESSION) => {
     await tap(words.screens.loadEntry);
     for (const kind of PARTY_KINDS) {
-      await pickParty(kind, header[kind]);
+      await pickParty(kind, session[kind]);
     }
   };
 
   const switchParty = async (kind: PartyKind, name: string) => {
-    await tap(words.loading.change);
+    await tap(words.loadEntry.change);
     await pickParty(kind, name);
   };
 

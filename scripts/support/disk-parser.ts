@@ -1,5 +1,5 @@
 import {readFile, stat} from 'node:fs/promises';
-import {refuseNoAccess} from '../../models/errors';
+import {refuseNoAccess} from '../../models/file-error';
 import {createFileParser} from '../../services/parsing/file-parser';
 
 /** The app's parser over this computer's files. */

@@ -1,6 +1,6 @@
 import type {FileParser} from '../../models/app-services';
 import type {NewLog} from '../../models/entities';
-import {FileError} from '../../models/errors';
+import {FileError} from '../../models/file-error';
 import {columnIndex, columnLetter} from '../../models/log-list/cell-text';
 import {checkRows} from '../../models/log-list/check-rows';
 import {hasValidRows, planImport, toBatch} from '../../models/log-list/import-plan';

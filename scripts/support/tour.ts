@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 import {en} from '../../translation/resources/en';
-import {clerkAt, HEADER} from './clerk';
+import {clerkAt, SESSION} from './clerk';
 import {inventedLogNumber} from './invented-list';
 
 const numbers = (from: number, to: number) =>
@@ -36,7 +36,7 @@ export const tour = async (page: Page, stop: (view: string) => Promise<void>, wo
   await tap(words.import.backHome);
 
   await tap(words.screens.loadEntry);
-  await see('header', words.loading.chooseHeader);
+  await see('session', words.loadEntry.chooseSession);
   await byId('pick-date').click();
   await see('calendar', words.calendar.today);
   await tap(words.calendar.today);
@@ -49,8 +49,8 @@ export const tour = async (page: Page, stop: (view: string) => Promise<void>, wo
   await clerk.expectFigures({'session-count': 18});
   await clerk.switchParty('unit', 'Rakit 3');
   await clerk.scan(...numbers(19, 28), 'LG-9999', 'LG-0290', 'LG-0300', 'LG-0004');
-  await see('duplicate', `, ${HEADER.unit}`);
-  await tap(named(words.loading.undoLog, 'LG-0300'));
+  await see('duplicate', `, ${SESSION.unit}`);
+  await tap(named(words.loadEntry.undoLog, 'LG-0300'));
   await see('undo', named(words.common.deleteEntryTitle, 'LG-0300'));
   await byId('confirm').click();
   await clerk.scan('LG-0030');
@@ -73,14 +73,14 @@ export const tour = async (page: Page, stop: (view: string) => Promise<void>, wo
   await back();
 
   await tap(words.screens.recap);
-  await see('recap', HEADER.unit);
+  await see('recap', SESSION.unit);
   const download = page.waitForEvent('download');
   await tap(words.recap.export);
   await download;
   await back();
 
   await tap(words.screens.settings);
-  await tap(named(words.settings.remove, HEADER.driver));
+  await tap(named(words.settings.remove, SESSION.driver));
   await see('settings', words.writeError['party-in-use']);
   await tap(words.settings.clear);
   await see('clear-all', words.settings.clearBody);

@@ -1,4 +1,5 @@
-import {WriteError} from '../../models/errors';
+import {CancelledError, WriteError} from '../../models/errors';
+import type {Signal} from '../../models/task';
 import type {Connection, SqlValue} from './connection';
 import {isDiskFull, isOutsideTransaction} from './sqlite-errors';
 
@@ -63,6 +64,17 @@ export const createDatabase = (connection: Connection): Database => {
 
   return {read, write};
 };
+
+/** Once the signal is aborted, a read gives up its turn, at its next statement if it has begun. */
+export const readingUntil = (db: Database, signal: Signal): Database => ({
+  ...db,
+  read: work =>
+    db.read(sql =>
+      work((statement, params) =>
+        signal.aborted ? Promise.reject(new CancelledError()) : sql(statement, params),
+      ),
+    ),
+});
 
 /** For statements that always give exactly one row, such as COUNT. */
 export const onlyRow = <Row>([row]: Row[]) => {

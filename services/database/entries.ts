@@ -3,7 +3,7 @@ import {
   type LoadedOn,
   type LoadEntry,
   type PartyKind,
-  type SessionHeader,
+  type Session,
 } from '../../models/entities';
 import {WriteError} from '../../models/errors';
 import {normaliseLogNumber} from '../../models/log-number';
@@ -33,9 +33,9 @@ const readEntries = async (sql: Sql, clauses: string, params: SqlValue[]): Promi
   }));
 };
 
-const headerParams = (header: SessionHeader) => [
-  header.date,
-  ...PARTY_KINDS.map(kind => header[kind].id),
+const sessionParams = (session: Session) => [
+  session.date,
+  ...PARTY_KINDS.map(kind => session[kind].id),
 ];
 
 /**
@@ -85,20 +85,20 @@ const expectEntry = (rows: unknown[]) => {
 type Methods = Pick<LogRepo, 'addEntry' | 'editEntry' | 'deleteEntry' | 'listEntries'>;
 
 export const entryMethods = (db: Database): Methods => ({
-  addEntry: (logNumber, header) =>
+  addEntry: (logNumber, session) =>
     db.write(async sql => {
       const id = newId();
       const now = new Date().toISOString();
-      await claimLog(sql, INSERT_ENTRY, [id, ...headerParams(header), now, now], logNumber);
+      await claimLog(sql, INSERT_ENTRY, [id, ...sessionParams(session), now, now], logNumber);
       // Read before the commit, so that an entry is never saved and then reported as failed.
       const entry = onlyRow(await readEntries(sql, 'WHERE e.id = ?', [id]));
-      return {entry, figures: await readSessionFigures(sql, header)};
+      return {entry, figures: await readSessionFigures(sql, session)};
     }),
 
-  editEntry: (id, {logNumber, header, note}) =>
+  editEntry: (id, {logNumber, session, note}) =>
     db.write(async sql => {
       expectEntry(await sql('SELECT 1 FROM LoadEntry WHERE id = ?', [id]));
-      const params = [...headerParams(header), note.trim() || null, new Date().toISOString(), id];
+      const params = [...sessionParams(session), note.trim() || null, new Date().toISOString(), id];
       await claimLog(sql, UPDATE_ENTRY, params, logNumber);
     }),
 

@@ -2,14 +2,10 @@ import type {Repositories} from '../../models/app-services';
 import {OpenError} from '../../models/errors';
 import type {Connection} from './connection';
 import {createDatabase, onlyRow, type Database} from './driver';
-import {entryMethods} from './entries';
-import {masterLogMethods} from './master-logs';
-import {MIGRATIONS} from './migrations';
-import {createPartyRepo} from './party-repo';
-import {createPrefsRepo} from './prefs-repo';
-import {totalsMethods} from './totals';
+import {MIGRATIONS, type MigrationStep} from './migrations';
+import {createRepositories} from './repositories';
 
-const migrate = async (db: Database, migrations: string[][]) => {
+const migrate = async (db: Database, migrations: MigrationStep[][]) => {
   const {user_version: version} = await db.read(async sql => {
     await sql('PRAGMA foreign_keys = ON');
     // A confirmed entry has to outlive a dying battery. FULL alone leaves the commit's last step,
@@ -26,10 +22,10 @@ const migrate = async (db: Database, migrations: string[][]) => {
   if (version > migrations.length) {
     throw new OpenError('newer-than-app');
   }
-  for (const [index, statements] of [...migrations.entries()].slice(version)) {
+  for (const [index, steps] of [...migrations.entries()].slice(version)) {
     await db.write(async sql => {
-      for (const statement of [...statements, `PRAGMA user_version = ${index + 1}`]) {
-        await sql(statement);
+      for (const step of [...steps, `PRAGMA user_version = ${index + 1}`]) {
+        await (typeof step === 'string' ? sql(step) : step(sql));
       }
     });
   }
@@ -45,11 +41,7 @@ export const openRepositories = async (
     connection = await connect();
     const db = createDatabase(connection);
     await migrate(db, migrations);
-    return {
-      logs: {...masterLogMethods(db), ...entryMethods(db), ...totalsMethods(db)},
-      parties: createPartyRepo(db),
-      prefs: createPrefsRepo(db),
-    };
+    return createRepositories(db);
   } catch (cause) {
     await connection?.close().catch(() => {});
     throw cause instanceof OpenError ? cause : new OpenError('cannot-open', {cause});

@@ -1,8 +1,13 @@
+import type {Sql} from './driver';
+
+/** A statement, or work that SQL alone cannot do. */
+export type MigrationStep = string | ((sql: Sql) => Promise<void>);
+
 /**
  * Migration n takes the database from version n - 1 to n. Released ones never change: add another.
  * One statement per string, since op-sqlite runs only the first on a phone.
  */
-export const MIGRATIONS: string[][] = [
+export const MIGRATIONS: MigrationStep[][] = [
   [
     `CREATE TABLE ImportBatch (
       id TEXT PRIMARY KEY,

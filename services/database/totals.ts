@@ -1,73 +1,25 @@
-import {
-  PARTY_KINDS,
-  type DateRange,
-  type EntryFilter,
-  type ExportedEntry,
-  type Party,
-  type PartyKind,
-  type Recap,
-  type SessionHeader,
-  type Totals,
-} from '../../models/entities';
+import type {EntryFilter, Session, Totals} from '../../models/entities';
 import type {LogRepo} from '../../models/repositories';
 import {sessionFilter} from '../../models/session';
 import {onlyRow, type Database, type Sql} from './driver';
-import {ENTRIES_WITH_LOGS, JOIN_PARTIES, whereEntries} from './entry-query';
+import {ENTRIES_WITH_LOGS, whereEntries} from './entry-query';
 
-const COUNT_AND_SUM = 'COUNT(*) AS count, COALESCE(SUM(m.volumeTenThousandths), 0) AS volume';
+export const COUNT_AND_SUM =
+  'COUNT(*) AS count, COALESCE(SUM(m.volumeTenThousandths), 0) AS volume';
 
-const readTotals = async (sql: Sql, filter: EntryFilter): Promise<Totals> => {
+export const readTotals = async (sql: Sql, filter: EntryFilter): Promise<Totals> => {
   const {where, params} = whereEntries(filter);
   return onlyRow(
     await sql<Totals>(`SELECT ${COUNT_AND_SUM} FROM ${ENTRIES_WITH_LOGS} ${where}`, params),
   );
 };
 
-export const readSessionFigures = async (sql: Sql, header: SessionHeader) => ({
-  session: await readTotals(sql, sessionFilter(header)),
-  unit: await readTotals(sql, {unit: header.unit}),
+export const readSessionFigures = async (sql: Sql, session: Session) => ({
+  session: await readTotals(sql, sessionFilter(session)),
+  unit: await readTotals(sql, {unit: session.unit}),
 });
 
-const readRecap = async (sql: Sql, groupBy: PartyKind, range: DateRange): Promise<Recap> => {
-  const {where, params} = whereEntries(range);
-  const rows = await sql<Totals & Party & {logNumbers: string}>(
-    `SELECT id, name, count, volume, logNumbers
-     FROM (
-       SELECT e.${groupBy}Id AS id, ${COUNT_AND_SUM},
-         json_group_array(m.logNumber ORDER BY m.logNumber) AS logNumbers
-       FROM ${ENTRIES_WITH_LOGS} ${where} GROUP BY e.${groupBy}Id
-     ) JOIN Party USING (id)
-     ORDER BY nameKey`,
-    params,
-  );
-  const groups = rows.map(({id, name, count, volume, logNumbers}) => ({
-    party: {id, name},
-    count,
-    volume,
-    logNumbers: JSON.parse(logNumbers) as string[],
-  }));
-  return {groupBy, range, groups, total: await readTotals(sql, range)};
-};
-
-// As one JSON text, which crosses from SQLite several times faster than 50,000 rows.
-const readExportedEntries = async (sql: Sql, groupBy: PartyKind, range: DateRange) => {
-  const {where, params} = whereEntries(range);
-  const rows = await sql<{entries: string}>(
-    `SELECT json_group_array(
-       json_object('logNumber', e.logNumber, 'volume', m.volumeTenThousandths, 'date', e.date,
-         ${PARTY_KINDS.map(kind => `'${kind}', ${kind}.name`).join(', ')})
-       ORDER BY ${groupBy}.nameKey, e.position
-     ) AS entries
-     FROM ${ENTRIES_WITH_LOGS} ${JOIN_PARTIES} ${where}`,
-    params,
-  );
-  return JSON.parse(onlyRow(rows).entries) as ExportedEntry[];
-};
-
-type Methods = Pick<
-  LogRepo,
-  'overview' | 'totals' | 'sessionFigures' | 'recap' | 'recapWithEntries'
->;
+type Methods = Pick<LogRepo, 'overview' | 'totals' | 'sessionFigures'>;
 
 export const totalsMethods = (db: Database): Methods => ({
   overview: () =>
@@ -77,11 +29,5 @@ export const totalsMethods = (db: Database): Methods => ({
       loaded: await readTotals(sql, {}),
     })),
   totals: filter => db.read(sql => readTotals(sql, filter)),
-  sessionFigures: header => db.read(sql => readSessionFigures(sql, header)),
-  recap: (groupBy, range) => db.read(sql => readRecap(sql, groupBy, range)),
-  recapWithEntries: (groupBy, range) =>
-    db.read(async sql => ({
-      recap: await readRecap(sql, groupBy, range),
-      entries: await readExportedEntries(sql, groupBy, range),
-    })),
+  sessionFigures: session => db.read(sql => readSessionFigures(sql, session)),
 });

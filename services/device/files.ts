@@ -3,7 +3,7 @@ import {keepLocalCopy, pick, types} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type {FileAccess} from '../../models/device';
-import {refuseNoAccess} from '../../models/errors';
+import {refuseNoAccess} from '../../models/file-error';
 import {refuseOversized} from '../../models/log-list/sheet';
 import {unlessCancelled} from './picker-cancel';
 

@@ -1,5 +1,5 @@
 import type {FileAccess} from '../../models/device';
-import {refuseNoAccess} from '../../models/errors';
+import {refuseNoAccess} from '../../models/file-error';
 
 const picked = new Map<string, File>();
 let pickCount = 0;

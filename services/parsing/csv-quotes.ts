@@ -1,5 +1,5 @@
 import {dsvFormat} from 'd3-dsv';
-import {FileError} from '../../models/errors';
+import {FileError} from '../../models/file-error';
 
 const closingQuote = (text: string, open: number) => {
   let close = text.indexOf('"', open + 1);

@@ -1,5 +1,6 @@
 import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
-import {CancelledError, FileError} from '../../models/errors';
+import {CancelledError} from '../../models/errors';
+import {FileError} from '../../models/file-error';
 import type {Sheet} from '../../models/log-list/sheet';
 import {createPacer, type Pacer, type Task} from '../../models/task';
 import {readCsv} from './csv';

@@ -1,5 +1,5 @@
 import type {CellObject, WorkBook} from '@e965/xlsx';
-import {FileError} from '../../models/errors';
+import {FileError} from '../../models/file-error';
 import {type Cell, type NumberFormat, type Sheet, type SheetRow} from '../../models/log-list/sheet';
 import {addRow} from './add-row';
 import {numberCell, numberFormat} from './number-format';

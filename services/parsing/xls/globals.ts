@@ -1,5 +1,5 @@
 import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding-lite.js';
-import {FileError} from '../../../models/errors';
+import {FileError} from '../../../models/file-error';
 import {formatById} from '../number-format';
 import {RECORD, type RecordReader} from './records';
 

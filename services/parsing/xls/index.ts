@@ -1,4 +1,4 @@
-import {FileError} from '../../../models/errors';
+import {FileError} from '../../../models/file-error';
 import type {Sheet} from '../../../models/log-list/sheet';
 import type {Pacer} from '../../../models/task';
 import {readWithSheetJs} from '../sheetjs';

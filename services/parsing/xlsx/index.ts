@@ -1,5 +1,5 @@
 import type {Attributes} from 'saxen';
-import {FileError} from '../../../models/errors';
+import {FileError} from '../../../models/file-error';
 import {MAX_UNPACKED_BYTES, type Sheet} from '../../../models/log-list/sheet';
 import type {Pacer} from '../../../models/task';
 import type {Lookups} from '../number-format';

@@ -1,5 +1,5 @@
 import type {Attributes} from 'saxen';
-import {FileError} from '../../../models/errors';
+import {FileError} from '../../../models/file-error';
 import {columnIndex} from '../../../models/log-list/cell-text';
 import {
   MAX_CELLS,

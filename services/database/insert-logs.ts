@@ -1,0 +1,28 @@
+import type {NewLog} from '../../models/entities';
+import type {Task} from '../../models/task';
+import type {Sql} from './driver';
+import {newId} from './new-id';
+
+// Rows cross to SQLite as one JSON parameter, rather than as a bound parameter per cell.
+export const ROWS_PER_STATEMENT = 1000;
+
+const INSERT_LOGS = `
+  INSERT INTO MasterLog
+    (id, logNumber, volumeTenThousandths, species, lengthCm, diameterCm, importBatchId, createdAt)
+  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, ?, ?
+  FROM json_each(?)`;
+
+export const insertLogs = async (
+  sql: Sql,
+  batch: {id: string; at: string},
+  logs: NewLog[],
+  onProgress?: Task['onProgress'],
+) => {
+  for (let start = 0; start < logs.length; start += ROWS_PER_STATEMENT) {
+    onProgress?.(start / logs.length);
+    const rows = logs
+      .slice(start, start + ROWS_PER_STATEMENT)
+      .map(log => [newId(), log.logNumber, log.volume, log.species, log.lengthCm, log.diameterCm]);
+    await sql(INSERT_LOGS, [batch.id, batch.at, JSON.stringify(rows)]);
+  }
+};

@@ -1,0 +1,26 @@
+export const failures = {
+  failure: {
+    'cannot-open': 'The stored data could not be opened',
+    'cannot-open-hint': 'Nothing was deleted. Free some storage, restart the app and try again.',
+    'newer-than-app': 'The stored data is from a newer version',
+    'newer-than-app-hint':
+      'Nothing was deleted. Install the latest version of the app over this one.',
+    'open-elsewhere': 'The app is open in another tab',
+    'open-elsewhere-hint': 'Close the other tab, then try again.',
+    render: 'Something went wrong',
+    'render-hint': 'Everything that was confirmed is still saved.',
+    read: 'Could not read the stored data.',
+  },
+  writeError: {
+    'already-loaded': 'Log {{logNumber}} already loaded on {{date}}, {{unit}}',
+    'log-not-found': 'Log not found',
+    'entry-not-found': 'This entry has already been deleted.',
+    'no-logs': 'This list has no valid row, so nothing is imported or deleted.',
+    'name-invalid': 'A name needs 1 to 60 characters.',
+    'name-taken': 'That name is already in this list.',
+    'party-in-use':
+      'This name cannot be deleted because it is used by load entries. You can rename it instead.',
+    'disk-full': 'Not saved: the storage is full. Free some space and try again.',
+    failed: 'Could not save. Nothing was changed, so try again.',
+  },
+};

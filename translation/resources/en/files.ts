@@ -1,0 +1,16 @@
+export const files = {
+  fileError: {
+    unreadable: 'Could not read file',
+    password: 'It is protected by a password. Ask for a copy without one.',
+    damaged: 'It is damaged or incomplete. Download it again, or ask for a new copy.',
+    'not-a-list': 'It is not a CSV, XLS or XLSX list. Ask for it as XLSX or CSV UTF-8.',
+    'no-access':
+      'It is empty or could not be opened. If it is in a cloud drive, download it first.',
+    'open-quote': 'Row {{row}} opens a quotation mark (") that never closes. Remove or close it.',
+    'too-large': 'File is too large',
+    size: 'The limit is 20 MB. Split the list into smaller files.',
+    unpacked: 'The workbook unpacks to more than a phone can hold. Copy the list into a new one.',
+    'too-many-rows': 'File has too many rows',
+    rows: 'The limit is 50,000 rows. Split the list into smaller files.',
+  },
+};

@@ -1,0 +1,26 @@
+export const rowNotes = {
+  rowNote: {
+    'total-row': 'A total row, not a log.',
+    'column-numbers': 'Numbers the columns, not a log.',
+    'extra-cells':
+      'More cells than the header. Put a value with a comma in quotes, or save as XLSX.',
+    'log-missing': 'No log number in this row.',
+    'log-too-long': 'The log number is over 100 characters.',
+    'log-garbled':
+      'The log number has an unreadable character. Save the file as CSV UTF-8 or XLSX.',
+    'log-changed':
+      'The spreadsheet has changed this log number. Format the column as text and type it again.',
+    'volume-missing': 'No volume in this row.',
+    'volume-unreadable': 'The volume is not a number of 0 or more, such as 1.25 or 1,25.',
+    'volume-too-large': 'The volume is over 1,000,000 m³.',
+    'volume-zero': 'The volume is 0.',
+    'volume-large': 'The volume is over 100 m³. Check its decimal point.',
+    'log-without-digit': 'Unlike the others, this log number has no digit. Check that it is a log.',
+    'species-garbled':
+      'The species has an unreadable character. Save the file as CSV UTF-8 or XLSX.',
+    'length-unreadable': 'The length is not a number, so it is left out.',
+    'diameter-unreadable': 'The diameter is not a number, so it is left out.',
+    'may-hide-rows':
+      'Quotation marks (") join several lines here. Check that no log is hidden in them.',
+  },
+};

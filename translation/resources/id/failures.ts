@@ -1,0 +1,27 @@
+export const failures = {
+  failure: {
+    'cannot-open': 'Data tersimpan tidak dapat dibuka',
+    'cannot-open-hint':
+      'Tidak ada yang dihapus. Kosongkan penyimpanan, buka ulang aplikasi, lalu coba lagi.',
+    'newer-than-app': 'Data tersimpan berasal dari versi yang lebih baru',
+    'newer-than-app-hint': 'Tidak ada yang dihapus. Perbarui aplikasi tanpa menghapusnya.',
+    'open-elsewhere': 'Aplikasi sedang terbuka di tab lain',
+    'open-elsewhere-hint': 'Tutup tab itu, lalu coba lagi.',
+    render: 'Terjadi kesalahan',
+    'render-hint': 'Semua yang sudah dikonfirmasi tetap tersimpan.',
+    read: 'Data tersimpan tidak dapat dibaca.',
+  },
+  writeError: {
+    'already-loaded': 'Kayu {{logNumber}} sudah dimuat pada {{date}}, {{unit}}',
+    'log-not-found': 'Kayu tidak ditemukan',
+    'entry-not-found': 'Entri ini sudah dihapus.',
+    'no-logs':
+      'Daftar ini tidak memiliki baris yang valid, jadi tidak ada yang diimpor atau dihapus.',
+    'name-invalid': 'Nama harus 1 sampai 60 karakter.',
+    'name-taken': 'Nama itu sudah ada di daftar ini.',
+    'party-in-use':
+      'Nama ini tidak dapat dihapus karena dipakai oleh entri muatan. Anda dapat mengubah namanya.',
+    'disk-full': 'Tidak tersimpan: penyimpanan penuh. Kosongkan ruang, lalu coba lagi.',
+    failed: 'Gagal menyimpan. Tidak ada yang berubah, silakan coba lagi.',
+  },
+};

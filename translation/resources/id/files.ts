@@ -1,0 +1,16 @@
+export const files = {
+  fileError: {
+    unreadable: 'File tidak dapat dibaca',
+    password: 'File dilindungi kata sandi. Minta salinan tanpa kata sandi.',
+    damaged: 'File rusak atau tidak lengkap. Unduh lagi, atau minta salinan baru.',
+    'not-a-list': 'Ini bukan daftar CSV, XLS, atau XLSX. Minta dalam bentuk XLSX atau CSV UTF-8.',
+    'no-access': 'File kosong atau tidak dapat dibuka. Jika ada di drive awan, unduh dahulu.',
+    'open-quote':
+      'Baris {{row}} membuka tanda petik (") yang tidak ditutup. Hapus atau tutup tanda itu.',
+    'too-large': 'File terlalu besar',
+    size: 'Batasnya 20 MB. Bagi daftar menjadi beberapa file.',
+    unpacked: 'Isi buku kerja terlalu besar untuk ponsel. Salin daftar ke buku kerja baru.',
+    'too-many-rows': 'Baris dalam file terlalu banyak',
+    rows: 'Batasnya 50.000 baris. Bagi daftar menjadi beberapa file.',
+  },
+};

@@ -1,0 +1,27 @@
+export const rowNotes = {
+  rowNote: {
+    'total-row': 'Baris jumlah, bukan kayu.',
+    'column-numbers': 'Nomor urut kolom, bukan kayu.',
+    'extra-cells':
+      'Sel lebih banyak daripada judul kolom. Beri tanda petik pada nilai berkoma, atau simpan sebagai XLSX.',
+    'log-missing': 'Tidak ada nomor kayu di baris ini.',
+    'log-too-long': 'Nomor kayu lebih dari 100 karakter.',
+    'log-garbled':
+      'Ada karakter tak terbaca pada nomor kayu. Simpan file sebagai CSV UTF-8 atau XLSX.',
+    'log-changed':
+      'Spreadsheet telah mengubah nomor kayu ini. Format kolom sebagai teks, lalu ketik ulang.',
+    'volume-missing': 'Tidak ada volume di baris ini.',
+    'volume-unreadable': 'Volume bukan angka 0 atau lebih, seperti 1.25 atau 1,25.',
+    'volume-too-large': 'Volume lebih dari 1.000.000 m³.',
+    'volume-zero': 'Volumenya 0.',
+    'volume-large': 'Volume lebih dari 100 m³. Periksa tanda desimalnya.',
+    'log-without-digit':
+      'Tidak seperti yang lain, nomor ini tanpa angka. Pastikan ini memang kayu.',
+    'species-garbled':
+      'Ada karakter tak terbaca pada jenis. Simpan file sebagai CSV UTF-8 atau XLSX.',
+    'length-unreadable': 'Panjang bukan angka, jadi dikosongkan.',
+    'diameter-unreadable': 'Diameter bukan angka, jadi dikosongkan.',
+    'may-hide-rows':
+      'Tanda petik (") menyatukan beberapa baris di sini. Pastikan tidak ada kayu yang tersembunyi.',
+  },
+};
