@@ -50,7 +50,7 @@ test.each([1, 2, 3, 4])(
         picked[kind] = await parties.findOrCreate(kind, oneOf(NAMES));
         ledger.names.set(
           picked[kind].id,
-          ledger.names.get(picked[kind].id) ?? {kind, name: session[kind].name},
+          ledger.names.get(picked[kind].id) ?? {kind, name: picked[kind].name},
         );
       }
       return picked;
