@@ -9,7 +9,7 @@ export type Task = {
   onProgress?: (fraction: number) => void;
 };
 
-const SLICE_MS = 50;
+const SLICE_MS = 25;
 
 /** Shares the only thread with the screen: `if (pacer.isDue()) await pacer.pause(fraction)`. */
 export const createPacer = ({signal, onProgress}: Task) => {

@@ -9,6 +9,8 @@ export const HEADER_SEARCH_ROWS = 30;
 export const MAX_SHEET_ROWS = MAX_ROWS + HEADER_SEARCH_ROWS + 10;
 /** Cells further right are not read. */
 export const MAX_COLUMNS = 256;
+/** Characters of a cell's text. The rest is cut off. */
+export const MAX_CELL_LENGTH = 500;
 /** Filled cells of an XLSX sheet. More would not fit in a phone's memory. */
 export const MAX_CELLS = 3_000_000;
 
@@ -23,8 +25,14 @@ export type NumberFormat = {isDate: boolean; show: (value: number) => string};
 
 export type FormattedNumber = {value: number; format: NumberFormat};
 
-/** Text as written (errors such as `#REF!` too), or a workbook's stored number. */
+/**
+ * Text as written (errors such as `#REF!` too), or a workbook's stored number. Where a file's
+ * encoding is unknown, each character outside ASCII is LOST_CHARACTER.
+ */
 export type Cell = string | number | FormattedNumber;
+
+/** The cell of a formula whose result was never calculated. It looks like any other error. */
+export const UNCALCULATED = '#UNCALCULATED!';
 
 export type SheetRow = {
   /** As a spreadsheet shows it, from 1. */
@@ -33,10 +41,18 @@ export type SheetRow = {
   cells: (Cell | undefined)[];
   /** A quoted CSV cell holds a line break and the separator, so it may have swallowed rows. */
   mayHideRows?: boolean;
+  /** A filter hides it in the spreadsheet. */
+  isFilteredOut?: boolean;
+  /**
+   * It holds only what a filled-down formula leaves: zeros, errors and at most one whole number.
+   * Only the columns tell whether that is a running number or a log's. A reader does not count
+   * such rows, and keeps no more of them once the sheet has MAX_SHEET_ROWS.
+   */
+  mayBeUnused?: boolean;
 };
 
-/** A merged cell's row number and its first and last column, counted from 0. */
-export type MergedRange = {top: number; left: number; right: number};
+/** A merged cell's first and last row number, and its first and last column counted from 0. */
+export type MergedRange = {top: number; bottom: number; left: number; right: number};
 
 export type Sheet = {
   /** Null for a file without named sheets. */

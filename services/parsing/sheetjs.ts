@@ -47,6 +47,7 @@ const firstVisibleSheet = ({SheetNames, Sheets, Workbook}: WorkBook): Sheet => {
   );
   const merges = (sheet['!merges'] ?? []).map(({s: start, e: end}) => ({
     top: start.r + 1,
+    bottom: end.r + 1,
     left: start.c,
     right: end.c,
   }));

@@ -84,8 +84,8 @@ export function* readWorksheet(records: RecordReader, {strings, formats, text}: 
     },
     [RECORD.MergeCells]: () => {
       for (take(2); records.left() >= 8;) {
-        const [top, , left, right] = [u16(), u16(), u16(), u16()];
-        merges.push({top: top + 1, left, right});
+        const [top, bottom, left, right] = [u16(), u16(), u16(), u16()];
+        merges.push({top: top + 1, bottom: bottom + 1, left, right});
       }
     },
   };

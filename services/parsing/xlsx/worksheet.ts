@@ -50,6 +50,7 @@ const toMergedRange = (reference = '') => {
   const [first = '', last = first] = reference.split(':');
   return {
     top: Number(first.replace(/\D/g, '')),
+    bottom: Number(last.replace(/\D/g, '')),
     left: columnIndex(first),
     right: columnIndex(last),
   };
