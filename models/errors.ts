@@ -27,4 +27,30 @@ export class OpenError extends Error {
   }
 }
 
+/** A read failed, though nothing shows that the stored data is damaged. */
+export class ReadError extends Error {
+  constructor(options: ErrorOptions) {
+    super('read-failed', options);
+  }
+}
+
+/**
+ * The stored data is not what was written. Once SQLite or a repository has said so, nothing more
+ * is written, and every read and write rejects with this.
+ */
+export class DamageError extends Error {}
+
 export class CancelledError extends Error {}
+
+/** The error, its cause, that one's cause and so on, a line each. */
+export const describeError = (error: unknown): string => {
+  const {message = String(error), name, code, cause} = Object(error) as Record<string, unknown>;
+  const line = [name === 'Error' ? undefined : name, code, message].filter(Boolean).join(': ');
+  return cause === undefined ? line : `${line}\n${describeError(cause)}`;
+};
+
+// As SQLite, Android, iOS and a browser say it.
+const STORAGE_FULL =
+  /database or disk is full|ENOSPC|No space left|NSCocoaErrorDomain\W*(Code=)?640|QuotaExceededError/i;
+
+export const isStorageFull = (error: unknown) => STORAGE_FULL.test(describeError(error));

@@ -1,26 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import type {OpenFault} from '../../models/errors';
 import {layout} from '../../stylesheets';
+import {wordError} from '../../translation/errors';
 import {ActionButton} from '../ui/ActionButton';
 import {EmptyHint} from '../ui/EmptyHint';
+import {ErrorDetails} from '../ui/ErrorDetails';
 
 const styles = StyleSheet.create({centred: {flexGrow: 1, justifyContent: 'center'}});
 
-export const FailureScreen = ({
-  fault,
-  onRetry,
-}: {
-  fault: OpenFault | 'render';
-  onRetry: () => void;
-}) => {
+export const FailureScreen = ({error, onRetry}: {error: unknown; onRetry: () => void}) => {
   const {t} = useTranslation();
+  const {title, hint = '', details} = wordError(error);
   return (
     <SafeAreaView role="main" style={layout.fill}>
       <ScrollView contentContainerStyle={styles.centred}>
-        <EmptyHint title={t(`failure.${fault}`)} hint={t(`failure.${fault}-hint`)}>
+        <EmptyHint title={title} hint={hint}>
           <ActionButton label={t('common.retry')} onPress={onRetry} />
+          <ErrorDetails details={details} />
         </EmptyHint>
       </ScrollView>
     </SafeAreaView>

@@ -1,17 +1,20 @@
 import {Component, type ReactNode} from 'react';
 import {FailureScreen} from './FailureScreen';
 
-/** A class, because React has no hook that catches render errors. */
-export class RenderGuard extends Component<{children: ReactNode}, {hasFailed: boolean}> {
-  state = {hasFailed: false};
+type State = {failure?: {error: unknown}};
 
-  static getDerivedStateFromError() {
-    return {hasFailed: true};
+/** A class, because React has no hook that catches render errors. */
+export class RenderGuard extends Component<{children: ReactNode}, State> {
+  state: State = {};
+
+  static getDerivedStateFromError(error: unknown) {
+    return {failure: {error}};
   }
 
   render() {
-    return this.state.hasFailed ? (
-      <FailureScreen fault="render" onRetry={() => this.setState({hasFailed: false})} />
+    const {failure} = this.state;
+    return failure ? (
+      <FailureScreen {...failure} onRetry={() => this.setState({failure: undefined})} />
     ) : (
       this.props.children
     );

@@ -1,4 +1,6 @@
+import {View} from 'react-native';
 import {wordError} from '../../translation/errors';
+import {ErrorDetails} from './ErrorDetails';
 import {Notice} from './Notice';
 
 /** Shows nothing while there is no error. */
@@ -6,6 +8,11 @@ export const ErrorNotice = ({error}: {error: unknown}) => {
   if (error === undefined) {
     return null;
   }
-  const {title, hint} = wordError(error);
-  return <Notice kind="error" text={title} hint={hint} />;
+  const {title, hint, details} = wordError(error);
+  return (
+    <View>
+      <Notice kind="error" text={title} hint={hint} />
+      <ErrorDetails details={details} />
+    </View>
+  );
 };

@@ -1,7 +1,13 @@
-import {CancelledError, WriteError} from '../../models/errors';
+import {
+  CancelledError,
+  DamageError,
+  isStorageFull,
+  ReadError,
+  WriteError,
+} from '../../models/errors';
 import type {Signal} from '../../models/task';
 import type {Connection, SqlValue} from './connection';
-import {isDiskFull, isOutsideTransaction} from './sqlite-errors';
+import {isDamage, isOutsideTransaction} from './sqlite-errors';
 
 export type Sql = <Row = never>(statement: string, params?: SqlValue[]) => Promise<Row[]>;
 
@@ -21,6 +27,7 @@ export const createDatabase = (connection: Connection): Database => {
     connection.execute(statement, params) as Promise<Row[]>;
   let queue: Promise<unknown> = Promise.resolve();
   let owesRollback = false;
+  let damage: DamageError | undefined;
 
   const rollBack = async () => {
     owesRollback = true;
@@ -33,34 +40,52 @@ export const createDatabase = (connection: Connection): Database => {
     owesRollback = false;
   };
 
-  const read: Database['read'] = work => {
+  const inTurn = <Result>(work: () => Promise<Result>, toError: (cause: unknown) => Error) => {
     const result = queue.then(async () => {
-      if (owesRollback) {
-        await rollBack();
+      if (damage) {
+        throw damage;
       }
-      return work(sql);
+      try {
+        if (owesRollback) {
+          await rollBack();
+        }
+        return await work();
+      } catch (cause) {
+        if (cause instanceof DamageError || isDamage(cause)) {
+          damage = cause instanceof DamageError ? cause : new DamageError('damaged', {cause});
+          throw damage;
+        }
+        throw cause instanceof WriteError || cause instanceof CancelledError
+          ? cause
+          : toError(cause);
+      }
     });
     queue = result.catch(() => {});
     return result;
   };
 
+  const read: Database['read'] = work =>
+    inTurn(
+      () => work(sql),
+      cause => new ReadError({cause}),
+    );
+
   const write: Database['write'] = work =>
-    read(async () => {
-      try {
-        await sql('BEGIN IMMEDIATE');
-        const result = await work(sql);
-        await sql('COMMIT');
-        return result;
-      } catch (error) {
-        // The first error is the one to report. A failed rollback is retried before the next job.
-        await rollBack().catch(() => {});
-        throw error;
-      }
-    }).catch((cause: unknown) => {
-      throw cause instanceof WriteError
-        ? cause
-        : new WriteError({code: isDiskFull(cause) ? 'disk-full' : 'failed'}, {cause});
-    });
+    inTurn(
+      async () => {
+        try {
+          await sql('BEGIN IMMEDIATE');
+          const result = await work(sql);
+          await sql('COMMIT');
+          return result;
+        } catch (error) {
+          // The first error is the one to report. A failed rollback is retried before the next job.
+          await rollBack().catch(() => {});
+          throw error;
+        }
+      },
+      cause => new WriteError({code: isStorageFull(cause) ? 'disk-full' : 'failed'}, {cause}),
+    );
 
   return {read, write};
 };

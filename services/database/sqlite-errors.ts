@@ -7,6 +7,13 @@ export const isUniqueViolation = (error: unknown, column: string) =>
 export const isForeignKeyViolation = (error: unknown) =>
   says(error, 'FOREIGN KEY constraint failed');
 
-export const isDiskFull = (error: unknown) => says(error, 'database or disk is full');
+const DAMAGE = [
+  'database disk image is malformed',
+  'file is not a database',
+  'malformed database schema',
+  'unsupported file format',
+];
+
+export const isDamage = (error: unknown) => DAMAGE.some(words => says(error, words));
 
 export const isOutsideTransaction = (error: unknown) => says(error, 'no transaction is active');

@@ -1,14 +1,19 @@
 export const failures = {
   failure: {
     'cannot-open': 'The stored data could not be opened',
-    'cannot-open-hint': 'Nothing was deleted. Free some storage, restart the app and try again.',
+    'cannot-open-hint': 'Nothing was deleted. Try again, or restart the app.',
     'newer-than-app': 'The stored data is from a newer version',
     'newer-than-app-hint':
       'Nothing was deleted. Install the latest version of the app over this one.',
     'open-elsewhere': 'The app is open in another tab',
     'open-elsewhere-hint': 'Close the other tab, then try again.',
-    render: 'Something went wrong',
-    'render-hint': 'Everything that was confirmed is still saved.',
+    'storage-full': 'The storage is full',
+    'storage-full-hint': 'Nothing was deleted. Free some storage and try again.',
+    damaged: 'The stored data is damaged',
+    'damaged-hint': 'The app has stopped recording, so that nothing more is lost or miscounted.',
+    unexpected: 'Something went wrong',
+    'unexpected-hint': 'Everything that was confirmed is still saved.',
+    details: 'Details',
     read: 'Could not read the stored data.',
   },
   writeError: {

@@ -1,14 +1,19 @@
 export const failures = {
   failure: {
     'cannot-open': 'Data tersimpan tidak dapat dibuka',
-    'cannot-open-hint':
-      'Tidak ada yang dihapus. Kosongkan penyimpanan, buka ulang aplikasi, lalu coba lagi.',
+    'cannot-open-hint': 'Tidak ada yang dihapus. Coba lagi, atau buka ulang aplikasi.',
     'newer-than-app': 'Data tersimpan berasal dari versi yang lebih baru',
     'newer-than-app-hint': 'Tidak ada yang dihapus. Perbarui aplikasi tanpa menghapusnya.',
     'open-elsewhere': 'Aplikasi sedang terbuka di tab lain',
     'open-elsewhere-hint': 'Tutup tab itu, lalu coba lagi.',
-    render: 'Terjadi kesalahan',
-    'render-hint': 'Semua yang sudah dikonfirmasi tetap tersimpan.',
+    'storage-full': 'Penyimpanan penuh',
+    'storage-full-hint': 'Tidak ada yang dihapus. Kosongkan penyimpanan, lalu coba lagi.',
+    damaged: 'Data tersimpan rusak',
+    'damaged-hint':
+      'Aplikasi berhenti mencatat, agar tidak ada lagi yang hilang atau salah hitung.',
+    unexpected: 'Terjadi kesalahan',
+    'unexpected-hint': 'Semua yang sudah dikonfirmasi tetap tersimpan.',
+    details: 'Rincian',
     read: 'Data tersimpan tidak dapat dibaca.',
   },
   writeError: {
