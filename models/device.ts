@@ -10,22 +10,39 @@ export type FileAccess = {
   discard(path: string): Promise<void>;
 };
 
-export type TextFile = {name: string; text: string};
-export type RecapFiles = {csv: TextFile; summary: TextFile};
+export type Pieces<Piece> = Iterable<Piece> | AsyncIterable<Piece>;
+
+/** A piece at a time, with text as UTF-8, or as a copy of a file on the phone. */
+export type FileContent = {pieces: Pieces<string | Uint8Array>} | {copyOf: string};
+export type OutgoingFile = FileContent & {name: string; mimeType: string};
+
+export type Summary = {name: string; text: string};
+
+/** What leaves the app in one go. */
+export type Parcel = {file: OutgoingFile; summary?: Summary} | {file?: never; summary: Summary};
 
 export type ExportOutcome =
   /** The share sheet opened or the clerk cancelled. No platform tells whether anything was sent. */
   | {status: 'handed-over'}
-  | {status: 'saved'}
-  /** Sharing failed, so the files were left in the documents folder. */
-  | {status: 'kept'; folder: string};
+  /** By name. Android asks once for each file, so the clerk may stop after the first. */
+  | {status: 'saved'; saved: string[]; unsaved: string[]}
+  /** `isKept`: a copy was left where the phone's file manager shows it. */
+  | {status: 'not-shared'; isKept: boolean};
 
-/** Rejects when the files cannot be written. */
-export type Exporter = {
-  share(files: RecapFiles): Promise<ExportOutcome>;
+/** A written parcel. */
+export type Delivery = {
+  /** Never settles when the clerk chooses an app and then backs out of it. */
+  share(): Promise<ExportOutcome>;
   /** Lets the clerk choose where on the device the files go. */
-  save(files: RecapFiles): Promise<ExportOutcome>;
-  /** Deletes every export that the app still holds. */
+  save(): Promise<ExportOutcome>;
+};
+
+export type Exporter = {
+  /** Rejects with the error of the disk, or of the file's pieces. */
+  write(parcel: Parcel): Promise<Delivery>;
+  /** Deletes the exports and the copies of picked files that earlier runs left in the cache. */
+  clearCache(): Promise<void>;
+  /** Also deletes the exports that were kept because they could not be shared. */
   clear(): Promise<void>;
 };
 

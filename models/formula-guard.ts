@@ -1,14 +1,37 @@
-const STARTS_FORMULA = /^[=+\-@\t\r]/;
+// Apostrophes before a formula count too, or `'=1` and the guarded `=1` would be the same cell.
+const STARTS_FORMULA = /^'*[=+\-@\t\r]/;
 const PLAIN_NUMBER = /^[+-]?\d+(\.\d+)?$/;
+const AS_TEXT = /^="((?:[^"]|"")*)"$/;
 
-/** Keeps a spreadsheet from running the clerk's text as a formula. */
-export const guardFormula = (text: string) =>
-  STARTS_FORMULA.test(text) && !PLAIN_NUMBER.test(text) ? `'${text}` : text;
+/** From 12 digits on, a spreadsheet shows 1.23457E+11. */
+const KEPT_NUMBER = /^(0|-?[1-9]\d{0,10})$/;
+
+// What follows is how English and Indonesian spreadsheets spell the values that they convert.
+const MONTH =
+  'jan(uar[yi])?|[fp]eb(ruar[yi])?|mar(ch|et)?|apr(il)?|may|mei|jun[ei]?|jul[yi]?|aug(ust)?|' +
+  'ag(u|t|s|ust|ustus)|sept?(ember)?|o[ck]t(ober)?|no[vp](ember)?|de[cs](ember)?';
+const MARKS = '[\\s.,:/%()$€£+-]';
+const NUMBER_DATE_OR_TIME = new RegExp(
+  `^(?=.*\\d)(rp|idr)?(\\d|${MARKS}|${MONTH})+(e[+-]?\\d+| [ap]|[ap]m|t\\d+:[\\d:.]+)?$`,
+  'i',
+);
+const TRUTH_VALUE = /^(true|false|benar|salah)$/i;
+
+const wouldChange = (text: string) =>
+  (NUMBER_DATE_OR_TIME.test(text) && !KEPT_NUMBER.test(text)) || TRUTH_VALUE.test(text);
+
+/** The CSV cell that a spreadsheet neither runs as a formula nor turns into a number or a date. */
+export const guardFormula = (text: string) => {
+  if (STARTS_FORMULA.test(text) && !PLAIN_NUMBER.test(text)) {
+    return `'${text}`;
+  }
+  return wouldChange(text) ? `="${text}"` : text;
+};
 
 /** Undoes `guardFormula`, so that an export imports back, and the `="007"` of other programs. */
-export const unguardFormula = (text: string) => {
-  if (text[0] === "'" && STARTS_FORMULA.test(text.slice(1))) {
-    return text.slice(1);
+export const unguardFormula = (cell: string) => {
+  if (cell[0] === "'") {
+    return STARTS_FORMULA.test(cell) ? cell.slice(1) : cell;
   }
-  return text[0] === '=' ? text.replace(/^="([^"]*)"$/, '$1') : text;
+  return (cell[0] === '=' ? AS_TEXT.exec(cell)?.[1]?.replaceAll('""', '"') : undefined) ?? cell;
 };

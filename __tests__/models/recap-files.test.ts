@@ -1,8 +1,10 @@
 import {csvParseRows} from 'd3-dsv';
-import {summaryWords} from '../../components/recap/summary-words';
-import {recapFiles} from '../../models/recap-files';
+import {recapParcel} from '../../components/entries/recap-parcel';
+import {today} from '../../models/day';
+import {csvFile} from '../../models/recap-files';
 import '../../translation';
 import {openDatabase} from '../support/database';
+import {bytesOf} from '../support/exports';
 import {inspect, volumesOf} from '../support/lists';
 
 const exportOf = async (entries, groupBy = 'unit', range = {}) => {
@@ -11,16 +13,24 @@ const exportOf = async (entries, groupBy = 'unit', range = {}) => {
   for (const [logNumber, , names] of entries) {
     await logs.addEntry(logNumber, await session(names));
   }
-  const read = await logs.recapWithEntries(groupBy, range);
-  return recapFiles(read.recap, read.entries, summaryWords(read.recap));
+  const {file, summary} = recapParcel(logs, await logs.recap(groupBy, range));
+  return {csv: {name: file.name, text: String(await bytesOf(file))}, summary};
 };
 
 test('the CSV has a byte-order mark, CRLF, four decimals and no total row', async () => {
   const {csv} = await exportOf([['007', 12_340]]);
   expect(csv).toEqual({
-    name: 'recap-by-unit-all-dates.csv',
-    text: '\uFEFFlogNumber,volumeM3,date,route,driver,captain,unit\r\n007,1.2340,2027-01-06,Km 12,Budi,Hasan,BG Sinar 8\r\n',
+    name: `recap-by-unit-all-dates-exported-${today()}.csv`,
+    text: '\uFEFFlogNumber,volumeM3,date,route,driver,captain,unit\r\n="007",1.2340,2027-01-06,Km 12,Budi,Hasan,BG Sinar 8\r\n',
   });
+});
+
+test('what a rescued entry has lost is an empty cell', async () => {
+  const names = {route: '', driver: '', captain: '', unit: '08'};
+  const file = csvFile('rescue', [
+    [{logNumber: '1,5', volume: null, date: '2027-01-06', ...names}],
+  ]);
+  expect(String(await bytesOf(file)).split('\r\n')[1]).toBe('"=""1,5""",,2027-01-06,,,,="08"');
 });
 
 test('names stay text', async () => {
@@ -58,9 +68,10 @@ test('the summary names its grouping and range, and explains a rounding gap', as
   ];
   const {summary} = await exportOf(entries, 'driver', {from: '2027-01-05', to: '2027-01-06'});
   expect(summary).toEqual({
-    name: 'recap-by-driver-from-2027-01-05-to-2027-01-06.txt',
+    name: `recap-by-driver-from-2027-01-05-to-2027-01-06-exported-${today()}.txt`,
     text: `Cargo recap by driver
 2027-01-05 to 2027-01-06
+Exported on ${today()}
 
 • agus: 1 log, 1.01 m³
 • Budi: 1 log, 1.01 m³

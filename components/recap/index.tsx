@@ -5,27 +5,26 @@ import {isReversed} from '../../models/day';
 import {PARTY_KINDS, type DateRange, type PartyKind} from '../../models/entities';
 import {shownVolumesAddUp} from '../../models/recap-files';
 import {layout} from '../../stylesheets';
+import {formatDay} from '../../translation/dates';
 import {AppText} from '../ui/AppText';
 import {Choices} from '../ui/Choices';
 import {DayFilter} from '../entries/DayFilter';
+import {wordRange} from '../entries/recap-parcel';
 import {EmptyHint} from '../ui/EmptyHint';
 import {Notice} from '../ui/Notice';
 import {ReadStatus} from '../app/ReadStatus';
 import {Screen} from '../ui/Screen';
-import {useServices} from '../app/services-context';
 import {useRead} from '../app/use-read';
 import {RecapBlocks} from './RecapBlocks';
 import {RecapFooter} from './RecapFooter';
-import {wordRange} from './summary-words';
 
 export const RecapScreen = () => {
   const {t} = useTranslation();
-  const {logs} = useServices();
   const [groupBy, setGroupBy] = useState<PartyKind>('unit');
   const [range, setRange] = useState<DateRange>({});
   const isRefused = isReversed(range);
   const {data, ...status} = useRead(
-    useCallback(() => logs.recap(groupBy, range), [logs, groupBy, range]),
+    useCallback(({logs}) => logs.recap(groupBy, range), [groupBy, range]),
     !isRefused,
   );
   // Never figures, or an export, for other choices than the ones that show.
@@ -34,7 +33,7 @@ export const RecapScreen = () => {
   const choices = (
     <View style={layout.block}>
       <AppText size="bold" tone="muted">
-        {t(`recap.title.${groupBy}`)} · {wordRange(range)}
+        {t(`recap.title.${groupBy}`)} · {wordRange(range, formatDay)}
       </AppText>
       <Choices
         label={t('recap.groupBy')}
@@ -70,7 +69,7 @@ export const RecapScreen = () => {
 
   return (
     <Screen footer={recap && <RecapFooter recap={recap} />}>
-      <RecapBlocks groups={recap?.groups ?? []} header={choices} footer={belowBlocks()} />
+      <RecapBlocks recap={recap} header={choices} footer={belowBlocks()} />
     </Screen>
   );
 };

@@ -1,21 +1,26 @@
 import type {DateRange, Day, Party, PartyKind, Totals} from '../entities';
+import type {Task} from '../task';
 import type {Volume} from '../volume';
 
-export type RecapGroup = Totals & {party: Party; logNumbers: string[]};
+export type RecapGroup = Totals & {party: Party};
 export type Recap = {groupBy: PartyKind; range: DateRange; groups: RecapGroup[]; total: Totals};
 
-/** One line of the exported CSV. */
+/** One row of an export. */
 export type ExportedEntry = Record<PartyKind, string> & {
   logNumber: string;
   volume: Volume;
   date: Day;
 };
 
+/** Each of these reads in many short turns, so that other reads and writes get theirs between. */
 export type RecapRepo = {
+  /** The groups are in natural order. */
   recap(groupBy: PartyKind, range: DateRange): Promise<Recap>;
-  /** The recap and its entries, read at one moment so that they agree. */
-  recapWithEntries(
-    groupBy: PartyKind,
-    range: DateRange,
-  ): Promise<{recap: Recap; entries: ExportedEntry[]}>;
+  /** One group's log numbers, in natural order. */
+  recapNumbers(recap: Recap, group: RecapGroup): Promise<string[]>;
+  /**
+   * The recap's entries in pages: group by group, and then in the order of recording.
+   * It throws rather than give entries that do not add up to the recap's figures.
+   */
+  recapEntries(recap: Recap, task?: Task): AsyncIterable<ExportedEntry[]>;
 };

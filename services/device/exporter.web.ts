@@ -1,22 +1,38 @@
-import type {Exporter, TextFile} from '../../models/device';
+import type {Exporter, ExportOutcome, OutgoingFile} from '../../models/device';
+import {filesOf} from '../../models/parcel';
 
 const REVOKE_AFTER_MS = 60_000;
 
-const download = ({name, text}: TextFile, type: string) => {
-  const href = URL.createObjectURL(new Blob([text], {type: `${type};charset=utf-8`}));
-  Object.assign(document.createElement('a'), {href, download: name}).click();
+const toFile = async (file: OutgoingFile) => {
+  if ('copyOf' in file) {
+    throw new Error('A browser has no paths to copy from');
+  }
+  // As blobs, the pieces leave the page's memory one by one.
+  const parts: Blob[] = [];
+  for await (const piece of file.pieces) {
+    parts.push(new Blob([piece as BlobPart]));
+  }
+  return new File(parts, file.name, {type: file.mimeType});
+};
+
+const download = (file: File) => {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), {href, download: file.name}).click();
   setTimeout(() => URL.revokeObjectURL(href), REVOKE_AFTER_MS);
 };
 
-const downloadBoth: Exporter['share'] = async ({csv, summary}) => {
-  download(csv, 'text/csv');
-  download(summary, 'text/plain');
-  return {status: 'handed-over'};
-};
+// A download belongs to the browser, so the app holds nothing.
+const clear = async () => {};
 
 export const exporter: Exporter = {
-  share: downloadBoth,
-  save: downloadBoth,
-  // A download belongs to the browser, so the app holds nothing.
-  clear: async () => {},
+  async write(parcel) {
+    const files = await Promise.all(filesOf(parcel).map(toFile));
+    const downloadAll = async (): Promise<ExportOutcome> => {
+      files.forEach(download);
+      return {status: 'handed-over'};
+    };
+    return {share: downloadAll, save: downloadAll};
+  },
+  clearCache: clear,
+  clear,
 };

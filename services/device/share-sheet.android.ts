@@ -1,7 +1,10 @@
 import Share from 'react-native-share';
-import type {SharedRecap} from './share-sheet';
+import type {SharedFile} from './share-sheet';
 
-/** React Native's own Share cannot attach a file on Android. */
-export const openShareSheet = async ({csvUri, summaryUri, summaryText}: SharedRecap) => {
-  await Share.open({urls: [csvUri, summaryUri], message: summaryText, failOnCancel: false});
+/**
+ * React Native's own Share cannot attach a file on Android.
+ * One `url`, because `urls` is sent as SEND_MULTIPLE, which some apps do not take.
+ */
+export const openShareSheet = async (file: SharedFile | undefined, message?: string) => {
+  await Share.open({...file, message, failOnCancel: false});
 };

@@ -16,7 +16,8 @@ export const fileAtUri = uri => {
     throw new Error(`Not a file URI: ${uri}`);
   }
   const path = decodeURIComponent(uri.slice('file://'.length));
-  return {path, name: path.split('/').pop(), text: bytesAt(path).toString()};
+  const bytes = bytesAt(path);
+  return {path, name: path.split('/').pop(), bytes, text: bytes.toString()};
 };
 
 export const bytesAt = path => {

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {Platform} from 'react-native';
 import {CACHE, disk, fileAtUri} from './disk';
 
@@ -14,7 +15,7 @@ export const resetPicker = () =>
     copies: 0,
     saved: [],
     saveError: null,
-    cancelsSaving: false,
+    savesBeforeCancel: Infinity,
   });
 
 export const library = {
@@ -49,14 +50,17 @@ export const library = {
     if (picker.copyError) {
       return [{status: 'error', sourceUri: uri, copyError: picker.copyError}];
     }
-    const path = `${CACHE}/copy-${++picker.copies}/${fileName}`;
+    picker.copies++;
+    const folder = Platform.OS === 'ios' ? randomUUID().toUpperCase() : randomUUID();
+    const path = `${CACHE}/${folder}/${fileName}`;
     disk.files.set(path, picker.file.bytes);
     return [{status: 'success', sourceUri: uri, localUri: encodeURI(`file://${path}`)}];
   },
 
-  // Android saves only the first file, and a failed copy resolves with `error`.
+  // Android saves only the first file, and resolves with `error` after a failed copy, but also
+  // after a good one whose metadata it could not read.
   saveDocuments: async ({sourceUris, copy}) => {
-    if (picker.cancelsSaving) {
+    if (picker.savesBeforeCancel-- <= 0) {
       return cancel();
     }
     const files = sourceUris.slice(0, Platform.OS === 'android' ? 1 : undefined).map(fileAtUri);

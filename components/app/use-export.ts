@@ -1,0 +1,54 @@
+import {useEffect, useRef, useState} from 'react';
+import type {Delivery, Exporter, ExportOutcome, Parcel} from '../../models/device';
+import type {Task} from '../../models/task';
+
+export type MakeParcel = (task: Task) => Parcel | Promise<Parcel>;
+
+export type ExportState = {
+  /** Only while the files are written: a share sheet may never say that it has closed. */
+  isBusy?: boolean;
+  fraction?: number;
+  outcome?: ExportOutcome;
+  error?: unknown;
+};
+
+/** Writes a parcel and hands it over. Leaving the screen stops the writing, and opens nothing. */
+export const useExport = (exporter: Exporter) => {
+  const [state, setState] = useState<ExportState>({});
+  const latest = useRef({aborted: false});
+  useEffect(
+    () => () => {
+      latest.current.aborted = true;
+    },
+    [],
+  );
+  const isWriting = useRef(false);
+
+  const handOver = (how: keyof Delivery) => async (makeParcel: MakeParcel) => {
+    if (isWriting.current) {
+      return;
+    }
+    // An earlier sheet's late answer is not about this export.
+    latest.current.aborted = true;
+    const signal = (latest.current = {aborted: false});
+    const show = (next: ExportState) => signal.aborted || setState(next);
+    const write = async () =>
+      exporter.write(
+        await makeParcel({signal, onProgress: fraction => show({isBusy: true, fraction})}),
+      );
+
+    isWriting.current = true;
+    show({isBusy: true});
+    try {
+      const delivery = await write().finally(() => (isWriting.current = false));
+      show({});
+      if (!signal.aborted) {
+        show({outcome: await delivery[how]()});
+      }
+    } catch (error) {
+      show({error});
+    }
+  };
+
+  return {...state, share: handOver('share'), save: handOver('save')};
+};

@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import {ExportStatus} from '../app/ExportStatus';
+import {useServices} from '../app/services-context';
+import {useExport, type MakeParcel} from '../app/use-export';
+import {ActionButton} from '../ui/ActionButton';
+import {recapParcel} from './recap-parcel';
+
+/** For a dialog that deletes entries, which must not be confirmed while `isBusy`. */
+export const useExportAllEntries = () => {
+  const {t} = useTranslation();
+  const {logs, exporter} = useServices();
+  const {share, save, ...state} = useExport(exporter);
+  const parcel: MakeParcel = async task => recapParcel(logs, await logs.recap('unit', {}), task);
+
+  const controls = (
+    <>
+      <ActionButton
+        kind="outlined"
+        icon="export-variant"
+        label={t('export.allEntries')}
+        disabled={state.isBusy}
+        onPress={() => share(parcel)}
+      />
+      <ExportStatus {...state} />
+      {state.outcome?.status === 'not-shared' && (
+        <ActionButton
+          kind="outlined"
+          label={t('recap.saveToDevice')}
+          onPress={() => save(parcel)}
+        />
+      )}
+    </>
+  );
+  return {controls, isBusy: !!state.isBusy};
+};
