@@ -13,7 +13,7 @@ export const library = {
     storage.openedWith = options;
     return {
       execute: async (sql, params) => {
-        if (/;\s*\S/.test(sql)) {
+        if (/;\s*\S/.test(sql.replace(/\bBEGIN\b.*\bEND\s*$/s, ''))) {
           throw new Error('op-sqlite is given one statement at a time');
         }
         return {rows: await storage.sqlite.execute(sql, params)};
