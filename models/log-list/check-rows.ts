@@ -5,21 +5,13 @@ import type {LogList} from './log-list';
 import {readLogNumber} from './log-number-cell';
 import {secondBlockStart, type CompleteMapping} from './mapping';
 import {readLog, type LogRow} from './read-log';
-import type {InvalidReason, RowNote, SkippedRow, WarningReason} from './row-notes';
+import {createRowCollector, type CheckedRows, type Verdicts} from './checked-rows';
 import {isFilled, type SheetRow} from './sheet';
 import {createShiftCheck} from './shifted-cells';
 import {createTotalSpotter, hasDigit, totalLabel} from './total-rows';
 import {readVolume} from './volume-cell';
 
-/** Every row of a list, judged without regard to the mode or to what is stored. */
-export type CheckedRows = {
-  /** The first valid row of each log number. */
-  logs: LogRow[];
-  repeats: SkippedRow[];
-  invalid: RowNote<InvalidReason>[];
-  /** Warnings that hold whether or not their row is added. */
-  warnings: RowNote<WarningReason>[];
-};
+export type {CheckedRows};
 
 const ROWS_PER_CLOCK_CHECK = 100;
 
@@ -31,43 +23,61 @@ export const checkRows = async (list: LogList, mapping: CompleteMapping, task: T
   const blockEnd = nextBlock !== undefined && logColumn < nextBlock ? nextBlock : undefined;
   const isShifted = createShiftCheck(list, mapping);
   const totals = createTotalSpotter();
-  const firstRows = new Map<string, LogRow>();
+  const seen = new Set<string>();
   const withoutDigit: LogRow[] = [];
-  const checked: CheckedRows = {logs: [], repeats: [], invalid: [], warnings: []};
+  const checked: Verdicts = {
+    valid: [],
+    invalid: [],
+    notLogs: [],
+    warnings: [],
+    totals: [],
+    filteredOut: new Set(),
+  };
+  const rows = createRowCollector(checked);
 
   const judge = (sheetRow: SheetRow) => {
     const {number: row, cells} = sheetRow;
+    const logNumber = readLogNumber(cells[logColumn]);
     if (sheetRow.mayHideRows) {
-      checked.warnings.push({row, reason: 'may-hide-rows', text: wholeRow(sheetRow)});
+      checked.warnings.push({row, logNumber, reason: 'may-hide-rows', text: wholeRow(sheetRow)});
     }
     if (numbersTheColumns(sheetRow) || looksLikeColumnNumbers(sheetRow, logColumn, volumeColumn)) {
-      checked.invalid.push({row, reason: 'column-numbers', text: wholeRow(sheetRow)});
+      checked.notLogs.push({
+        row,
+        logNumber,
+        log: null,
+        reason: 'column-numbers',
+        text: wholeRow(sheetRow),
+      });
       return;
     }
-    const logNumber = readLogNumber(cells[logColumn]);
     const volume = readVolume(cells[volumeColumn]);
     const label = totalLabel(sheetRow, logColumn, blockEnd);
     if (label !== undefined || (volume !== undefined && totals.isTotal(logNumber, volume))) {
-      checked.invalid.push({row, reason: 'total-row', text: label ?? wholeRow(sheetRow)});
+      const log = readLog(sheetRow, mapping);
+      checked.totals.push(...(volume === undefined ? [] : [{row, volume}]));
+      checked.notLogs.push({
+        row,
+        logNumber,
+        log: 'reason' in log ? null : log,
+        reason: 'total-row',
+        text: label ?? wholeRow(sheetRow),
+      });
       totals.passTotal();
       return;
     }
     const result = isShifted(sheetRow)
-      ? {row, reason: 'extra-cells' as const, text: wholeRow(sheetRow)}
-      : readLog(sheetRow, mapping, {logNumber, volume});
+      ? {row, logNumber, reason: 'extra-cells' as const, text: wholeRow(sheetRow)}
+      : readLog(sheetRow, mapping);
     if ('reason' in result) {
       checked.invalid.push(result);
       totals.passRow('invalid', logNumber, volume);
       return;
     }
-    const first = firstRows.get(logNumber);
-    totals.passRow(first ? 'repeated' : 'valid', logNumber, volume);
-    if (first) {
-      checked.repeats.push({row, logNumber, volume: result.volume, keptVolume: first.volume});
-      return;
-    }
-    firstRows.set(logNumber, result);
-    checked.logs.push(result);
+    totals.passRow(seen.has(logNumber) ? 'repeated' : 'valid', logNumber, volume);
+    seen.add(logNumber);
+    checked.valid.push(result);
+    rows.add(result);
     if (!hasDigit(logNumber)) {
       withoutDigit.push(result);
     }
@@ -81,10 +91,14 @@ export const checkRows = async (list: LogList, mapping: CompleteMapping, task: T
     }
   }
 
-  if (withoutDigit.length * 2 < checked.logs.length) {
-    for (const {row, logNumber, warnings} of withoutDigit) {
-      warnings.push({row, reason: 'log-without-digit', text: logNumber});
+  if (withoutDigit.length * 2 < checked.valid.length) {
+    for (const log of withoutDigit) {
+      const {row, logNumber} = log;
+      log.warnings = [
+        ...log.warnings,
+        {row, logNumber, reason: 'log-without-digit', text: logNumber},
+      ];
     }
   }
-  return checked;
+  return rows.finish();
 };

@@ -5,7 +5,8 @@ import {HEADER_SEARCH_ROWS, isFilled, MAX_COLUMNS, type MergedRange, type SheetR
 
 const MAX_SUB_HEADING_ROWS = 5;
 
-type Header = {
+export type Header = {
+  start: number;
   /** Each column's header cells, top to bottom. */
   columns: string[][];
   /** The index of the first row under the header. */
@@ -58,9 +59,14 @@ const holdsSubHeadings = (row: SheetRow, columns: string[][]) =>
     return !isLogNumber;
   });
 
-const withRowsUnder = (rows: SheetRow[], merges: MergedRange[], start: number, height: number) => {
+export const withRowsUnder = (
+  rows: SheetRow[],
+  merges: MergedRange[],
+  start: number,
+  height: number,
+) => {
   const headingRows = rows.slice(start, start + height);
-  const header: Header = {columns: stack(headingRows, merges), end: start + height};
+  const header: Header = {start, columns: stack(headingRows, merges), end: start + height};
   for (const row of rows.slice(header.end, header.end + MAX_SUB_HEADING_ROWS)) {
     if (holdsSubHeadings(row, header.columns)) {
       headingRows.push(row);

@@ -27,7 +27,7 @@ export const planImport = async (
   );
   const added: LogRow[] = [];
   const warnings = [...checked.warnings];
-  const skipped = checked.repeats.map(repeat => ({
+  const skipped: SkippedRow[] = checked.repeats.map(repeat => ({
     ...repeat,
     keptVolume: stored.get(repeat.logNumber) ?? repeat.keptVolume,
   }));

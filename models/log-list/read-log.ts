@@ -1,14 +1,14 @@
 import {z} from 'zod';
-import type {NewLog} from '../entities';
-import {MAX_LOG_NUMBER_LENGTH, type LogNumber} from '../log-number';
+import {MAX_LOG_NUMBER_LENGTH} from '../log-number';
 import {LOST_CHARACTER} from '../text';
-import {ONE_M3, type Volume} from '../volume';
+import {ONE_M3} from '../volume';
 import {cellText} from './cell-text';
-import {wasChangedBySpreadsheet} from './log-number-cell';
+import {readLogNumber, wasChangedBySpreadsheet} from './log-number-cell';
 import type {CompleteMapping} from './mapping';
-import type {InvalidReason, RowNote, WarningReason} from './row-notes';
+import type {InvalidReason, LogRow, RowNote, WarningReason} from './row-notes';
 import {isFilled, type SheetRow} from './sheet';
 import {readCentimetres, type SizeField} from './size-cell';
+import {readVolume} from './volume-cell';
 
 const MAX_VOLUME = 1_000_000 * ONE_M3;
 const LARGE_VOLUME = 100 * ONE_M3;
@@ -24,18 +24,19 @@ const requiredCells = z.object({
   volume: z.number(because('volume-unreadable')).max(MAX_VOLUME, because('volume-too-large')),
 });
 
-export type LogRow = NewLog & {row: number; warnings: RowNote<WarningReason>[]};
+export type {LogRow};
 
 /** One row's log with what is odd about it, or the reason that the row holds none. */
 export const readLog = (
   {number: row, cells}: SheetRow,
   {columns, units}: CompleteMapping,
-  required: {logNumber: LogNumber; volume: Volume | undefined},
 ): LogRow | RowNote<InvalidReason> => {
+  const logNumber = readLogNumber(cells[columns.logNumber]);
+  const required = {logNumber, volume: readVolume(cells[columns.volume])};
   const textAt = (column: number | null) => (column === null ? '' : cellText(cells[column]));
 
   if (wasChangedBySpreadsheet(cells[columns.logNumber], required.logNumber)) {
-    return {row, reason: 'log-changed', text: textAt(columns.logNumber)};
+    return {row, logNumber, reason: 'log-changed', text: textAt(columns.logNumber)};
   }
   const {data, error} = requiredCells.safeParse(required);
   if (error) {
@@ -43,16 +44,16 @@ export const readLog = (
     const reason = issue?.message as InvalidReason;
     const volumeText = textAt(columns.volume);
     if (issue?.path[0] === 'logNumber') {
-      return {row, reason, text: required.logNumber || cellText(cells.find(isFilled))};
+      return {row, logNumber, reason, text: required.logNumber || cellText(cells.find(isFilled))};
     }
     return volumeText
-      ? {row, reason, text: volumeText}
-      : {row, reason: 'volume-missing', text: required.logNumber};
+      ? {row, logNumber, reason, text: volumeText}
+      : {row, logNumber, reason: 'volume-missing', text: required.logNumber};
   }
 
   const warnings: RowNote<WarningReason>[] = [];
   const warn = (reason: WarningReason, column: number | null) =>
-    warnings.push({row, reason, text: textAt(column)});
+    warnings.push({row, logNumber, reason, text: textAt(column)});
   const size = (field: SizeField) => {
     const cell = cells[columns[field] ?? -1];
     const centimetres = cell === undefined ? null : readCentimetres(cell, field, units[field]);
@@ -62,7 +63,6 @@ export const readLog = (
     return centimetres;
   };
 
-  const {logNumber} = required;
   const {volume} = data;
   const species = textAt(columns.species) || null;
   if (volume === 0 || volume > LARGE_VOLUME) {

@@ -34,9 +34,11 @@ const importAndReadBack = async (
     return {error: list.rows.length > 0 ? 'columns-not-found' : 'no-logs'};
   }
   const {logs} = await openRepositories(async () => connection);
-  const plan = await planImport(await checkRows(list, mapping), 'add', logs);
+  const checked = await checkRows(list, mapping);
+  const plan = await planImport(checked, 'add', logs);
+  const leftOut = [...plan.invalid, ...checked.notLogs].sort((a, b) => a.row - b.row);
   if (!hasValidRows(plan)) {
-    return {error: 'no-logs', invalid: plan.invalid};
+    return {error: 'no-logs', invalid: leftOut};
   }
   await logs.importLogs(toBatch(plan, file));
 
@@ -57,9 +59,9 @@ const importAndReadBack = async (
     ),
     totalM3: formatVolume(stored.reduce((sum, {volume}) => sum + volume, 0)),
     skippedRows: rowNumbers(plan.skipped),
-    invalidRows: rowNumbers(plan.invalid),
+    invalidRows: rowNumbers(leftOut),
     warningRows: rowNumbers(plan.warnings),
-    invalid: plan.invalid,
+    invalid: leftOut,
     warnings: plan.warnings,
     logs: stored.map(({logNumber, volume, ...rest}) => ({
       logNumber,

@@ -1,6 +1,11 @@
 export const rowNotes = {
   rowNote: {
     'total-row': 'A total row, not a log.',
+    'summary-row': 'A summary under the total, not a log.',
+    'heading-row': 'Repeats the header or a title, not a log.',
+    'text-row': 'A heading or a note, not a log.',
+    uncalculated: 'A formula has no result. Open the file in a spreadsheet and save it again.',
+    'log-unlike-others': 'This log number is unlike the others. Check that it is a log.',
     'column-numbers': 'Numbers the columns, not a log.',
     'extra-cells':
       'More cells than the header. Put a value with a comma in quotes, or save as XLSX.',

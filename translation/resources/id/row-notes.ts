@@ -1,6 +1,11 @@
 export const rowNotes = {
   rowNote: {
     'total-row': 'Baris jumlah, bukan kayu.',
+    'summary-row': 'Rekap di bawah jumlah, bukan kayu.',
+    'heading-row': 'Judul yang diulang, bukan kayu.',
+    'text-row': 'Judul atau catatan, bukan kayu.',
+    uncalculated: 'Ada rumus tanpa hasil. Buka file di spreadsheet, lalu simpan lagi.',
+    'log-unlike-others': 'Nomor ini berbeda dari yang lain. Pastikan ini memang kayu.',
     'column-numbers': 'Nomor urut kolom, bukan kayu.',
     'extra-cells':
       'Sel lebih banyak daripada judul kolom. Beri tanda petik pada nilai berkoma, atau simpan sebagai XLSX.',
