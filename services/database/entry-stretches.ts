@@ -1,5 +1,4 @@
 import type {EntryFilter} from '../../models/entities';
-import type {SqlValue} from './connection';
 import {onlyRow, type Database} from './driver';
 import {whereEntries} from './entry-query';
 
@@ -7,14 +6,14 @@ import {whereEntries} from './entry-query';
 const STRETCH = 10_000;
 
 /**
- * Runs a statement over the filter's entries, one stretch of positions at a time and each in a turn
+ * A statement's rows for the filter's entries, one stretch of positions at a time and each in a turn
  * of its own. After years of entries, a single statement would hold the database for seconds.
  */
-export async function* inStretches<Row>(
+export const readInStretches = async <Row>(
   db: Database,
   filter: EntryFilter,
   statement: (where: string) => string,
-) {
+) => {
   const {where, params} = whereEntries(filter);
   const within = statement(`${where ? `${where} AND` : 'WHERE'} e.position BETWEEN ? AND ?`);
   const {last} = onlyRow(
@@ -22,8 +21,9 @@ export async function* inStretches<Row>(
       sql<{last: number}>('SELECT COALESCE(MAX(position), 0) AS last FROM LoadEntry'),
     ),
   );
+  const rows: Row[] = [];
   for (let first = 1; first <= last; first += STRETCH) {
-    const values: SqlValue[] = [...params, first, first + STRETCH - 1];
-    yield await db.read(sql => sql<Row>(within, values));
+    rows.push(...(await db.read(sql => sql<Row>(within, [...params, first, first + STRETCH - 1]))));
   }
-}
+  return rows;
+};

@@ -10,23 +10,21 @@ import {createPacer, type Task} from '../../models/task';
 import {addTotals, NO_TOTALS} from '../../models/totals';
 import {onlyRow, type Database} from './driver';
 import {ENTRIES_WITH_LOGS, JOIN_PARTIES, whereEntries} from './entry-query';
-import {inStretches} from './entry-stretches';
+import {readInStretches} from './entry-stretches';
 import {COUNT_AND_SUM} from './totals';
 
 const ENTRIES_PER_PAGE = 500;
 
 const readRecap = async (db: Database, groupBy: PartyKind, range: DateRange): Promise<Recap> => {
   const sums = new Map<string, Totals>();
-  const stretches = inStretches<Totals & {id: string}>(
+  const rows = await readInStretches<Totals & {id: string}>(
     db,
     range,
     // The plus keeps SQLite from walking the party's whole index to spare a sort.
     where => `SELECT e.${groupBy}Id AS id, ${COUNT_AND_SUM} FROM ${ENTRIES_WITH_LOGS} ${where}
       GROUP BY +e.${groupBy}Id`,
   );
-  for await (const rows of stretches) {
-    rows.forEach(row => sums.set(row.id, addTotals(sums.get(row.id) ?? NO_TOTALS, row)));
-  }
+  rows.forEach(row => sums.set(row.id, addTotals(sums.get(row.id) ?? NO_TOTALS, row)));
   const parties = await db.read(sql =>
     sql<Party>('SELECT id, name FROM Party WHERE kind = ? ORDER BY nameKey', [groupBy]),
   );
