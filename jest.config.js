@@ -9,6 +9,7 @@ const untranspiled = [
   'dom(elementtype|handler|utils|-serializer)',
   'entities',
   'htmlparser2',
+  'hucre',
   'saxen',
   'standard-navigation',
   'uuid',
