@@ -32,8 +32,9 @@ export type Session = Parties & {date: Day};
 /** The session as last left, which lacks parties until the clerk has picked all four. */
 export type Preferences = Partial<Parties> & {
   date: Day;
-  /** The day on which the clerk last chose or kept `date`. */
-  dateConfirmedOn: Day;
+  /** When the clerk last chose or kept `date`, in milliseconds since 1970. */
+  dateChosenAt: number | null;
+  usesNumberPad: boolean;
 };
 
 export type LoadEntry = Session & {

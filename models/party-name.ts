@@ -14,5 +14,15 @@ export const parsePartyName = (text: string) => {
   return data;
 };
 
-/** Equal for names that differ only in case. SQLite's NOCASE knows no accented letters. */
-export const partyNameKey = (name: string) => tidyText(name.toUpperCase().toLowerCase());
+/** Equal for texts that differ only in case. SQLite's NOCASE knows no accented letters. */
+export const caseless = (text: string) => tidyText(text.toUpperCase().toLowerCase());
+
+export const NONE_KEY = 'none';
+// What the pickers offer for a raft without a driver, in each of the app's languages.
+const WORDS_FOR_NONE = [NONE_KEY, 'tidak ada'];
+
+/** Names with one key are one party. It is stored, so a change needs a migration. */
+export const partyNameKey = (name: string) => {
+  const key = caseless(name);
+  return WORDS_FOR_NONE.includes(key) ? NONE_KEY : key;
+};

@@ -1,5 +1,11 @@
-import {today} from './day';
-import type {EntryFilter, Preferences, Session} from './entities';
+import {toDay, today} from './day';
+import {
+  PARTY_KINDS,
+  type EntryFilter,
+  type Parties,
+  type Preferences,
+  type Session,
+} from './entities';
 
 /** Null until all four parties are picked. */
 export const completeSession = (preferences: Preferences): Session | null => {
@@ -13,8 +19,22 @@ export const sessionFilter = ({date, ...parties}: Session): EntryFilter => ({
   to: date,
 });
 
-/** A date left over from another day is asked about once a day. */
-export const isDateStale = ({date, dateConfirmedOn}: Preferences) => {
-  const now = today();
-  return date !== now && dateConfirmedOn !== now;
+const LONGEST_BREAK_MS = 4 * 60 * 60 * 1000;
+
+/** Another day's date stands only while the shift that chose it today goes on. */
+export const isDateInDoubt = ({date, dateChosenAt}: Preferences, lastEntryAt: number | null) => {
+  if (date === today()) {
+    return false;
+  }
+  if (dateChosenAt === null || toDay(new Date(dateChosenAt)) !== today()) {
+    return true;
+  }
+  const now = Date.now();
+  // A time ahead of now comes from a clock that was set back, and proves nothing.
+  return ![dateChosenAt, lastEntryAt ?? 0].some(at => at <= now && now - at < LONGEST_BREAK_MS);
 };
+
+export const hasSameParties = (a: Parties, b: Parties) =>
+  PARTY_KINDS.every(kind => a[kind].id === b[kind].id);
+
+export const isSameSession = (a: Session, b: Session) => a.date === b.date && hasSameParties(a, b);

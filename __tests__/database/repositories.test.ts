@@ -68,7 +68,7 @@ test('a name is found in any case, and belongs to one kind', async () => {
 
 test('the session is remembered through Replace all, loses a deleted party, and goes with Clear all', async () => {
   const {logs, parties, prefs, importLogs, session, sqlite} = await openDatabase();
-  const saved = {...(await session()), dateConfirmedOn: '2027-01-07'};
+  const saved = {...(await session()), dateChosenAt: 1_799_000_000_000, usesNumberPad: true};
   await prefs.save(saved);
   await importLogs(manyLogs(1), 'replace');
   expect(await prefs.load()).toEqual(saved);
@@ -77,7 +77,7 @@ test('the session is remembered through Replace all, loses a deleted party, and 
   expect(await prefs.load()).toEqual({...saved, driver: undefined});
 
   await logs.clearAll();
-  expect(await prefs.load()).toEqual({date: today(), dateConfirmedOn: today()});
+  expect(await prefs.load()).toEqual({date: today(), dateChosenAt: null, usesNumberPad: false});
   expect(sqlite.dump()).toBe('[[],[],[],[],[]]');
 });
 

@@ -1,5 +1,5 @@
 import {toDate, toDay, today} from '../../models/day';
-import {isDateStale} from '../../models/session';
+import {isDateInDoubt} from '../../models/session';
 import {formatDay} from '../../translation/dates';
 import '../../translation';
 
@@ -17,12 +17,20 @@ test.each([
   expect(formatDay(today())).toBe('6 Jan 2027');
 });
 
-test('a date goes stale at local midnight, unless it was chosen on the new day', () => {
+test.each([
+  ['today', '06 23:59', null, null, false],
+  ['yesterday, chosen yesterday', '07 00:00', '06 23:50', '06 23:59', true],
+  ['yesterday, from a version that kept no hour', '07 00:10', null, '07 00:09', true],
+  ['yesterday, kept an hour ago', '07 01:10', '07 00:10', null, false],
+  ['yesterday, kept four hours ago', '07 04:10', '07 00:10', '06 23:59', true],
+  ['yesterday, kept at night and loaded onto since', '07 08:00', '07 00:10', '07 04:01', false],
+  ['yesterday, kept at night before a long break', '07 08:00', '07 00:10', '07 04:00', true],
+  ['yesterday, kept before the clock was set back', '07 08:00', '07 09:00', '07 09:30', true],
+])('the date is %s', (_, now, chosen, lastEntry, isInDoubt) => {
+  const at = time => time && Date.parse(`2027-01-${time.replace(' ', 'T')}:00+07:00`);
   setTimeZone('Asia/Jakarta');
-  const session = {date: '2027-01-06', dateConfirmedOn: '2027-01-06'};
-  jest.useFakeTimers({now: new Date('2027-01-06T23:59:59+07:00')});
-  expect(isDateStale(session)).toBe(false);
-  jest.advanceTimersByTime(1000);
-  expect(isDateStale(session)).toBe(true);
-  expect(isDateStale({...session, dateConfirmedOn: '2027-01-07'})).toBe(false);
+  jest.useFakeTimers({now: at(now)});
+  expect(isDateInDoubt({date: '2027-01-06', dateChosenAt: at(chosen)}, at(lastEntry))).toBe(
+    isInDoubt,
+  );
 });

@@ -113,7 +113,7 @@ export const prepare = async (volumes, {loaded = [], date = today()} = {}) => {
   const database = await openDatabase(storage.sqlite);
   await database.importLogs(volumes);
   const session = await database.session({date});
-  await database.prefs.save({...session, dateConfirmedOn: date});
+  await database.prefs.save({...session, dateChosenAt: null, usesNumberPad: false});
   for (const logNumber of loaded) {
     await database.logs.addEntry(logNumber, session);
   }

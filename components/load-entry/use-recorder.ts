@@ -1,6 +1,6 @@
 import {useCallback, useRef, useState} from 'react';
 import type {Day} from '../../models/entities';
-import {completeSession, isDateStale} from '../../models/session';
+import {completeSession, isDateInDoubt} from '../../models/session';
 import {WriteError} from '../../models/errors';
 import {useServices} from '../app/services-context';
 import {useSessionStore} from '../entries/store';
@@ -25,7 +25,7 @@ export const useRecorder = (report: (outcome: Outcome) => void, rereadFigures: (
         return refuse({code: isUnclear ? 'unclear' : 'failed'});
       }
 
-      if (isDateStale(preferences)) {
+      if (isDateInDoubt(preferences, null)) {
         pendingDate.current ??= new Promise(resolve =>
           setDateQuestion({
             answer: date => {

@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
-import {today} from '../../models/day';
 import type {Session} from '../../models/entities';
 import {completeSession} from '../../models/session';
 import {useServices} from '../app/services-context';
@@ -35,7 +34,7 @@ export const useSession = () => {
   const changeSession = useCallback(
     async (change: Partial<Session>) => {
       const saved = useSessionStore.getState().preferences ?? (await prefs.load());
-      const changed = {...saved, ...change, ...(change.date && {dateConfirmedOn: today()})};
+      const changed = {...saved, ...change, ...(change.date && {dateChosenAt: Date.now()})};
       await prefs.save(changed);
       useSessionStore.setState({preferences: changed, figures: null});
     },

@@ -1,7 +1,11 @@
-import type {LogMatch} from '../entities';
+import type {LogMatch, Totals} from '../entities';
+import type {LogNumber} from '../log-number';
 
 export type SearchRepo = {
   hasLogs(): Promise<boolean>;
-  /** Prefix matches in order, so an exact match comes first. */
-  suggest(prefix: string, limit: number): Promise<LogMatch[]>;
+  /** The exact match, then prefix matches, then endings; within each, loadable logs first. */
+  suggest(typed: string, limit: number): Promise<LogMatch[]>;
+  /** Logs that are not loaded, in natural order, from the one behind `after`. */
+  listLeft(page: {limit: number; after?: LogNumber}): Promise<LogMatch[]>;
+  leftTotals(): Promise<Totals>;
 };

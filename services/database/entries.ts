@@ -5,9 +5,9 @@ import {
   type PartyKind,
   type Session,
 } from '../../models/entities';
-import {WriteError} from '../../models/errors';
+import {DamageError, WriteError} from '../../models/errors';
 import {normaliseLogNumber} from '../../models/log-number';
-import type {LogRepo} from '../../models/repositories';
+import type {EntryRepo} from '../../models/repositories';
 import type {SqlValue} from './connection';
 import {onlyRow, type Database, type Sql} from './driver';
 import {ENTRIES_WITH_LOGS, JOIN_PARTIES, whereEntries} from './entry-query';
@@ -15,23 +15,44 @@ import {newId} from './new-id';
 import {isUniqueViolation} from './sqlite-errors';
 import {readSessionFigures} from './totals';
 
-type EntryRow = Omit<LoadEntry, PartyKind> & Record<PartyKind | `${PartyKind}Id`, string>;
+type PartiesRow = Record<PartyKind | `${PartyKind}Id`, string>;
+
+const PARTY_COLUMNS = PARTY_KINDS.map(kind => `e.${kind}Id, ${kind}.name AS ${kind}`).join(', ');
+const PARTY_IDS = PARTY_KINDS.map(kind => `${kind}Id`).join(', ');
+
+const withParties = <Row extends PartiesRow>({
+  routeId,
+  driverId,
+  captainId,
+  unitId,
+  ...row
+}: Row) => ({
+  ...row,
+  route: {id: routeId, name: row.route},
+  driver: {id: driverId, name: row.driver},
+  captain: {id: captainId, name: row.captain},
+  unit: {id: unitId, name: row.unit},
+});
 
 const readEntries = async (sql: Sql, clauses: string, params: SqlValue[]): Promise<LoadEntry[]> => {
-  const rows = await sql<EntryRow>(
-    `SELECT e.id, e.position, e.logNumber, m.volumeTenThousandths AS volume, e.date, e.note,
-       ${PARTY_KINDS.map(kind => `e.${kind}Id, ${kind}.name AS ${kind}`).join(', ')}
+  const rows = await sql<Omit<LoadEntry, PartyKind> & PartiesRow>(
+    `SELECT e.id, e.position, m.logNumber, m.volumeTenThousandths AS volume, e.date, e.note,
+       ${PARTY_COLUMNS}
      FROM ${ENTRIES_WITH_LOGS} ${JOIN_PARTIES} ${clauses}`,
     params,
   );
-  return rows.map(({routeId, driverId, captainId, unitId, ...row}) => ({
-    ...row,
-    route: {id: routeId, name: row.route},
-    driver: {id: driverId, name: row.driver},
-    captain: {id: captainId, name: row.captain},
-    unit: {id: unitId, name: row.unit},
-  }));
+  return rows.map(withParties);
 };
+
+// Looks back over a few barges' worth of entries, so that it costs the same after years of use.
+const RECENT_PARTIES = `
+  SELECT ${PARTY_COLUMNS}
+  FROM (
+    SELECT ${PARTY_IDS}, MAX(position) AS position
+    FROM (SELECT position, ${PARTY_IDS} FROM LoadEntry ORDER BY position DESC LIMIT 5000)
+    GROUP BY ${PARTY_IDS}
+  ) e ${JOIN_PARTIES}
+  ORDER BY e.position DESC LIMIT ?`;
 
 const sessionParams = (session: Session) => [
   session.date,
@@ -82,7 +103,7 @@ const expectEntry = (rows: unknown[]) => {
   }
 };
 
-type Methods = Pick<LogRepo, 'addEntry' | 'editEntry' | 'deleteEntry' | 'listEntries'>;
+type Methods = Omit<EntryRepo, 'overview' | 'totals' | 'sessionFigures'>;
 
 export const entryMethods = (db: Database): Methods => ({
   addEntry: (logNumber, session) =>
@@ -92,6 +113,10 @@ export const entryMethods = (db: Database): Methods => ({
       await claimLog(sql, INSERT_ENTRY, [id, ...sessionParams(session), now, now], logNumber);
       // Read before the commit, so that an entry is never saved and then reported as failed.
       const entry = onlyRow(await readEntries(sql, 'WHERE e.id = ?', [id]));
+      // A damaged index can lead to another log without any error.
+      if (entry.logNumber !== normaliseLogNumber(logNumber)) {
+        throw new DamageError(`Asked for ${logNumber}, found ${entry.logNumber}`);
+      }
       return {entry, figures: await readSessionFigures(sql, session)};
     }),
 
@@ -106,6 +131,17 @@ export const entryMethods = (db: Database): Methods => ({
     db.write(async sql =>
       expectEntry(await sql('DELETE FROM LoadEntry WHERE id = ? RETURNING 1', [id])),
     ),
+
+  recentParties: limit =>
+    db.read(async sql => (await sql<PartiesRow>(RECENT_PARTIES, [limit])).map(withParties)),
+
+  lastEntryAt: () =>
+    db.read(async sql => {
+      const [last] = await sql<{createdAt: string}>(
+        'SELECT createdAt FROM LoadEntry ORDER BY position DESC LIMIT 1',
+      );
+      return last ? Date.parse(last.createdAt) : null;
+    }),
 
   listEntries: (filter, {limit, before}) => {
     const {where, params} = whereEntries(filter, before);

@@ -1,4 +1,6 @@
 import type {NewLog} from '../../models/entities';
+import {endingKey} from '../../models/log-search';
+import {naturalKey} from '../../models/natural-order';
 import type {Task} from '../../models/task';
 import type {Sql} from './driver';
 import {newId} from './new-id';
@@ -6,11 +8,14 @@ import {newId} from './new-id';
 // Rows cross to SQLite as one JSON parameter, rather than as a bound parameter per cell.
 export const ROWS_PER_STATEMENT = 1000;
 
+// The rows of one statement share a uuid, but for its last three digits, which count them.
 const INSERT_LOGS = `
   INSERT INTO MasterLog
-    (id, logNumber, volumeTenThousandths, species, lengthCm, diameterCm, importBatchId, createdAt)
-  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, ?, ?
-  FROM json_each(?)`;
+    (id, logNumber, endingKey, naturalKey, volumeTenThousandths, species, lengthCm, diameterCm,
+     importBatchId, createdAt)
+  SELECT format('%.33s%03x', ?, key), value ->> 0, value ->> 1, value ->> 2, value ->> 3,
+    value ->> 4, value ->> 5, value ->> 6, ?, ?
+  FROM jsonb_each(?)`;
 
 export const insertLogs = async (
   sql: Sql,
@@ -22,7 +27,15 @@ export const insertLogs = async (
     onProgress?.(start / logs.length);
     const rows = logs
       .slice(start, start + ROWS_PER_STATEMENT)
-      .map(log => [newId(), log.logNumber, log.volume, log.species, log.lengthCm, log.diameterCm]);
-    await sql(INSERT_LOGS, [batch.id, batch.at, JSON.stringify(rows)]);
+      .map(log => [
+        log.logNumber,
+        endingKey(log.logNumber),
+        naturalKey(log.logNumber),
+        log.volume,
+        log.species,
+        log.lengthCm,
+        log.diameterCm,
+      ]);
+    await sql(INSERT_LOGS, [newId(), batch.id, batch.at, JSON.stringify(rows)]);
   }
 };

@@ -1,8 +1,9 @@
-import {PARTY_KINDS, type Party} from '../../models/entities';
+import {PARTY_KINDS, type Party, type PartyKind} from '../../models/entities';
 import {WriteError} from '../../models/errors';
+import {compareNaturally} from '../../models/natural-order';
 import {parsePartyName, partyNameKey} from '../../models/party-name';
 import type {PartyRepo, PartyUsage} from '../../models/repositories';
-import {onlyRow, type Database} from './driver';
+import {onlyRow, type Database, type Sql} from './driver';
 import {newId} from './new-id';
 import {isForeignKeyViolation, isUniqueViolation} from './sqlite-errors';
 
@@ -10,31 +11,41 @@ const ENTRY_COUNT = PARTY_KINDS.map(
   kind => `(SELECT COUNT(*) FROM LoadEntry WHERE ${kind}Id = Party.id)`,
 ).join(' + ');
 
+const LAST_USED = {
+  route: 'lastRouteId',
+  driver: 'lastDriverId',
+  captain: 'lastCaptainId',
+  unit: 'lastUnitId',
+};
+
+const byName = (a: Party, b: Party) => compareNaturally(a.name, b.name);
+
+export const findOrCreateParty = async (sql: Sql, kind: PartyKind, typed: string) => {
+  const name = parsePartyName(typed);
+  const key = partyNameKey(name);
+  await sql(
+    'INSERT INTO Party (id, kind, name, nameKey) VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING',
+    [newId(), kind, name, key],
+  );
+  return onlyRow(
+    await sql<Party>('SELECT id, name FROM Party WHERE kind = ? AND nameKey = ?', [kind, key]),
+  );
+};
+
 export const createPartyRepo = (db: Database): PartyRepo => ({
   list: kind =>
-    db.read(sql =>
-      sql<Party>('SELECT id, name FROM Party WHERE kind = ? ORDER BY nameKey', [kind]),
+    db.read(async sql =>
+      (await sql<Party>('SELECT id, name FROM Party WHERE kind = ?', [kind])).sort(byName),
     ),
 
   listUsage: () =>
-    db.read(sql =>
-      sql<PartyUsage>(
-        `SELECT id, kind, name, ${ENTRY_COUNT} AS entryCount FROM Party ORDER BY nameKey`,
-      ),
+    db.read(async sql =>
+      (
+        await sql<PartyUsage>(`SELECT id, kind, name, ${ENTRY_COUNT} AS entryCount FROM Party`)
+      ).sort(byName),
     ),
 
-  findOrCreate: (kind, typed) =>
-    db.write(async sql => {
-      const name = parsePartyName(typed);
-      const key = partyNameKey(name);
-      await sql(
-        'INSERT INTO Party (id, kind, name, nameKey) VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING',
-        [newId(), kind, name, key],
-      );
-      return onlyRow(
-        await sql<Party>('SELECT id, name FROM Party WHERE kind = ? AND nameKey = ?', [kind, key]),
-      );
-    }),
+  findOrCreate: (kind, name) => db.write(sql => findOrCreateParty(sql, kind, name)),
 
   rename: (id, typed) =>
     db.write(async sql => {
@@ -48,6 +59,26 @@ export const createPartyRepo = (db: Database): PartyRepo => ({
       } catch (error) {
         throw isUniqueViolation(error, 'Party.name') ? new WriteError({code: 'name-taken'}) : error;
       }
+    }),
+
+  join: (id, intoId) =>
+    db.write(async sql => {
+      const {kind} = onlyRow(
+        await sql<{kind: PartyKind}>(
+          'SELECT kind FROM Party a JOIN Party b USING (kind) WHERE a.id = ? AND b.id = ? AND a.id <> b.id',
+          [id, intoId],
+        ),
+      );
+      await sql(`UPDATE LoadEntry SET ${kind}Id = ?, updatedAt = ? WHERE ${kind}Id = ?`, [
+        intoId,
+        new Date().toISOString(),
+        id,
+      ]);
+      await sql(`UPDATE Preferences SET ${LAST_USED[kind]} = ? WHERE ${LAST_USED[kind]} = ?`, [
+        intoId,
+        id,
+      ]);
+      await sql('DELETE FROM Party WHERE id = ?', [id]);
     }),
 
   remove: id =>

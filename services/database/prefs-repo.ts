@@ -6,15 +6,17 @@ import type {Database} from './driver';
 export const createPrefsRepo = (db: Database): PrefsRepo => ({
   load: () =>
     db.read(async sql => {
-      const [dates] = await sql<Preferences>(
-        'SELECT lastDate AS date, dateConfirmedOn FROM Preferences',
-      );
+      const [saved] = await sql<
+        Pick<Preferences, 'date' | 'dateChosenAt'> & {usesNumberPad: number}
+      >('SELECT lastDate AS date, dateChosenAt, usesNumberPad FROM Preferences');
       const parties = await sql<Party & {kind: PartyKind}>(
         `SELECT Party.id, kind, name FROM Preferences
          JOIN Party ON Party.id IN (lastRouteId, lastDriverId, lastCaptainId, lastUnitId)`,
       );
       return {
-        ...(dates ?? {date: today(), dateConfirmedOn: today()}),
+        date: saved?.date ?? today(),
+        dateChosenAt: saved?.dateChosenAt ?? null,
+        usesNumberPad: !!saved?.usesNumberPad,
         ...Object.fromEntries(parties.map(({kind, id, name}) => [kind, {id, name}])),
       };
     }),
@@ -23,12 +25,14 @@ export const createPrefsRepo = (db: Database): PrefsRepo => ({
     db.write(async sql => {
       await sql(
         `REPLACE INTO Preferences
-           (id, lastRouteId, lastDriverId, lastCaptainId, lastUnitId, lastDate, dateConfirmedOn)
-         VALUES (1, ?, ?, ?, ?, ?, ?)`,
+           (id, lastRouteId, lastDriverId, lastCaptainId, lastUnitId, lastDate, dateChosenAt,
+            usesNumberPad)
+         VALUES (1, ?, ?, ?, ?, ?, ?, ?)`,
         [
           ...PARTY_KINDS.map(kind => preferences[kind]?.id ?? null),
           preferences.date,
-          preferences.dateConfirmedOn,
+          preferences.dateChosenAt,
+          Number(preferences.usesNumberPad),
         ],
       );
     }),

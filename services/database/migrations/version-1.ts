@@ -1,15 +1,5 @@
-import type {Sql} from './driver';
-
-/** A statement, or work that SQL alone cannot do. */
-export type MigrationStep = string | ((sql: Sql) => Promise<void>);
-
-/**
- * Migration n takes the database from version n - 1 to n. Released ones never change: add another.
- * One statement per string, since op-sqlite runs only the first on a phone.
- */
-export const MIGRATIONS: MigrationStep[][] = [
-  [
-    `CREATE TABLE ImportBatch (
+export const VERSION_1 = [
+  `CREATE TABLE ImportBatch (
       id TEXT PRIMARY KEY,
       fileName TEXT NOT NULL,
       mode TEXT NOT NULL CHECK (mode IN ('replace', 'add')),
@@ -19,8 +9,8 @@ export const MIGRATIONS: MigrationStep[][] = [
       at TEXT NOT NULL
     ) STRICT`,
 
-    // Without a rowid, an entry reaches its log's volume in one look-up.
-    `CREATE TABLE MasterLog (
+  // Without a rowid, an entry reaches its log's volume in one look-up.
+  `CREATE TABLE MasterLog (
       id TEXT PRIMARY KEY,
       logNumber TEXT NOT NULL CHECK (logNumber <> ''),
       volumeTenThousandths INTEGER NOT NULL CHECK (volumeTenThousandths >= 0),
@@ -30,19 +20,19 @@ export const MIGRATIONS: MigrationStep[][] = [
       importBatchId TEXT NOT NULL REFERENCES ImportBatch,
       createdAt TEXT NOT NULL
     ) STRICT, WITHOUT ROWID`,
-    'CREATE UNIQUE INDEX MasterLog_logNumber ON MasterLog (logNumber)',
+  'CREATE UNIQUE INDEX MasterLog_logNumber ON MasterLog (logNumber)',
 
-    `CREATE TABLE Party (
+  `CREATE TABLE Party (
       id TEXT PRIMARY KEY,
       kind TEXT NOT NULL CHECK (kind IN ('route', 'driver', 'captain', 'unit')),
       name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 60),
       nameKey TEXT NOT NULL
     ) STRICT, WITHOUT ROWID`,
-    'CREATE UNIQUE INDEX Party_name ON Party (kind, name)',
-    'CREATE UNIQUE INDEX Party_nameKey ON Party (kind, nameKey)',
+  'CREATE UNIQUE INDEX Party_name ON Party (kind, name)',
+  'CREATE UNIQUE INDEX Party_nameKey ON Party (kind, nameKey)',
 
-    // `position` is the order of recording, which a changed clock cannot upset.
-    `CREATE TABLE LoadEntry (
+  // `position` is the order of recording, which a changed clock cannot upset.
+  `CREATE TABLE LoadEntry (
       position INTEGER PRIMARY KEY,
       id TEXT NOT NULL UNIQUE,
       masterLogId TEXT NOT NULL REFERENCES MasterLog,
@@ -56,15 +46,15 @@ export const MIGRATIONS: MigrationStep[][] = [
       createdAt TEXT NOT NULL,
       updatedAt TEXT NOT NULL
     ) STRICT`,
-    // The duplicate guard.
-    'CREATE UNIQUE INDEX LoadEntry_masterLogId ON LoadEntry (masterLogId)',
-    `CREATE INDEX LoadEntry_session
+  // The duplicate guard.
+  'CREATE UNIQUE INDEX LoadEntry_masterLogId ON LoadEntry (masterLogId)',
+  `CREATE INDEX LoadEntry_session
       ON LoadEntry (unitId, date, routeId, driverId, captainId, masterLogId)`,
-    'CREATE INDEX LoadEntry_route ON LoadEntry (routeId)',
-    'CREATE INDEX LoadEntry_driver ON LoadEntry (driverId)',
-    'CREATE INDEX LoadEntry_captain ON LoadEntry (captainId)',
+  'CREATE INDEX LoadEntry_route ON LoadEntry (routeId)',
+  'CREATE INDEX LoadEntry_driver ON LoadEntry (driverId)',
+  'CREATE INDEX LoadEntry_captain ON LoadEntry (captainId)',
 
-    `CREATE TABLE Preferences (
+  `CREATE TABLE Preferences (
       id INTEGER PRIMARY KEY CHECK (id = 1),
       lastRouteId TEXT REFERENCES Party ON DELETE SET NULL,
       lastDriverId TEXT REFERENCES Party ON DELETE SET NULL,
@@ -73,5 +63,4 @@ export const MIGRATIONS: MigrationStep[][] = [
       lastDate TEXT NOT NULL,
       dateConfirmedOn TEXT NOT NULL
     ) STRICT`,
-  ],
 ];
