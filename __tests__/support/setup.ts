@@ -8,6 +8,10 @@ jest.mock('react-native/Libraries/Utilities/codegenNativeCommands', () => ({
   __esModule: true,
   default: () => require('./phone/text-input').commands,
 }));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 jest.mock(
   'react-native-safe-area-context',

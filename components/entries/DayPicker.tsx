@@ -1,10 +1,13 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {ThemeProvider, useTheme} from 'react-native-paper';
 import {Calendar, en, id, registerTranslation} from 'react-native-paper-dates';
 import {toDate, toDay, today} from '../../models/day';
 import type {Day} from '../../models/entities';
 import {ActionButton} from '../ui/ActionButton';
 import {AppDialog, inPortal} from '../ui/AppDialog';
+import {shielded} from '../ui/DoubleTapGuard';
 import {useWrite} from '../app/use-write';
 
 registerTranslation('en', en);
@@ -24,7 +27,15 @@ const styles = StyleSheet.create({calendar: {height: 420}});
 
 export const DayPicker = inPortal(({title, day, onPick, onClear, onDismiss}: Props) => {
   const {t, i18n} = useTranslation();
-  const {run, error} = useWrite();
+  const {run, isBusy, error} = useWrite();
+  // The calendar's own scroll view would spend the first tap on closing the keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
+  const theme = useTheme();
+  // The calendar fades its month's name, which the muted colour is too pale for.
+  const calendarTheme = {
+    ...theme,
+    colors: {...theme.colors, onSurfaceVariant: theme.colors.onSurface},
+  };
   const pick = (picked: Day) => run(() => onPick(picked));
   const actions = (
     <>
@@ -33,17 +44,19 @@ export const DayPicker = inPortal(({title, day, onPick, onClear, onDismiss}: Pro
     </>
   );
   return (
-    <AppDialog title={title} error={error} actions={actions} onDismiss={onDismiss}>
+    <AppDialog title={title} error={error} isBusy={isBusy} actions={actions} onDismiss={onDismiss}>
       <View testID="calendar" style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={i18n.language}
-          startWeekOnMonday
-          startYear={2000}
-          endYear={2100}
-          date={day ? toDate(day) : undefined}
-          onChange={({date}) => date && pick(toDay(date))}
-        />
+        <ThemeProvider theme={calendarTheme}>
+          <Calendar
+            mode="single"
+            locale={i18n.language}
+            startWeekOnMonday
+            startYear={2000}
+            endYear={2100}
+            date={day ? toDate(day) : undefined}
+            onChange={shielded(({date}) => date && pick(toDay(date)))}
+          />
+        </ThemeProvider>
       </View>
     </AppDialog>
   );

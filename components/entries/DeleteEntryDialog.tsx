@@ -1,19 +1,26 @@
 import {useTranslation} from 'react-i18next';
 import type {LoadEntry} from '../../models/entities';
+import {formatDay} from '../../translation/dates';
 import {ConfirmDialog} from '../app/ConfirmDialog';
 import {useServices} from '../app/services-context';
 
-type Props = {entry: LoadEntry; onDeleted: () => void; onDismiss: () => void};
+type Props = {
+  entry: LoadEntry;
+  /** In place of the repository's own delete. */
+  remove?: (entry: LoadEntry) => Promise<void>;
+  onDeleted: () => void;
+  onDismiss: () => void;
+};
 
-export const DeleteEntryDialog = ({entry, onDeleted, onDismiss}: Props) => {
+export const DeleteEntryDialog = ({entry, remove, onDeleted, onDismiss}: Props) => {
   const {t} = useTranslation();
   const {logs} = useServices();
   return (
     <ConfirmDialog
       title={t('common.deleteEntryTitle', {logNumber: entry.logNumber})}
-      body={t('common.deleteEntryBody', {unit: entry.unit.name})}
+      body={t('common.deleteEntryBody', {unit: entry.unit.name, date: formatDay(entry.date)})}
       confirmLabel={t('common.delete')}
-      onConfirm={() => logs.deleteEntry(entry.id).then(onDeleted)}
+      onConfirm={() => (remove?.(entry) ?? logs.deleteEntry(entry.id)).then(onDeleted)}
       onDismiss={onDismiss}
     />
   );

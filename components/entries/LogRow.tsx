@@ -1,55 +1,65 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {Span} from '../../models/log-search';
 import {formatLogVolume, type Volume} from '../../models/volume';
 import {layout} from '../../stylesheets';
 import {AppText, type Tone} from '../ui/AppText';
-import {Icon, type IconName} from '../ui/Icon';
-import {Row} from '../ui/Row';
+import {ListRow} from '../ui/ListRow';
+import {isLongNumber, LogNumberText} from './LogNumberText';
 
 type Props = {
   logNumber: string;
+  marked?: Span;
   volume?: Volume;
   detail?: string | null;
-  icon?: IconName;
-  /** Of the icon and the detail. */
+  /** Of the detail. */
   tone?: Tone;
   /** For the few lines above a keyboard. */
   isCompact?: boolean;
   onPress?: () => void;
-  children?: ReactNode;
+  action?: ReactNode;
 };
 
 const styles = StyleSheet.create({
-  roomy: {paddingVertical: 7},
-  compact: {paddingVertical: 0},
+  compact: {paddingVertical: 1},
   line: {justifyContent: 'space-between', rowGap: 0},
+  details: {alignItems: 'flex-start'},
 });
 
+/** A log in any list. A long number has its line to itself, and the volume goes under it. */
 export const LogRow = ({
   logNumber,
+  marked,
   volume,
   detail,
-  icon,
   tone = 'muted',
   isCompact,
-  onPress,
-  children,
-}: Props) => (
-  <Row onPress={onPress} style={isCompact ? styles.compact : styles.roomy}>
-    {icon && <Icon name={icon} tone={tone} />}
-    <View style={layout.fill}>
-      <View style={[layout.wrap, styles.line]}>
-        <AppText size="title" style={layout.shrink}>
-          {logNumber}
-        </AppText>
-        {volume !== undefined && <AppText>{formatLogVolume(volume)}</AppText>}
-      </View>
-      {!!detail && (
-        <AppText size="small" tone={tone}>
-          {detail}
-        </AppText>
-      )}
-    </View>
-    {children}
-  </Row>
-);
+  ...row
+}: Props) => {
+  const shownVolume = volume === undefined ? undefined : formatLogVolume(volume);
+  const figure = !!shownVolume && <AppText>{shownVolume}</AppText>;
+  const isLong = isLongNumber(logNumber);
+  return (
+    <ListRow
+      {...row}
+      aria-label={[logNumber, shownVolume, detail].filter(Boolean).join(', ')}
+      style={isCompact && styles.compact}
+      title={
+        <View style={[layout.wrap, styles.line]}>
+          <LogNumberText text={logNumber} marked={marked} />
+          {!isLong && figure}
+        </View>
+      }
+      description={
+        (!!detail || isLong) && (
+          <View style={[layout.row, styles.details]}>
+            <AppText size="small" tone={tone} style={layout.fill}>
+              {detail}
+            </AppText>
+            {isLong && figure}
+          </View>
+        )
+      }
+    />
+  );
+};

@@ -1,89 +1,119 @@
-import {useCallback, useEffect, useRef, useState, type ComponentRef} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState, type ComponentRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
 import type {Party, PartyKind} from '../../models/entities';
-import {partyNameKey} from '../../models/party-name';
+import {caseless, NONE_KEY, partyNameKey} from '../../models/party-name';
+import {tidyText} from '../../models/text';
 import {layout} from '../../stylesheets';
+import {ReadStatus} from '../app/ReadStatus';
+import {useServices} from '../app/services-context';
+import {useRead} from '../app/use-read';
+import {useWrite} from '../app/use-write';
 import {ActionButton} from '../ui/ActionButton';
 import {AppDialog, inPortal} from '../ui/AppDialog';
 import {AppText} from '../ui/AppText';
 import {OptionRow} from '../ui/OptionRow';
-import {ReadStatus} from '../app/ReadStatus';
-import {useServices} from '../app/services-context';
 import {TextField} from '../ui/TextField';
-import {useRead} from '../app/use-read';
-import {useWrite} from '../app/use-write';
 
 type Props = {
   kind: PartyKind;
   current: Party | undefined;
   /** If it rejects, the picker stays, with what was typed. */
-  onPick: (party: Party) => Promise<void>;
+  onPick: (party: Party) => Promise<void> | void;
+  /** Makes it a filter's picker, which offers All and creates no name. */
+  onClear?: () => void;
   onDismiss: () => void;
 };
 
-export const PartyPicker = inPortal(({kind, current, onPick, onDismiss}: Props) => {
+const isNone = (name: string) => partyNameKey(name) === NONE_KEY;
+
+export const PartyPicker = inPortal(({kind, current, onPick, onClear, onDismiss}: Props) => {
   const {t} = useTranslation();
   const {parties} = useServices();
-  const known = useRead(useCallback(() => parties.list(kind), [parties, kind]));
-  const {run, error} = useWrite();
+  const {data: known, ...status} = useRead(useCallback(repos => repos.parties.list(kind), [kind]));
+  const {run, isBusy, error} = useWrite();
   const [typed, setTyped] = useState('');
+  const canCreate = !onClear;
+  const isFirst = canCreate && known?.length === 0;
 
   // With names to tap, a keyboard would only cover them.
   const input = useRef<ComponentRef<typeof TextInput>>(null);
-  const isFirst = known.data?.length === 0;
   useEffect(() => {
     if (isFirst) {
       input.current?.focus();
     }
   }, [isFirst]);
 
-  const pick = (name: string) => run(async () => onPick(await parties.findOrCreate(kind, name)));
-
-  const names = known.data?.map(({name}) => name) ?? [];
-  const none = t('partyPicker.none');
   // A raft has no driver, and a truck no captain.
-  const offersNone =
-    (kind === 'driver' || kind === 'captain') &&
-    !names.some(name => partyNameKey(name) === partyNameKey(none));
-  const matches = [...names, ...(offersNone ? [none] : [])].filter(name =>
-    partyNameKey(name).includes(partyNameKey(typed)),
+  const none = canCreate && (kind === 'driver' || kind === 'captain') && t('partyPicker.none');
+  const names = useMemo(() => {
+    const stored = known?.map(({name}) => name) ?? [];
+    return known && none ? [none, ...stored.filter(name => !isNone(name))] : stored;
+  }, [known, none]);
+  const sought = caseless(typed);
+  const matches = names.filter(name => caseless(name).includes(sought));
+
+  const pick = (name: string) =>
+    run(async () => {
+      const stored = known?.find(party => partyNameKey(party.name) === partyNameKey(name));
+      const party = stored ?? (await parties.findOrCreate(kind, name));
+      // The one None is called by the word of the language in which it was last picked.
+      if (none && isNone(name) && party.name !== none) {
+        await parties.rename(party.id, none);
+        return onPick({...party, name: none});
+      }
+      return onPick(party);
+    });
+
+  const typedName = tidyText(typed);
+  const typedInFull = names.find(name => partyNameKey(name) === partyNameKey(typed));
+  const enter = () => {
+    const name = isFirst
+      ? typedName
+      : (typedInFull ?? (typedName && matches.length === 1 && matches[0]));
+    return name && pick(name);
+  };
+  const save = canCreate && (
+    <ActionButton
+      testID="party-save"
+      label={t(typedInFull || !typedName ? 'partyPicker.use' : 'partyPicker.create')}
+      disabled={!typedName}
+      onPress={() => pick(typed)}
+    />
+  );
+  const renderItem = (name: string) => (
+    <OptionRow
+      label={name}
+      isChosen={!!current && partyNameKey(name) === partyNameKey(current.name)}
+      onPress={() => pick(name)}
+    />
   );
 
   return (
     <AppDialog
       title={t(`party.${kind}`)}
-      error={error}
-      onDismiss={onDismiss}
-      actions={
-        <ActionButton
-          testID="party-save"
-          label={t('partyPicker.use')}
-          onPress={() => pick(typed)}
-        />
-      }>
+      {...{error, isBusy, onDismiss}}
+      actions={save}
+      list={{items: matches, renderItem}}>
       <View style={layout.block}>
         <TextField
           testID="party-name"
           ref={input}
           label={t('partyPicker.name')}
           autoCapitalize="words"
+          submitBehavior="submit"
           value={typed}
           onChangeText={setTyped}
-          onSubmitEditing={() => pick(typed)}
+          onSubmitEditing={enter}
         />
-        {isFirst && <AppText tone="muted">{t('partyPicker.hint')}</AppText>}
+        {known && (isFirst || matches.length === 0) && (
+          <AppText tone="muted">{t(isFirst ? 'partyPicker.hint' : 'partyPicker.noMatch')}</AppText>
+        )}
       </View>
-      {known.hasFailed && <ReadStatus {...known} />}
-      {known.data &&
-        matches.map(name => (
-          <OptionRow
-            key={name}
-            label={name}
-            isChosen={name === current?.name}
-            onPress={() => pick(name)}
-          />
-        ))}
+      {!known && <ReadStatus {...status} />}
+      {onClear && !typedName && (
+        <OptionRow label={t('common.all')} isChosen={!current} onPress={onClear} />
+      )}
     </AppDialog>
   );
 });

@@ -1,23 +1,65 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {today} from '../../models/day';
 import {PARTY_KINDS, type Day, type PartyKind, type Session} from '../../models/entities';
 import {formatDay} from '../../translation/dates';
+import {ConfirmDialog} from '../app/ConfirmDialog';
+import {SelectRow} from '../ui/SelectRow';
 import {DayPicker} from './DayPicker';
 import {PartyPicker} from './PartyPicker';
-import {SelectRow} from '../ui/SelectRow';
 
 type Props = {
   session: Partial<Session> & {date: Day};
   /** If it rejects, the picker stays open and says why. */
   onChange: (change: Partial<Session>) => Promise<void>;
+  onPickingChange?: (isPicking: boolean) => void;
 };
 
+type Picking = {kind: PartyKind} | {futureDate: Day} | 'date';
+
 /** The date, route, driver, captain and unit, each with its picker. */
-export const SessionFields = ({session, onChange}: Props) => {
+export const SessionFields = ({session, onChange, onPickingChange}: Props) => {
   const {t} = useTranslation();
-  const [picking, setPicking] = useState<PartyKind | 'date'>();
+  const [picking, setPicking] = useState<Picking>();
   const close = () => setPicking(undefined);
   const change = (changed: Partial<Session>) => onChange(changed).then(close);
+
+  const isPicking = !!picking;
+  useEffect(() => {
+    onPickingChange?.(isPicking);
+    return () => onPickingChange?.(false);
+  }, [isPicking, onPickingChange]);
+
+  const dialogFor = (open: Picking) => {
+    if (open === 'date') {
+      const pick = async (date: Day) =>
+        date > today() ? setPicking({futureDate: date}) : change({date});
+      return (
+        <DayPicker title={t('common.date')} day={session.date} onPick={pick} onDismiss={close} />
+      );
+    }
+    if ('kind' in open) {
+      const {kind} = open;
+      return (
+        <PartyPicker
+          kind={kind}
+          current={session[kind]}
+          onPick={party => change({[kind]: party})}
+          onDismiss={close}
+        />
+      );
+    }
+    const dates = {date: formatDay(open.futureDate), today: formatDay(today())};
+    return (
+      <ConfirmDialog
+        title={t('calendar.futureTitle')}
+        body={t('calendar.futureBody', dates)}
+        confirmLabel={t('calendar.futureConfirm', dates)}
+        onConfirm={() => change({date: open.futureDate})}
+        onDismiss={close}
+      />
+    );
+  };
 
   return (
     <>
@@ -34,25 +76,10 @@ export const SessionFields = ({session, onChange}: Props) => {
           label={t(`party.${kind}`)}
           value={session[kind]?.name ?? t('common.notChosen')}
           tone={session[kind] ? 'text' : 'accent'}
-          onPress={() => setPicking(kind)}
+          onPress={() => setPicking({kind})}
         />
       ))}
-      {picking === 'date' && (
-        <DayPicker
-          title={t('common.date')}
-          day={session.date}
-          onPick={date => change({date})}
-          onDismiss={close}
-        />
-      )}
-      {picking && picking !== 'date' && (
-        <PartyPicker
-          kind={picking}
-          current={session[picking]}
-          onPick={party => change({[picking]: party})}
-          onDismiss={close}
-        />
-      )}
+      {picking && dialogFor(picking)}
     </>
   );
 };

@@ -20,28 +20,29 @@ const AttemptRow = memo(({attempt, onUndo}: {attempt: Attempt} & UndoProps) => {
             date: formatDay(refusal.loadedOn.date),
           })
         : t(refusal.code === 'log-not-found' ? 'loadEntry.rowNotInList' : 'loadEntry.rowNotSaved');
-    return <LogRow logNumber={logNumber} icon="alert-circle" tone="error" detail={detail} />;
+    return <LogRow logNumber={logNumber} tone="error" detail={detail} />;
   }
   const {logNumber, volume, unit, driver} = attempt.entry;
   if (attempt.status === 'undone') {
-    return <LogRow logNumber={logNumber} icon="undo" detail={t('loadEntry.rowUndone')} />;
+    return <LogRow logNumber={logNumber} detail={t('loadEntry.rowUndone')} />;
   }
   return (
     <LogRow
       logNumber={logNumber}
       volume={volume}
-      icon="check"
       tone="success"
-      detail={`${unit.name} · ${driver.name}`}>
-      {onUndo && (
-        <ActionButton
-          kind="plain"
-          label={t('loadEntry.undo')}
-          aria-label={t('loadEntry.undoLog', {logNumber})}
-          onPress={() => onUndo(attempt.entry)}
-        />
-      )}
-    </LogRow>
+      detail={`${unit.name} · ${driver.name}`}
+      action={
+        onUndo && (
+          <ActionButton
+            kind="plain"
+            label={t('loadEntry.undo')}
+            aria-label={t('loadEntry.undoLog', {logNumber})}
+            onPress={() => onUndo(attempt.entry)}
+          />
+        )
+      }
+    />
   );
 });
 

@@ -1,12 +1,11 @@
-import type {ComponentProps} from 'react';
 import {layout, RADIUS, themedStyles} from '../../stylesheets';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
-import {Touchable} from './Touchable';
+import {Touchable, type TapProps} from './Touchable';
 
 const TONES = {main: 'onBrand', outlined: 'accent', plain: 'accent', danger: 'error'} as const;
 
-type Props = Omit<ComponentProps<typeof Touchable>, 'children'> & {
+type Props = TapProps & {
   label: string;
   kind?: keyof typeof TONES;
   icon?: IconName;

@@ -1,10 +1,9 @@
-import type {ComponentProps} from 'react';
 import {layout, RADIUS, themedStyles} from '../../stylesheets';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
-import {Touchable} from './Touchable';
+import {Touchable, type TapProps} from './Touchable';
 
-type Props = Omit<ComponentProps<typeof Touchable>, 'children'> & {
+type Props = TapProps & {
   label: string;
   isOn: boolean;
   icon?: IconName;
@@ -12,11 +11,10 @@ type Props = Omit<ComponentProps<typeof Touchable>, 'children'> & {
 
 const useStyles = themedStyles(colors => ({
   chip: {
-    flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
     gap: 4,
-    paddingHorizontal: 8,
+    paddingHorizontal: 10,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.outline,
@@ -24,11 +22,15 @@ const useStyles = themedStyles(colors => ({
   on: {backgroundColor: colors.brand, borderColor: colors.brand},
 }));
 
-export const Chip = ({label, isOn, icon, ...props}: Props) => {
+/** Unlike Paper's chip, it is as high as a thumb needs, and its label wraps. */
+export const Chip = ({label, isOn, icon, style, ...props}: Props) => {
   const styles = useStyles();
   const tone = isOn ? 'onBrand' : 'text';
   return (
-    <Touchable aria-label={label} style={[layout.row, styles.chip, isOn && styles.on]} {...props}>
+    <Touchable
+      aria-label={label}
+      style={[layout.row, styles.chip, isOn && styles.on, style]}
+      {...props}>
       {icon && <Icon name={icon} tone={tone} size={18} />}
       <AppText size={isOn ? 'bold' : 'body'} tone={tone} style={layout.shrink}>
         {label}

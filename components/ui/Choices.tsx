@@ -21,6 +21,7 @@ export const Choices = <Value extends string>({
     {options.map(option => (
       <Chip
         key={option}
+        style={layout.grow}
         role="radio"
         aria-checked={option === value}
         isOn={option === value}

@@ -1,17 +1,21 @@
 import {StyleSheet} from 'react-native';
-import {RADIUS} from '../../stylesheets';
+import {IconButton as PaperIconButton} from 'react-native-paper';
+import {RADIUS, useColors} from '../../stylesheets';
 import type {Tone} from './AppText';
-import {Icon, type IconName} from './Icon';
-import {Touchable} from './Touchable';
+import type {IconName} from './Icon';
+import {useTapProps, type TapProps} from './Touchable';
 
-type Props = {label: string; icon: IconName; tone?: Tone; onPress: () => void};
+type Props = TapProps & {label: string; icon: IconName; tone?: Tone};
 
-const styles = StyleSheet.create({
-  button: {alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS},
-});
+const styles = StyleSheet.create({button: {margin: 0, borderRadius: RADIUS}});
 
-export const IconButton = ({label, icon, tone, onPress}: Props) => (
-  <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-    <Icon name={icon} tone={tone} />
-  </Touchable>
+export const IconButton = ({label, icon, tone = 'accent', ...props}: Props) => (
+  <PaperIconButton
+    icon={icon}
+    iconColor={useColors()[tone]}
+    accessibilityLabel={label}
+    // It is large enough, and would take taps from its neighbour.
+    hitSlop={0}
+    {...useTapProps({...props, style: styles.button})}
+  />
 );

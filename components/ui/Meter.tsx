@@ -1,31 +1,31 @@
 import {View} from 'react-native';
-import {themedStyles} from '../../stylesheets';
+import {ProgressBar} from 'react-native-paper';
+import {themedStyles, useColors} from '../../stylesheets';
 
 const useStyles = themedStyles(colors => ({
-  track: {
+  frame: {
     height: 12,
     borderRadius: 6,
     borderWidth: 1,
     borderColor: colors.outline,
     overflow: 'hidden',
   },
-  bar: {height: '100%', backgroundColor: colors.brand},
+  track: {height: 10, backgroundColor: colors.page},
 }));
 
-/** Not animated, so that it stays true while the thread is busy. */
 export const Meter = ({label, fraction}: {label: string; fraction: number}) => {
   const styles = useStyles();
-  const percent = Math.floor(fraction * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}>
-      <View style={[styles.bar, {width: `${percent}%`}]} />
+    <View style={styles.frame}>
+      <ProgressBar
+        aria-label={label}
+        aria-valuenow={Math.floor(fraction * 100)}
+        progress={fraction}
+        // Set, not animated, so that it stays true while the thread is busy. Paper ignores a 0.
+        animatedValue={fraction || Number.EPSILON}
+        color={useColors().brand}
+        style={styles.track}
+      />
     </View>
   );
 };

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, layout, themedStyles} from '../../stylesheets';
 
 const useStyles = themedStyles(colors => ({
@@ -12,8 +12,12 @@ const useStyles = themedStyles(colors => ({
 /** Keeps a screen clear of notches and the home bar, with a footer in reach of the thumb. */
 export const Screen = ({children, footer}: {children: ReactNode; footer?: ReactNode}) => {
   const styles = useStyles();
+  // Not SafeAreaView, which keeps the bottom inset while the keyboard is up.
+  const {bottom, left, right} = useSafeAreaInsets();
   return (
-    <SafeAreaView role="main" edges={['bottom', 'left', 'right']} style={layout.fill}>
+    <View
+      role="main"
+      style={[layout.fill, {paddingBottom: bottom, paddingLeft: left, paddingRight: right}]}>
       <View style={layout.fill}>{children}</View>
       {!!footer && (
         <ScrollView
@@ -24,6 +28,6 @@ export const Screen = ({children, footer}: {children: ReactNode; footer?: ReactN
           {footer}
         </ScrollView>
       )}
-    </SafeAreaView>
+    </View>
   );
 };

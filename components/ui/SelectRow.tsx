@@ -1,8 +1,6 @@
-import {StyleSheet, View} from 'react-native';
-import {layout} from '../../stylesheets';
 import {AppText, type Tone} from './AppText';
 import {Icon} from './Icon';
-import {Row} from './Row';
+import {ListRow} from './ListRow';
 
 type Props = {
   label: string;
@@ -13,24 +11,28 @@ type Props = {
   onPress: () => void;
 };
 
-const styles = StyleSheet.create({row: {paddingVertical: 7}});
-
 /** A labelled value that opens its picker. */
 export const SelectRow = ({label, value, tone, detail, ...props}: Props) => (
-  <Row aria-label={`${label}: ${value}`} style={styles.row} {...props}>
-    <View style={layout.fill}>
-      <AppText size="small" tone="muted">
-        {label}
-      </AppText>
-      <AppText size="title" tone={tone}>
-        {value}
-      </AppText>
-      {!!detail && (
+  <ListRow
+    aria-label={`${label}: ${value}`}
+    title={
+      <>
+        <AppText size="small" tone="muted">
+          {label}
+        </AppText>
+        <AppText size="title" tone={tone}>
+          {value}
+        </AppText>
+      </>
+    }
+    description={
+      !!detail && (
         <AppText size="small" tone="muted">
           {detail}
         </AppText>
-      )}
-    </View>
-    <Icon name="chevron-down" />
-  </Row>
+      )
+    }
+    right={<Icon name="chevron-down" />}
+    {...props}
+  />
 );

@@ -17,6 +17,7 @@ export const TextField = ({
       aria-label={label}
       autoCorrect={false}
       autoComplete="off"
+      disableFullscreenUI
       {...props}
     />
   </View>

@@ -1,32 +1,35 @@
 import type {ReactNode} from 'react';
-import {Pressable, StyleSheet, View, type PressableProps, type ViewProps} from 'react-native';
-import {TARGET, themedStyles} from '../../stylesheets';
+import {StyleSheet, type PressableProps, type ViewProps} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+import {TARGET, useColors} from '../../stylesheets';
+import {shielded} from './DoubleTapGuard';
 
-type Props = Omit<PressableProps, 'style' | 'children'> & {
+export type TapProps = Pick<
+  PressableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'testID'
+> & {
+  disabled?: boolean;
   style?: ViewProps['style'];
-  children: ReactNode;
+  onPress?: () => unknown;
 };
 
-const useStyles = themedStyles(colors => ({
-  target: {minHeight: TARGET, minWidth: TARGET, overflow: 'hidden'},
+const styles = StyleSheet.create({
+  target: {minHeight: TARGET, minWidth: TARGET},
   disabled: {opacity: 0.45},
-  pressed: {...StyleSheet.absoluteFill, backgroundColor: colors.pressed, pointerEvents: 'none'},
-}));
+});
 
-/** Large enough for a thumb, and shows that it was pressed. */
-export const Touchable = ({style, children, ...props}: Props) => {
-  const styles = useStyles();
-  return (
-    <Pressable
-      role="button"
-      style={[styles.target, style, props.disabled && styles.disabled]}
-      {...props}>
-      {({pressed}) => (
-        <>
-          {children}
-          {pressed && <View style={styles.pressed} />}
-        </>
-      )}
-    </Pressable>
-  );
-};
+/** What every control of Paper's gets: room for a thumb, a pressed look, and the double-tap guard. */
+export const useTapProps = ({style, onPress, ...props}: TapProps) => ({
+  role: 'button' as const,
+  borderless: true,
+  rippleColor: useColors().pressed,
+  ...props,
+  onPress: onPress && shielded(() => onPress()),
+  style: [styles.target, style, props.disabled && styles.disabled],
+});
+
+export const Touchable = ({children, ...props}: TapProps & {children: ReactNode}) => (
+  <TouchableRipple {...useTapProps(props)}>
+    <>{children}</>
+  </TouchableRipple>
+);

@@ -1,0 +1,9 @@
+import type {ScreenLock} from '../../models/screen-lock';
+
+export const screenLock: ScreenLock = {
+  stayAwake() {
+    // A browser may refuse, to save its battery. The screen then sleeps as usual.
+    const lock = navigator.wakeLock?.request().catch(() => {});
+    return () => void lock?.then(held => held?.release());
+  },
+};
