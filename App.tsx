@@ -4,9 +4,9 @@ import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Screens} from './components';
 import {Icon, type IconName} from './components/ui/Icon';
-import {RenderGuard} from './components/app/RenderGuard';
 import {ServicesGate} from './components/app/ServicesGate';
-import {openServices} from './services';
+import {resetSessionStore} from './components/entries/store';
+import {device} from './services';
 import {themedStyles, useScheme} from './stylesheets';
 import {libraryThemes} from './stylesheets/library-themes';
 import './translation';
@@ -25,15 +25,13 @@ const App = () => {
     <SafeAreaProvider>
       {/* Around Paper's portal too, so that dialogs also make room for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={useStyles().page}>
-        <ServicesGate open={openServices}>
-          <RenderGuard>
-            <PaperProvider theme={themes.paper} settings={paperSettings}>
-              <NavigationContainer theme={themes.navigation}>
-                <Screens />
-              </NavigationContainer>
-            </PaperProvider>
-          </RenderGuard>
-        </ServicesGate>
+        <PaperProvider theme={themes.paper} settings={paperSettings}>
+          <ServicesGate device={device} onCleared={resetSessionStore}>
+            <NavigationContainer theme={themes.navigation}>
+              <Screens />
+            </NavigationContainer>
+          </ServicesGate>
+        </PaperProvider>
       </KeyboardAvoidingView>
     </SafeAreaProvider>
   );

@@ -1,5 +1,7 @@
-import type {Exporter, FileAccess, TextFieldWriter} from './device';
+import type {Exporter, FileAccess, OutgoingFile, TextFieldWriter} from './device';
+import type {DamageError} from './errors';
 import type {LogList} from './log-list/log-list';
+import type {CsvEntry} from './recap-files';
 import type {LogRepo, PartyRepo, PrefsRepo} from './repositories';
 import type {Signal, Task} from './task';
 
@@ -16,10 +18,29 @@ export type Repositories = {
   until(signal: Signal): Repositories;
 };
 
-/** Everything that the screens need from outside themselves. */
-export type Services = Repositories & {
+/** The database's file. Each method first shuts out the repositories that were opened before. */
+export type StoredData = {
+  /** Rejects with an OpenError or a DamageError. Damage that shows later goes to `onDamage`. */
+  open(onDamage: (damage: DamageError) => void): Promise<Repositories>;
+  /** Every entry that can still be read, in the order of recording. A lost name is empty. */
+  rescueEntries(): Promise<CsvEntry[]>;
+  /** The file as it is. */
+  copy(): Promise<OutgoingFile>;
+  erase(): Promise<void>;
+};
+
+/** What works whether or not the database opens. */
+export type Device = {
+  storedData: StoredData;
   parser: FileParser;
   files: FileAccess;
   exporter: Exporter;
   textField: TextFieldWriter;
 };
+
+/** Everything that the screens need from outside themselves. */
+export type Services = Repositories &
+  Omit<Device, 'storedData'> & {
+    /** Replaces the database by an empty one. The screens then get a new Services object. */
+    clearAll(): Promise<void>;
+  };

@@ -1,15 +1,15 @@
-import type {Services} from '../models/app-services';
-import {openRepositories} from './database';
-import {connect} from './device/connect';
+import type {Device} from '../models/app-services';
+import {createStoredData} from './database/stored-data';
+import {databaseFile} from './device/database-file';
 import {exporter} from './device/exporter';
 import {files} from './device/files';
 import {textField} from './device/text-field';
 import {createFileParser} from './parsing/file-parser';
 
-export const openServices = async (): Promise<Services> => ({
-  ...(await openRepositories(connect)),
+export const device: Device = {
+  storedData: createStoredData(databaseFile),
   parser: createFileParser(files),
   files,
   exporter,
   textField,
-});
+};

@@ -1,16 +1,14 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {DamageError} from '../../models/errors';
 import {openRepositories} from '../../services/database';
 import {MIGRATIONS} from '../../services/database/migrations';
-import {createSqlite, faultOf, manyLogs, openDatabase} from '../support/database';
+import {faultOf, manyLogs, openDatabase, sqliteOnFile} from '../support/database';
 
 const versionOf = ({db}) => db.selectValue('PRAGMA user_version');
-const openWith = (sqlite, migrations) => openRepositories(async () => sqlite, migrations);
+const openWith = (sqlite, migrations) => openRepositories(async () => sqlite, {migrations});
 
-const fromFile = (name, bytes) => {
-  createSqliteFile(name, bytes);
-  return createSqlite(name);
-};
+const fixture = name => sqliteOnFile(readFileSync(join(__dirname, '../fixtures/databases', name)));
 
 test('a new database has the five tables, with foreign keys on', async () => {
   const {sqlite} = await openDatabase();
@@ -44,20 +42,39 @@ test('a database newer than the app is refused and left alone', async () => {
   expect([sqlite.dump(), versionOf(sqlite)]).toEqual([before, 999]);
 });
 
-test('a file that is no database is refused, again and again, not recreated', async () => {
-  const sqlite = fromFile('/damaged.sqlite', Buffer.alloc(8192, 'x'));
-  expect([await faultOf(openWith(sqlite)), await faultOf(openWith(sqlite))]).toEqual([
-    'cannot-open',
-    'cannot-open',
-  ]);
+test('a commit is synced to the disk, down to the deletion of its journal', async () => {
+  const {sqlite, importLogs} = await openDatabase(fixture('version-1.sqlite'));
+  await importLogs(manyLogs(3));
+  const EXTRA = 3;
+  expect(sqlite.db.selectValue('PRAGMA synchronous')).toBe(EXTRA);
+});
+
+test('a file that is no database is refused as damaged, again and again, not recreated', async () => {
+  const sqlite = sqliteOnFile(Buffer.alloc(8192, 'x'));
+  await expect(openWith(sqlite)).rejects.toThrow(DamageError);
+  await expect(openWith(sqlite)).rejects.toThrow(DamageError);
+  expect(sqlite.bytes()).toEqual(Buffer.alloc(8192, 'x'));
+});
+
+test('a damaged file is not migrated', async () => {
+  const sqlite = fixture('version-1.sqlite');
+  const damaged = Buffer.from(sqlite.bytes().fill(0, sqlite.bytes().length - 4096));
+  const next = [...MIGRATIONS, ['CREATE TABLE Later (id TEXT)']];
+  await expect(openWith(sqlite, next)).rejects.toThrow(DamageError);
+  expect(sqlite.bytes().equals(damaged)).toBe(true);
+});
+
+test('damage that only a migration runs into is told as damage', async () => {
+  const {sqlite} = await openDatabase();
+  sqlite.failNext(/Later/, 'database disk image is malformed');
+  const next = [...MIGRATIONS, ['CREATE TABLE Later (id TEXT)']];
+  await expect(openWith(sqlite, next)).rejects.toThrow(DamageError);
+  expect(versionOf(sqlite)).toBe(MIGRATIONS.length);
 });
 
 // Written by version 1. Never regenerate it: every later version has to open it whole.
 test('the version 1 database opens whole', async () => {
-  const file = fromFile(
-    '/version-1.sqlite',
-    readFileSync(join(__dirname, '../fixtures/databases/version-1.sqlite')),
-  );
+  const file = fixture('version-1.sqlite');
   const {logs, parties, prefs} = await openDatabase(file);
   const named = name => expect.objectContaining({name});
 

@@ -4,15 +4,13 @@ import {wasmConnection} from '../../scripts/support/wasm-connection';
 const TABLES = ['MasterLog', 'ImportBatch', 'LoadEntry', 'Party', 'Preferences'];
 
 /** Real SQLite in memory. `intercept` sees each statement first, and may throw or delay it. */
-export const createSqlite = (file = ':memory:') => {
-  const db = new sqlite3.oo1.DB(file);
-  const real = wasmConnection(db);
+export const createSqlite = () => {
   const sqlite = {
-    db,
+    db: new sqlite3.oo1.DB(),
     intercept: null,
     execute: async (sql, params = []) => {
       await sqlite.intercept?.(sql, params);
-      return real.execute(sql, params);
+      return wasmConnection(sqlite.db).execute(sql, params);
     },
     // The data stays, as a file's would.
     close: async () => {},
@@ -25,10 +23,28 @@ export const createSqlite = (file = ':memory:') => {
         }
       };
     },
-    dump: () => JSON.stringify(TABLES.map(table => db.selectArrays(`SELECT * FROM ${table}`))),
+    dump: () =>
+      JSON.stringify(TABLES.map(table => sqlite.db.selectArrays(`SELECT * FROM ${table}`))),
   };
   return sqlite;
 };
+
+/** SQLite on a file with this content. `bytes()` is the file itself, to look at or to damage. */
+export const sqliteOnFile = content => {
+  const {capi, wasm} = sqlite3;
+  const sqlite = createSqlite();
+  const room = content.length * 2 + 2 ** 18;
+  const start = wasm.alloc(room);
+  const bytes = () => Buffer.from(wasm.heap8u().buffer, start, content.length);
+  bytes().set(content);
+  const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE;
+  sqlite.db.checkRc(
+    capi.sqlite3_deserialize(sqlite.db, 'main', start, content.length, room, flags),
+  );
+  return Object.assign(sqlite, {bytes});
+};
+
+export const contentOf = ({db}) => Buffer.from(sqlite3.capi.sqlite3_js_db_export(db));
 
 export const toLogs = volumes =>
   Object.entries(volumes).map(([logNumber, volume]) => ({

@@ -18,13 +18,7 @@ module.exports = class extends ReactNativeEnvironment {
     const sqlite3 = await loadSqlite();
     // It would print every refusal that a test provokes.
     sqlite3.config.warn = () => {};
-    Object.assign(this.global, {
-      sqlite3,
-      setTimeZone,
-      // sqlite-wasm does not know the sandbox's Uint8Array.
-      createSqliteFile: (name, bytes) =>
-        sqlite3.capi.sqlite3_js_posix_create_file(name, new Uint8Array(bytes)),
-    });
+    Object.assign(this.global, {sqlite3, setTimeZone});
   }
 
   async teardown() {

@@ -11,6 +11,7 @@ import {isDamage, isOutsideTransaction} from './sqlite-errors';
 
 export type Sql = <Row = never>(statement: string, params?: SqlValue[]) => Promise<Row[]>;
 
+/** Once it has met damage, every job rejects with that DamageError. */
 export type Database = {
   /** Has the database to itself, so its statements all see the same data. */
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
@@ -18,11 +19,34 @@ export type Database = {
   write<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
 };
 
+/** SQLite keeps no checksums, so a query over a damaged page can give a wrong answer and no error. */
+export const checkEveryPage = async (sql: Sql) => {
+  const {quick_check: finding} = onlyRow(await sql<{quick_check: string}>('PRAGMA quick_check(1)'));
+  if (finding !== 'ok') {
+    throw new DamageError(finding);
+  }
+};
+
+const asDamage = (cause: unknown) => {
+  if (cause instanceof DamageError) {
+    return cause;
+  }
+  return isDamage(cause) ? new DamageError('damaged', {cause}) : undefined;
+};
+
+/** Damage also shows as a failed constraint or a missing row, so any odd failure gets a check. */
+const findDamage = async (sql: Sql, failure: unknown) =>
+  asDamage(failure) ??
+  (isStorageFull(failure) ? undefined : checkEveryPage(sql).then(() => undefined, asDamage));
+
 /**
  * Sends every read and write through one queue. op-sqlite queues only its own transactions, so a
  * plain statement could land inside another caller's and see half an import.
  */
-export const createDatabase = (connection: Connection): Database => {
+export const createDatabase = (
+  connection: Connection,
+  onDamage?: (damage: DamageError) => void,
+): Database => {
   const sql: Sql = <Row>(statement: string, params: SqlValue[] = []) =>
     connection.execute(statement, params) as Promise<Row[]>;
   let queue: Promise<unknown> = Promise.resolve();
@@ -51,13 +75,14 @@ export const createDatabase = (connection: Connection): Database => {
         }
         return await work();
       } catch (cause) {
-        if (cause instanceof DamageError || isDamage(cause)) {
-          damage = cause instanceof DamageError ? cause : new DamageError('damaged', {cause});
-          throw damage;
+        if (cause instanceof WriteError || cause instanceof CancelledError) {
+          throw cause;
         }
-        throw cause instanceof WriteError || cause instanceof CancelledError
-          ? cause
-          : toError(cause);
+        damage = await findDamage(sql, cause);
+        if (damage) {
+          onDamage?.(damage);
+        }
+        throw damage ?? toError(cause);
       }
     });
     queue = result.catch(() => {});

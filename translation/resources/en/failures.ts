@@ -16,6 +16,20 @@ export const failures = {
     details: 'Details',
     read: 'Could not read the stored data.',
   },
+  rescue: {
+    readable_one: '{{count}} load entry can still be read.',
+    readable_other: '{{count}} load entries can still be read.',
+    none: 'No load entry can be read.',
+    incomplete: 'A volume or a name is lost in {{count}} of them.',
+    compare: 'Some may be missing, so compare them with your last recap.',
+    saveEntries: 'Save the entries',
+    saveFile: 'Save a copy of the file',
+    fileHint: 'A technician may get more out of the file itself.',
+    fresh: 'Start afresh',
+    freshHint: 'Once you have saved both, start afresh and import the list again.',
+    freshBody:
+      'This deletes the damaged data with all its logs, load entries and names. Only what you have saved is kept. It cannot be undone.',
+  },
   writeError: {
     'already-loaded': 'Log {{logNumber}} already loaded on {{date}}, {{unit}}',
     'log-not-found': 'Log not found',

@@ -16,6 +16,20 @@ export const failures = {
     details: 'Rincian',
     read: 'Data tersimpan tidak dapat dibaca.',
   },
+  rescue: {
+    readable_one: '{{count}} entri muatan masih dapat dibaca.',
+    readable_other: '{{count}} entri muatan masih dapat dibaca.',
+    none: 'Tidak ada entri muatan yang dapat dibaca.',
+    incomplete: '{{count}} di antaranya tanpa volume atau nama.',
+    compare: 'Mungkin ada yang hilang, jadi bandingkan dengan rekap terakhir Anda.',
+    saveEntries: 'Simpan entri',
+    saveFile: 'Simpan salinan file',
+    fileHint: 'Teknisi mungkin dapat memulihkan lebih banyak dari file itu sendiri.',
+    fresh: 'Mulai dari awal',
+    freshHint: 'Setelah keduanya tersimpan, mulai dari awal lalu impor lagi daftarnya.',
+    freshBody:
+      'Ini menghapus data yang rusak beserta semua kayu, entri muatan, dan nama. Hanya yang sudah Anda simpan yang tersisa. Tindakan ini tidak dapat dibatalkan.',
+  },
   writeError: {
     'already-loaded': 'Kayu {{logNumber}} sudah dimuat pada {{date}}, {{unit}}',
     'log-not-found': 'Kayu tidak ditemukan',
