@@ -1,17 +1,15 @@
 import {NavigationContainer} from '@react-navigation/native';
-import {KeyboardAvoidingView} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Screens} from './components';
+import {AppFrame} from './components/ui/AppFrame';
 import {Icon, type IconName} from './components/ui/Icon';
 import {ServicesGate} from './components/app/ServicesGate';
 import {resetSessionStore} from './components/entries/store';
 import {device} from './services';
-import {themedStyles, useScheme} from './stylesheets';
+import {useScheme} from './stylesheets';
 import {libraryThemes} from './stylesheets/library-themes';
 import './translation';
-
-const useStyles = themedStyles(colors => ({page: {flex: 1, backgroundColor: colors.page}}));
 
 const paperSettings = {
   icon: ({name, color, size}: {name: string; color?: string; size: number}) => (
@@ -23,8 +21,7 @@ const App = () => {
   const themes = libraryThemes[useScheme()];
   return (
     <SafeAreaProvider>
-      {/* Around Paper's portal too, so that dialogs also make room for the keyboard. */}
-      <KeyboardAvoidingView behavior="padding" style={useStyles().page}>
+      <AppFrame>
         <PaperProvider theme={themes.paper} settings={paperSettings}>
           <ServicesGate device={device} onCleared={resetSessionStore}>
             <NavigationContainer theme={themes.navigation}>
@@ -32,7 +29,7 @@ const App = () => {
             </NavigationContainer>
           </ServicesGate>
         </PaperProvider>
-      </KeyboardAvoidingView>
+      </AppFrame>
     </SafeAreaProvider>
   );
 };

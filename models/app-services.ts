@@ -3,6 +3,7 @@ import type {DamageError} from './errors';
 import type {LogList} from './log-list/log-list';
 import type {CsvEntry} from './recap-files';
 import type {LogRepo, PartyRepo, PrefsRepo} from './repositories';
+import type {ScreenLock} from './screen-lock';
 import type {Signal, Task} from './task';
 
 export type FileParser = {
@@ -36,6 +37,7 @@ export type Device = {
   files: FileAccess;
   exporter: Exporter;
   textField: TextFieldWriter;
+  screenLock: ScreenLock;
 };
 
 /** Everything that the screens need from outside themselves. */

@@ -3,6 +3,7 @@ import {createStoredData} from './database/stored-data';
 import {databaseFile} from './device/database-file';
 import {exporter} from './device/exporter';
 import {files} from './device/files';
+import {screenLock} from './device/screen-lock';
 import {textField} from './device/text-field';
 import {createFileParser} from './parsing/file-parser';
 
@@ -12,4 +13,5 @@ export const device: Device = {
   files,
   exporter,
   textField,
+  screenLock,
 };

@@ -5,7 +5,7 @@ const populated = async () => {
   await database.importLogs(manyLogs(50));
   const session = await database.session();
   const other = await database.session({driver: 'Agus', date: '2027-01-07'});
-  await database.prefs.save({...other, dateConfirmedOn: other.date});
+  await database.prefs.save({...other, dateChosenAt: null, usesNumberPad: false});
   const {entry} = await database.logs.addEntry('L1', session);
   return {...database, session: session, other, entry};
 };
@@ -19,8 +19,9 @@ const WRITES = {
   'delete entry': db => db.logs.deleteEntry(db.entry.id),
   'create party': db => db.parties.findOrCreate('unit', 'Rakit 3'),
   'rename party': db => db.parties.rename(db.session.unit.id, 'BG Sinar 9'),
+  'join parties': db => db.parties.join(db.session.driver.id, db.other.driver.id),
   'delete party': db => db.parties.remove(db.other.driver.id),
-  'save session': db => db.prefs.save({...db.session, dateConfirmedOn: db.session.date}),
+  'save session': db => db.prefs.save({...db.session, dateChosenAt: 1, usesNumberPad: true}),
 };
 
 describe.each(Object.entries(WRITES))('%s', (_, write) => {

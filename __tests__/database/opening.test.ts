@@ -96,7 +96,8 @@ test('the version 1 database opens whole', async () => {
   ]);
   expect(await prefs.load()).toEqual({
     date: '2027-01-06',
-    dateConfirmedOn: '2027-01-06',
+    dateChosenAt: null,
+    usesNumberPad: false,
     route: named('Km 12'),
     driver: named('None'),
     captain: named('Hasan'),
