@@ -11,6 +11,7 @@ import {ImportScreen} from './import';
 import {InputResultsScreen} from './input-results';
 import {EditEntryScreen} from './input-results/EditEntryScreen';
 import {LoadEntryScreen} from './load-entry';
+import {LogsLeftScreen} from './logs-left';
 import {RecapScreen} from './recap';
 import {SettingsScreen} from './settings';
 
@@ -43,6 +44,11 @@ export const Screens = () => {
         name="LoadEntry"
         component={LoadEntryScreen}
         options={{title: t('screens.loadEntry')}}
+      />
+      <Stack.Screen
+        name="LogsLeft"
+        component={LogsLeftScreen}
+        options={{title: t('screens.logsLeft')}}
       />
       <Stack.Screen
         name="InputResults"

@@ -50,8 +50,13 @@ export type Totals = {count: number; volume: Volume};
 
 export type Overview = {logCount: number; loaded: Totals};
 
-/** `unit` covers the session's unit over all dates. */
-export type SessionFigures = {session: Totals; unit: Totals};
+export type SessionFigures = {
+  session: Totals;
+  /** The session's unit over all dates. */
+  unit: Totals;
+  /** The session's last few entries, newest first. */
+  latest: LoadEntry[];
+};
 
 export type DateRange = {from?: Day; to?: Day};
 

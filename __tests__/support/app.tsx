@@ -84,10 +84,9 @@ export const pickParty = async (kind, name) => {
 
 /** Hands the native input's events to the app. Its writes then wait for `applyWrites`. */
 export const deliverEvents = async () => {
-  const {props} = screen.getByLabelText('Log number');
+  const {props} = screen.getByLabelText('Log number', {includeHiddenElements: true});
   const handlers = {
     change: props.onChange,
-    selectionChange: props.onSelectionChange,
     submitEditing: props.onSubmitEditing,
   };
   await act(async () =>

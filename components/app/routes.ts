@@ -5,6 +5,7 @@ export type Routes = {
   Home: undefined;
   Import: undefined;
   LoadEntry: undefined;
+  LogsLeft: undefined;
   InputResults: undefined;
   EditEntry: {entry: LoadEntry};
   Recap: undefined;

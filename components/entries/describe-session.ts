@@ -1,6 +1,10 @@
-import type {Session} from '../../models/entities';
+import type {Parties, Session} from '../../models/entities';
 import {formatDay} from '../../translation/dates';
 
-/** All of a session but its unit, which screens show first and larger. */
-export const describeSession = ({date, route, driver, captain}: Session) =>
-  [formatDay(date), route.name, driver.name, captain.name].join(' · ');
+// Both leave out the unit, which screens show first and larger.
+
+export const describeParties = ({route, driver, captain}: Parties) =>
+  [route.name, driver.name, captain.name].join(' · ');
+
+export const describeSession = (session: Session) =>
+  `${formatDay(session.date)} · ${describeParties(session)}`;

@@ -3,13 +3,15 @@ import {StyleSheet, View} from 'react-native';
 import type {Overview} from '../../models/entities';
 import {formatVolume} from '../../models/volume';
 import {layout} from '../../stylesheets';
-import {AppText} from '../ui/AppText';
+import {ActionButton} from '../ui/ActionButton';
 import {Figures} from '../ui/Figures';
 import {Meter} from '../ui/Meter';
 
-const styles = StyleSheet.create({progress: {paddingTop: 28, gap: 20}});
+const styles = StyleSheet.create({progress: {paddingTop: 28, gap: 12}});
 
-export const ListProgress = ({overview: {logCount, loaded}}: {overview: Overview}) => {
+type Props = {overview: Overview; onOpenLeft: () => void};
+
+export const ListProgress = ({overview: {logCount, loaded}, onOpenLeft}: Props) => {
   const {t} = useTranslation();
   return (
     <View style={[layout.block, styles.progress]}>
@@ -29,7 +31,12 @@ export const ListProgress = ({overview: {logCount, loaded}}: {overview: Overview
           <View style={layout.fill}>
             <Meter label={t('home.progress')} fraction={loaded.count / logCount} />
           </View>
-          <AppText size="bold">{t('home.left', {count: logCount - loaded.count})}</AppText>
+          <ActionButton
+            testID="left-open"
+            kind="outlined"
+            label={t('home.left', {count: logCount - loaded.count})}
+            onPress={onOpenLeft}
+          />
         </View>
       )}
     </View>

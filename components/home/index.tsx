@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {layout} from '../../stylesheets';
@@ -9,9 +10,8 @@ import {Icon} from '../ui/Icon';
 import {NoList} from '../entries/NoList';
 import {ReadStatus} from '../app/ReadStatus';
 import type {ScreenProps} from '../app/routes';
-import {Row} from '../ui/Row';
+import {ListRow} from '../ui/ListRow';
 import {Screen} from '../ui/Screen';
-import {useServices} from '../app/services-context';
 import {useRead} from '../app/use-read';
 import {ListProgress} from './ListProgress';
 
@@ -23,11 +23,14 @@ const LINKS = [
   {route: 'Settings', title: 'screens.settings', icon: 'cog-outline'},
 ] as const;
 
-const styles = StyleSheet.create({tall: {minHeight: 64}, link: {minHeight: 60, gap: 14}});
+const styles = StyleSheet.create({tall: {minHeight: 64}, link: {minHeight: 60}});
 
 export const HomeScreen = ({navigation}: ScreenProps<'Home'>) => {
   const {t} = useTranslation();
-  const {data: overview, ...status} = useRead(useServices().logs.overview, useIsFocused());
+  const {data: overview, ...status} = useRead(
+    useCallback(({logs}) => logs.overview(), []),
+    useIsFocused(),
+  );
   if (!overview) {
     return <ReadStatus {...status} />;
   }
@@ -36,7 +39,7 @@ export const HomeScreen = ({navigation}: ScreenProps<'Home'>) => {
   return (
     <Screen>
       <ScrollView>
-        <ListProgress overview={overview} />
+        <ListProgress overview={overview} onOpenLeft={() => navigation.navigate('LogsLeft')} />
         {mainRoute === 'Import' ? (
           <NoList onImport={() => navigation.navigate('Import')} />
         ) : (
@@ -50,20 +53,22 @@ export const HomeScreen = ({navigation}: ScreenProps<'Home'>) => {
           </View>
         )}
         {LINKS.filter(({route}) => route !== mainRoute).map(({route, title, icon}) => (
-          <Row
+          <ListRow
             key={route}
             aria-label={t(title)}
             style={styles.link}
-            onPress={() => navigation.navigate(route)}>
-            <Icon name={icon} />
-            <AppText size="large" style={layout.fill}>
-              {t(title)}
-            </AppText>
-            {route === 'InputResults' && overview.loaded.count > 0 && (
-              <CountPill count={overview.loaded.count} />
-            )}
-            <Icon name="chevron-right" tone="muted" />
-          </Row>
+            left={<Icon name={icon} />}
+            title={<AppText size="large">{t(title)}</AppText>}
+            right={
+              <>
+                {route === 'InputResults' && overview.loaded.count > 0 && (
+                  <CountPill count={overview.loaded.count} />
+                )}
+                <Icon name="chevron-right" tone="muted" />
+              </>
+            }
+            onPress={() => navigation.navigate(route)}
+          />
         ))}
       </ScrollView>
     </Screen>

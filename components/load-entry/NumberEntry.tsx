@@ -1,67 +1,120 @@
-import {useEffect, type ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
-import {fonts, layout, RADIUS, TARGET, themedStyles, useColors} from '../../stylesheets';
+import {StyleSheet, TextInput, View} from 'react-native';
+import type {LogNumber} from '../../models/log-number';
+import {fonts, GUTTER, layout, RADIUS, TARGET, themedStyles} from '../../stylesheets';
+import {useWrite} from '../app/use-write';
 import {ActionButton} from '../ui/ActionButton';
+import {AppText} from '../ui/AppText';
+import {ErrorNotice} from '../ui/ErrorNotice';
+import {IconButton} from '../ui/IconButton';
 import {Suggestions} from './Suggestions';
-import {useNumberField, type Submission} from './use-number-field';
+import {useFieldFocus, type FocusRule, type InputRef} from './use-field-focus';
+import {useActions, useLoadEntry} from './use-load-entry';
+import {useNumberField} from './use-number-field';
 
 type Props = {
-  onSubmit: (submission: Submission) => Promise<boolean>;
-  /** The field takes the focus back whenever this changes, as it does after a dialog. */
-  focusKey: unknown;
+  focusRule: FocusRule;
+  /** Shown in place of the suggestions and the children. */
+  panel: ReactNode;
   /** Shown while nothing is being typed. */
   children: ReactNode;
 };
 
 const useStyles = themedStyles(colors => ({
-  input: {
+  line: {paddingHorizontal: GUTTER, paddingVertical: 4},
+  field: {
     // With large text, Add moves under the field instead of squeezing it.
-    flexBasis: 200,
+    flexBasis: 210,
     flexGrow: 100,
-    minWidth: 0,
-    minHeight: TARGET,
-    paddingHorizontal: 12,
-    paddingVertical: 4,
+    gap: 0,
     borderWidth: 2,
     borderRadius: RADIUS,
     borderColor: colors.accent,
+  },
+  input: {
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingLeft: 12,
+    paddingVertical: 4,
+    outlineWidth: 0,
     color: colors.text,
     fontFamily: fonts.bold,
     fontSize: 22,
   },
-  add: {minWidth: 84, flexGrow: 1},
+  placeholder: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'center',
+    paddingLeft: 12,
+    pointerEvents: 'none',
+  },
+  add: {minWidth: 76, flexGrow: 1, alignSelf: 'stretch'},
   hidden: {display: 'none'},
 }));
 
-export const NumberEntry = ({onSubmit, focusKey, children}: Props) => {
+export const NumberEntry = ({focusRule, panel, children}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {input, query, handlers, add, fill} = useNumberField(onSubmit);
-  useEffect(() => input.current?.focus(), [input, focusKey]);
+  const input: InputRef = useRef(null);
+  const field = useNumberField(input);
+  const {handlers, focus} = useFieldFocus(input, focusRule, field.addTyped);
+  const usesNumberPad = useLoadEntry(state => !!state.preferences?.usesNumberPad);
+  const {changePreferences} = useActions();
+  const switching = useWrite();
+  const isTyping = field.query !== '';
+
+  const fill = (logNumber: LogNumber) => {
+    field.show(logNumber);
+    focus();
+  };
 
   return (
     <>
-      <View style={[layout.wrap, layout.gutters]}>
-        <TextInput
-          ref={input}
-          {...handlers}
-          aria-label={t('common.logNumber')}
-          placeholder={t('common.logNumber')}
-          placeholderTextColor={useColors().outline}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
-          returnKeyType="done"
-          submitBehavior="submit"
-          style={styles.input}
-        />
-        <ActionButton label={t('loadEntry.add')} style={styles.add} onPress={add} />
+      <View style={[layout.wrap, styles.line]}>
+        <View style={[layout.row, styles.field]}>
+          <View style={layout.fill}>
+            {/* Not the input's own placeholder: on a phone, the field always holds a mark. */}
+            {!isTyping && (
+              <View aria-hidden style={styles.placeholder}>
+                <AppText size="large" tone="muted" numberOfLines={1}>
+                  {t('common.logNumber')}
+                </AppText>
+              </View>
+            )}
+            <TextInput
+              ref={input}
+              {...field.handlers}
+              {...handlers}
+              // MainActivity.kt turns Tab into Enter for the field of this id.
+              nativeID="log-number"
+              aria-label={t('common.logNumber')}
+              inputMode={usesNumberPad ? 'numeric' : 'text'}
+              autoCapitalize="characters"
+              autoComplete="off"
+              autoCorrect={false}
+              spellCheck={false}
+              disableFullscreenUI
+              // Over a number pad, iOS would add a bar for it.
+              returnKeyType={usesNumberPad ? undefined : 'done'}
+              submitBehavior="submit"
+              style={styles.input}
+            />
+          </View>
+          <IconButton
+            icon={usesNumberPad ? 'keyboard-outline' : 'dialpad'}
+            label={t(usesNumberPad ? 'loadEntry.fullKeyboard' : 'loadEntry.numberPad')}
+            onPress={() => switching.run(() => changePreferences({usesNumberPad: !usesNumberPad}))}
+          />
+        </View>
+        <ActionButton label={t('loadEntry.add')} style={styles.add} onPress={field.addTyped} />
       </View>
-      {query !== '' && <Suggestions query={query} onPick={fill} />}
+      <View style={layout.gutters}>
+        <ErrorNotice error={switching.error} />
+      </View>
+      {panel ||
+        (isTyping && <Suggestions query={field.query} onPick={fill} onAdd={field.addSuggested} />)}
       {/* Hidden, not unmounted: it comes back after every log. */}
-      <View style={query !== '' && styles.hidden}>{children}</View>
+      <View style={(isTyping || !!panel) && styles.hidden}>{children}</View>
     </>
   );
 };

@@ -1,58 +1,70 @@
-import {memo, useState} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import type {Preferences, Session} from '../../models/entities';
-import {completeSession} from '../../models/session';
-import {GUTTER, layout, themedStyles} from '../../stylesheets';
-import {ActionButton} from '../ui/ActionButton';
-import {AppText} from '../ui/AppText';
-import {describeSession} from '../entries/describe-session';
+import {StyleSheet, View} from 'react-native';
+import type {Parties, Preferences} from '../../models/entities';
+import {completeSession, hasSameParties} from '../../models/session';
+import {GUTTER, layout} from '../../stylesheets';
+import {useRead} from '../app/use-read';
+import {useWrite} from '../app/use-write';
+import {describeParties} from '../entries/describe-session';
 import {SessionFields} from '../entries/SessionFields';
-import {Heading} from '../ui/Heading';
+import {AppText} from '../ui/AppText';
+import {ErrorNotice} from '../ui/ErrorNotice';
+import {OptionRow} from '../ui/OptionRow';
+import {useActions} from './use-load-entry';
+
+const RECENT = 4;
+
+const styles = StyleSheet.create({label: {paddingHorizontal: GUTTER, paddingTop: 8}});
 
 type Props = {
   preferences: Preferences;
-  onChange: (change: Partial<Session>) => Promise<void>;
+  onPickingChange: (isPicking: boolean) => void;
+  onDone: () => void;
 };
 
-const useStyles = themedStyles(colors => ({
-  bar: {paddingLeft: GUTTER, paddingRight: 6, gap: 0, backgroundColor: colors.panel},
-}));
-
-/** Where the logs go. A switch of driver is three taps: Change, Driver, the name. */
-export const SessionPanel = memo(({preferences, onChange}: Props) => {
+/** The last few combinations, one tap each, over the session's own fields. */
+export const SessionPanel = ({preferences, onPickingChange, onDone}: Props) => {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const [isChanging, setChanging] = useState(false);
+  const {changePreferences} = useActions();
+  const recent = useRead(useCallback(({logs}) => logs.recentParties(RECENT + 1), []));
+  const {run, error} = useWrite();
   const session = completeSession(preferences);
+  const others = (recent.data ?? [])
+    .filter(parties => !session || !hasSameParties(parties, session))
+    .slice(0, RECENT);
+  const switchTo = (parties: Parties) => run(() => changePreferences(parties).then(onDone));
 
-  const change = async (changed: Partial<Session>) => {
-    await onChange(changed);
-    setChanging(false);
-  };
-
+  const label = (text: string) =>
+    others.length > 0 && (
+      <AppText role="heading" size="smallBold" tone="accent" style={styles.label}>
+        {text}
+      </AppText>
+    );
+  // Shown at once with the fields, which would otherwise move under the thumb.
   return (
-    <View>
-      {session ? (
-        <View style={[layout.row, styles.bar]}>
-          <View accessible style={layout.fill}>
-            <AppText size="title" tone="accent">
-              {session.unit.name}
-            </AppText>
-            <AppText size="small" tone="muted">
-              {describeSession(session)}
-            </AppText>
-          </View>
-          <ActionButton
-            kind="plain"
-            label={t(isChanging ? 'loadEntry.done' : 'loadEntry.change')}
-            onPress={() => setChanging(!isChanging)}
-          />
+    (recent.data || recent.hasFailed) && (
+      <>
+        <View style={layout.gutters}>
+          <ErrorNotice error={error ?? recent.error} />
         </View>
-      ) : (
-        <Heading title={t('loadEntry.chooseSession')} />
-      )}
-      {(!session || isChanging) && <SessionFields session={preferences} onChange={change} />}
-    </View>
+        {label(t('loadEntry.recent'))}
+        {others.map((parties, index) => (
+          <OptionRow
+            key={index}
+            label={parties.unit.name}
+            detail={describeParties(parties)}
+            isChosen={false}
+            onPress={() => switchTo(parties)}
+          />
+        ))}
+        {label(t('loadEntry.thisSession'))}
+        <SessionFields
+          session={preferences}
+          onChange={changePreferences}
+          onPickingChange={onPickingChange}
+        />
+      </>
+    )
   );
-});
+};

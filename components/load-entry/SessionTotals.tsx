@@ -1,20 +1,23 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatVolume} from '../../models/volume';
 import {layout} from '../../stylesheets';
-import {AppText} from '../ui/AppText';
-import {useSessionStore} from '../entries/store';
+import {ReadStatus} from '../app/ReadStatus';
 import {TotalsLine} from '../entries/TotalsLine';
+import {AppText} from '../ui/AppText';
+import {useActions, useLoadEntry} from './use-load-entry';
 
 // Holds its place while the figures are read, so that the field does not jump.
-const styles = StyleSheet.create({totals: {minHeight: 50, justifyContent: 'center'}});
+const styles = StyleSheet.create({totals: {flex: 1, minHeight: 52, justifyContent: 'center'}});
 
-export const SessionTotals = memo(() => {
+export const SessionTotals = () => {
   const {t} = useTranslation();
-  const figures = useSessionStore(state => state.figures);
+  const figures = useLoadEntry(state => state.figures);
+  const error = useLoadEntry(state => state.readError);
+  const {readFigures} = useActions();
   return (
-    <View accessible style={[layout.gutters, styles.totals]}>
+    <View accessible={!!figures} style={styles.totals}>
+      {error !== undefined && <ReadStatus error={error} reload={readFigures} />}
       {figures && (
         <>
           <TotalsLine totals={figures.session} countID="session-count" volumeID="session-volume" />
@@ -28,4 +31,4 @@ export const SessionTotals = memo(() => {
       )}
     </View>
   );
-});
+};

@@ -1,48 +1,61 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {LogNumber} from '../../models/log-number';
 import {layout} from '../../stylesheets';
-import {AppText} from '../ui/AppText';
-import {LogRow} from '../entries/LogRow';
 import {ReadStatus} from '../app/ReadStatus';
-import {useServices} from '../app/services-context';
 import {useRead} from '../app/use-read';
+import {MatchRow} from '../entries/MatchRow';
+import {ActionButton} from '../ui/ActionButton';
+import {AppText} from '../ui/AppText';
 
 const MAX_SUGGESTIONS = 10;
 
-export const Suggestions = ({
-  query,
-  onPick,
-}: {
-  query: string;
-  onPick: (logNumber: string) => void;
-}) => {
+type Props = {
+  query: LogNumber;
+  onPick: (logNumber: LogNumber) => void;
+  onAdd: (logNumber: LogNumber) => void;
+};
+
+export const Suggestions = ({query, onPick, onAdd}: Props) => {
   const {t} = useTranslation();
-  const {logs} = useServices();
-  const {data: matches, ...status} = useRead(
-    useCallback(() => logs.suggest(query, MAX_SUGGESTIONS), [logs, query]),
+  const {data: found, ...status} = useRead(
+    useCallback(
+      async ({logs}) => ({query, matches: await logs.suggest(query, MAX_SUGGESTIONS)}),
+      [query],
+    ),
   );
 
   return (
     <View testID="suggestions">
       {status.hasFailed && <ReadStatus {...status} />}
-      {matches?.length === 0 && (
+      {found?.matches.length === 0 && (
         <AppText tone="muted" style={layout.block}>
           {t('loadEntry.noMatch')}
         </AppText>
       )}
-      {matches?.map(({logNumber, volume, species, unit}, index) => (
-        // By position: changing a row's text is cheaper than making a new row at each key.
-        <LogRow
-          key={index}
-          isCompact
-          logNumber={logNumber}
-          volume={volume}
-          detail={unit === null ? species : t('loadEntry.loadedOn', {unit})}
-          tone={unit === null ? 'muted' : 'error'}
-          onPress={() => onPick(logNumber)}
-        />
-      ))}
+      {found?.matches.map(match => {
+        const {logNumber, unit} = match;
+        const add = (
+          <ActionButton
+            kind="outlined"
+            label={t('loadEntry.add')}
+            aria-label={t('loadEntry.addLog', {logNumber})}
+            onPress={() => onAdd(logNumber)}
+          />
+        );
+        return (
+          // By number, so that a row never turns into another log under the thumb.
+          <MatchRow
+            key={logNumber}
+            isCompact
+            match={match}
+            query={found.query}
+            action={unit === null && add}
+            onPress={() => onPick(logNumber)}
+          />
+        );
+      })}
     </View>
   );
 };

@@ -1,76 +1,116 @@
-import {useMemo, useState} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import type {LoadEntry} from '../../models/entities';
-import {DeleteEntryDialog} from '../entries/DeleteEntryDialog';
-import {NoList} from '../entries/NoList';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppState, ScrollView, View} from 'react-native';
+import type {LoadEntry, Preferences} from '../../models/entities';
+import {completeSession} from '../../models/session';
+import {layout} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
 import type {ScreenProps} from '../app/routes';
+import {useServices} from '../app/services-context';
+import {DeleteEntryDialog} from '../entries/DeleteEntryDialog';
+import {NoList} from '../entries/NoList';
+import {Heading} from '../ui/Heading';
 import {Screen} from '../ui/Screen';
-import {AttemptList} from './AttemptList';
-import {LastResult} from './LastResult';
+import {DateQuestion} from './DateQuestion';
+import {LatestEntries} from './LatestEntries';
 import {NumberEntry} from './NumberEntry';
+import {RefusalCount, RefusalsDialog} from './Refusals';
+import {ResultBand} from './ResultBand';
+import {SessionBar} from './SessionBar';
 import {SessionPanel} from './SessionPanel';
 import {SessionTotals} from './SessionTotals';
-import {StaleDateDialog} from './StaleDateDialog';
-import {useAttempts} from './use-attempts';
-import {useRecorder} from './use-recorder';
-import {useSession} from './use-session';
+import {useActions, useLoadEntry} from './use-load-entry';
 
-// On a small phone, every point above the keyboard is needed for two suggestions.
-const TALL_FROM = 720;
-const styles = StyleSheet.create({spaced: {gap: 8}});
+const Recording = ({preferences}: {preferences: Preferences}) => {
+  const {t} = useTranslation();
+  const waiting = useLoadEntry(state => state.waiting);
+  const {undo} = useActions();
+  const [isChanging, setChanging] = useState(false);
+  const [isPicking, setPicking] = useState(false);
+  const [dialog, setDialog] = useState<'refusals' | LoadEntry>();
+  const closeDialog = () => setDialog(undefined);
+  const session = completeSession(preferences);
 
-export const LoadEntryScreen = ({navigation}: ScreenProps<'LoadEntry'>) => {
-  const {opening, preferences, session, figures, changeSession} = useSession();
-  const {attempts, last, report, reportUndo} = useAttempts(session);
-  const {record, dateQuestion} = useRecorder(report, figures.reload);
-  const [undoing, setUndoing] = useState<LoadEntry>();
-  const isTall = useWindowDimensions().height >= TALL_FROM;
-  const focusKey = useMemo(
-    () => ({session, undoing, dateQuestion}),
-    [session, undoing, dateQuestion],
+  const panel = (
+    <SessionPanel
+      preferences={preferences}
+      onPickingChange={setPicking}
+      onDone={() => setChanging(false)}
+    />
   );
+  const focusRule = isPicking ? 'release' : dialog || waiting ? 'share' : 'hold';
 
-  if (!opening.data || !preferences) {
-    return <ReadStatus {...opening} />;
-  }
-  if (!opening.data.hasLogs) {
-    return <NoList onImport={() => navigation.navigate('Import')} />;
-  }
   return (
     <Screen>
-      <ScrollView
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={isTall && styles.spaced}>
-        <SessionPanel preferences={preferences} onChange={changeSession} />
-        {session && (
+      <ScrollView keyboardShouldPersistTaps="always">
+        {session ? (
           <>
-            {figures.hasFailed ? <ReadStatus {...figures} /> : <SessionTotals />}
-            <LastResult attempt={last} />
-            <NumberEntry onSubmit={record} focusKey={focusKey}>
-              <AttemptList attempts={attempts} onUndo={setUndoing} />
+            <SessionBar
+              session={session}
+              isChanging={isChanging}
+              onToggle={() => setChanging(!isChanging)}
+            />
+            <View style={[layout.row, layout.gutters]}>
+              <SessionTotals />
+              <RefusalCount onPress={() => setDialog('refusals')} />
+            </View>
+            <ResultBand />
+            <NumberEntry focusRule={focusRule} panel={isChanging && panel}>
+              <LatestEntries onUndo={setDialog} />
             </NumberEntry>
+          </>
+        ) : (
+          <>
+            <Heading title={t('loadEntry.chooseSession')} />
+            {panel}
           </>
         )}
       </ScrollView>
-      {dateQuestion && (
-        <StaleDateDialog
-          date={preferences.date}
-          onChoose={date => changeSession({date}).then(() => dateQuestion.answer(date))}
-          onDismiss={() => dateQuestion.answer(null)}
-        />
-      )}
-      {undoing && (
+      {dialog === 'refusals' && <RefusalsDialog onDismiss={closeDialog} />}
+      {typeof dialog === 'object' && (
         <DeleteEntryDialog
-          entry={undoing}
-          onDismiss={() => setUndoing(undefined)}
-          onDeleted={() => {
-            reportUndo(undoing);
-            figures.reload();
-            setUndoing(undefined);
-          }}
+          entry={dialog}
+          remove={undo}
+          onDeleted={closeDialog}
+          onDismiss={closeDialog}
         />
       )}
+      {waiting && <DateQuestion date={preferences.date} waiting={waiting} />}
     </Screen>
+  );
+};
+
+export const LoadEntryScreen = ({navigation}: ScreenProps<'LoadEntry'>) => {
+  const {screenLock} = useServices();
+  const {open, close, checkDate} = useActions();
+  const preferences = useLoadEntry(state => state.preferences);
+  const hasLogs = useLoadEntry(state => state.hasLogs);
+  const readError = useLoadEntry(state => state.readError);
+
+  useFocusEffect(
+    useCallback(() => {
+      void open();
+      const letSleep = screenLock.stayAwake();
+      // A phone may lie on this screen overnight.
+      const waking = AppState.addEventListener(
+        'change',
+        state => state === 'active' && checkDate(),
+      );
+      return () => {
+        waking.remove();
+        letSleep();
+        close();
+      };
+    }, [open, close, checkDate, screenLock]),
+  );
+
+  if (!preferences) {
+    return <ReadStatus error={readError} reload={open} />;
+  }
+  return hasLogs ? (
+    <Recording preferences={preferences} />
+  ) : (
+    <NoList onImport={() => navigation.navigate('Import')} />
   );
 };

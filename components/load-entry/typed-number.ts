@@ -1,77 +1,73 @@
-// A key that overtakes a clear reaches us within a frame or two.
-const OVERTAKING_MS = 1000;
+import {normaliseLogNumber} from '../../models/log-number';
+import type {Scan} from './store';
+
+// Invisible, and no part of a log number. Each write begins with the one that the field has not.
+const MARKS = ['\u200B', '\u2060'];
+// Some scanners insert the key that ends a scan as text.
+const SCAN_END = /[\t\r\n]/;
+
+const markOf = (text: string) => MARKS.find(mark => text.startsWith(mark));
 
 /**
  * Follows the text of an uncontrolled input and knows which part of it is the next log number.
  *
- * A phone drops our clear when another key has arrived in the meantime, so that the next scan
- * lands behind the last. The first change after a clear tells: had the clear worked, one key
- * could not have made a text that is longer than the old one and starts with it.
+ * A phone drops our write when another key has arrived in the meantime, so "123" after "12" could
+ * be 3 behind a dropped clear, or 123 inserted whole. The mark tells: it changes if the write worked.
  */
-export const createTypedNumber = (mayDropClear: boolean) => {
-  let fieldText = '';
-  let alreadySubmitted = '';
-  let unconfirmedClearAt: number | undefined;
+export const createTypedNumber = (mayDropWrites: boolean) => {
+  let reported = '';
+  /** The start of the field's text that has been submitted or overwritten. */
+  let spent = '';
   let number = '';
   let isUnclear = false;
-  let isRestored = false;
 
-  const change = (text: string) => {
-    if (unconfirmedClearAt !== undefined) {
-      const wasDropped =
-        fieldText !== '' && text.length > fieldText.length && text.startsWith(fieldText);
-      alreadySubmitted = wasDropped ? fieldText : '';
-      // This late, it may as well be a paste of a longer number. Neither reading is safe.
-      isUnclear = wasDropped && Date.now() - unconfirmedClearAt > OVERTAKING_MS;
-      unconfirmedClearAt = undefined;
-    } else if (!text.startsWith(alreadySubmitted)) {
-      alreadySubmitted = '';
-      isUnclear = false;
-    }
-    fieldText = text;
-    isRestored = false;
-    number = isUnclear ? text : text.slice(alreadySubmitted.length);
+  const follow = (text: string) => {
+    spent = text.startsWith(spent) ? spent : '';
+    // Without a mark, which the clerk may delete or paste over, neither reading is safe.
+    isUnclear = mayDropWrites && spent !== '' && text !== spent && !markOf(spent);
+    number = isUnclear ? text : text.slice(spent.length);
+    reported = text;
   };
 
+  const toScans = (...texts: string[]): Scan[] =>
+    texts
+      .map(text => ({logNumber: normaliseLogNumber(text), isUnclear}))
+      .filter(scan => scan.logNumber);
+
   return {
-    change,
     current: () => number,
 
-    /** The caret is inside the old text: our write worked, or the clerk is editing what shows. */
-    select: (end: number) => {
-      if (unconfirmedClearAt !== undefined && end <= fieldText.length) {
-        unconfirmedClearAt = undefined;
+    /** Follows an edit, and hands over the scans that it has ended. */
+    change: (text: string) => {
+      follow(text);
+      const ended = number.split(SCAN_END);
+      if (ended.length === 1) {
+        return [];
       }
+      number = ended.pop() ?? '';
+      spent = text.slice(0, text.length - number.length);
+      return toScans(...ended);
     },
 
-    /** Hands over the number, after which the caller clears the field. */
-    submit: (text = isRestored ? number : fieldText) => {
-      if (isRestored && text === number) {
-        fieldText = text;
-      } else if (text !== fieldText && text !== number) {
-        change(text);
+    /** The number for an Add, or for an Enter, which tells the field's text. */
+    toSubmit: (text?: string) => {
+      const written = number;
+      if (text !== undefined) {
+        follow(text);
       }
-      const submitted = {number, isUnclear};
-      if (number !== '') {
-        unconfirmedClearAt = mayDropClear ? Date.now() : undefined;
-        alreadySubmitted = number = '';
-        isUnclear = isRestored = false;
-      }
-      return submitted;
+      const [scan] = toScans(number);
+      // A second Enter may have overtaken our write, which still stands.
+      number = scan ? number : written;
+      return scan;
     },
 
-    /** The caller has put a refused number back, which a key may overtake like the clear. */
-    restore: (text: string) => {
+    /** What to write into the field so that it shows `text`, and where `text` starts in that. */
+    overwrite: (text: string) => {
+      const mark = (mayDropWrites && MARKS.find(other => other !== markOf(reported))) || '';
+      spent = mayDropWrites ? reported : '';
       number = text;
-      isRestored = true;
-    },
-
-    /** The caller has filled the field with a tapped suggestion. */
-    fill: (text: string) => {
-      unconfirmedClearAt = undefined;
-      alreadySubmitted = '';
       isUnclear = false;
-      change(text);
+      return {text: mark + text, start: mark.length};
     },
   };
 };

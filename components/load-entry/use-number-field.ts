@@ -1,76 +1,79 @@
-import {useMemo, useRef, useState, type ComponentRef} from 'react';
-import type {TextInput, TextInputProps} from 'react-native';
-import {normaliseLogNumber} from '../../models/log-number';
-import {createTypedNumber} from './typed-number';
+import {useEffect, useMemo, useState} from 'react';
+import type {TextInputProps} from 'react-native';
+import {normaliseLogNumber, type LogNumber} from '../../models/log-number';
 import {useServices} from '../app/services-context';
-
-export type Submission = {logNumber: string; isUnclear: boolean};
+import type {Scan} from './store';
+import {createTypedNumber} from './typed-number';
+import type {InputRef} from './use-field-focus';
+import {useActions} from './use-load-entry';
 
 /**
- * The log number field. It is uncontrolled, because rewriting text while it is typed doubles
- * letters on some Android keyboards. `onSubmit` resolves to whether the log was recorded.
+ * The log number field's text. The field is uncontrolled, because rewriting text while it is
+ * typed doubles letters on some Android keyboards.
  */
-export const useNumberField = (onSubmit: (submission: Submission) => Promise<boolean>) => {
+export const useNumberField = (input: InputRef) => {
   const {textField} = useServices();
-  const input = useRef<ComponentRef<typeof TextInput>>(null);
-  const [query, setQuery] = useState('');
+  const {submit: submitScan, dismissResult} = useActions();
+  const [query, setQuery] = useState(normaliseLogNumber(''));
 
   const field = useMemo(() => {
     const typed = createTypedNumber(textField.mayDropWrites);
     let eventCount = 0;
     let edits = 0;
 
-    const write = (text: string, selectFrom: number) => {
-      if (input.current) {
-        textField.write(input.current, text, selectFrom, eventCount);
-      }
-    };
     const edited = () => {
       edits++;
       setQuery(normaliseLogNumber(typed.current()));
     };
-
-    const submit = async (text?: string) => {
-      const {number, isUnclear} = typed.submit(text);
-      if (number === '') {
-        return;
+    /** Selected, so that the next number replaces it. */
+    const show = (number: string) => {
+      const {text, start} = typed.overwrite(number);
+      if (input.current) {
+        textField.write(input.current, text, start, eventCount);
       }
-      write('', 0);
       edited();
+    };
+
+    const submit = async (scan: Scan) => {
       const editsAtSubmit = edits;
-      const logNumber = normaliseLogNumber(number);
-      const isRefused = logNumber !== '' && !(await onSubmit({logNumber, isUnclear}));
-      // Selected, so that the next number replaces it. Never over something typed since.
-      if (isRefused && edits === editsAtSubmit) {
-        typed.restore(number);
-        write(number, 0);
+      // A refused number comes back, but never over something typed since.
+      if (!(await submitScan(scan)) && edits === editsAtSubmit) {
+        show(scan.logNumber);
+      }
+    };
+    const clearAndSubmit = (scan: Scan | undefined) => {
+      if (scan) {
+        show('');
+        void submit(scan);
       }
     };
 
     const handlers: TextInputProps = {
       onChange: ({nativeEvent}) => {
         eventCount = nativeEvent.eventCount;
-        typed.change(nativeEvent.text);
+        const scans = typed.change(nativeEvent.text);
+        if (scans.length > 0 && typed.current() === '') {
+          show('');
+        }
         edited();
+        if (typed.current().trim() !== '') {
+          dismissResult();
+        }
+        scans.forEach(submit);
       },
-      onSelectionChange: ({nativeEvent}) => typed.select(nativeEvent.selection.end),
-      onSubmitEditing: ({nativeEvent}) => submit(nativeEvent.text),
+      onSubmitEditing: ({nativeEvent}) => clearAndSubmit(typed.toSubmit(nativeEvent.text)),
     };
 
     return {
       handlers,
-      add: () => {
-        void submit();
-        input.current?.focus();
-      },
-      fill: (logNumber: string) => {
-        typed.fill(logNumber);
-        write(logNumber, logNumber.length);
-        edited();
-        input.current?.focus();
-      },
+      show,
+      addTyped: () => clearAndSubmit(typed.toSubmit()),
+      addSuggested: (logNumber: LogNumber) => clearAndSubmit({logNumber}),
     };
-  }, [textField, onSubmit]);
+  }, [input, textField, submitScan, dismissResult]);
 
-  return {input, query, ...field};
+  // Gives a phone's field its first mark.
+  useEffect(() => field.show(''), [field]);
+
+  return {query, ...field};
 };

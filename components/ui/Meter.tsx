@@ -20,6 +20,7 @@ export const Meter = ({label, fraction}: {label: string; fraction: number}) => {
       <ProgressBar
         aria-label={label}
         aria-valuenow={Math.floor(fraction * 100)}
+        aria-busy={false}
         progress={fraction}
         // Set, not animated, so that it stays true while the thread is busy. Paper ignores a 0.
         animatedValue={fraction || Number.EPSILON}

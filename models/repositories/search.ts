@@ -5,7 +5,8 @@ export type SearchRepo = {
   hasLogs(): Promise<boolean>;
   /** The exact match, then prefix matches, then endings; within each, loadable logs first. */
   suggest(typed: string, limit: number): Promise<LogMatch[]>;
-  /** Logs that are not loaded, in natural order, from the one behind `after`. */
-  listLeft(page: {limit: number; after?: LogNumber}): Promise<LogMatch[]>;
+  loadedAmong(logNumbers: LogNumber[]): Promise<LogNumber[]>;
+  /** Logs that are not loaded, in natural order. */
+  listLeft(limit: number): Promise<LogMatch[]>;
   leftTotals(): Promise<Totals>;
 };

@@ -64,6 +64,7 @@ export const clerkAt = (page: Page, words = en) => {
   const switchParty = async (kind: PartyKind, name: string) => {
     await tap(words.loadEntry.change);
     await pickParty(kind, name);
+    await tap(words.loadEntry.done);
   };
 
   /** As a scanner does: each number and Enter, with no pause. */

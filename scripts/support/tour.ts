@@ -56,10 +56,21 @@ export const tour = async (page: Page, stop: (view: string) => Promise<void>, wo
   await clerk.scan('LG-0030');
   await clerk.expectFigures({'session-count': 12});
   await clerk.field.fill('LG-003');
-  await see('load-entry', 'LG-0039');
+  await expect(clerk.button(named(words.loadEntry.addLog, 'LG-0039'))).toBeVisible();
+  await stop('load-entry');
+  await tap(words.loadEntry.change);
+  await see('change', words.loadEntry.recent);
+  await tap(words.loadEntry.done);
+  await byId('refusal-count').click();
+  await see('refusals', words.loadEntry.refusedTitle);
+  await byId('confirm').click();
   await back();
   await clerk.expectFigures({'home-loaded-count': 30});
   await stop('home');
+  await byId('left-open').click();
+  await clerk.expectFigures({'left-count': 270});
+  await stop('logs-left');
+  await back();
 
   await tap(words.screens.inputResults);
   await see('input-results', 'LG-0290');

@@ -1,7 +1,6 @@
 import type {LogMatch, Totals} from '../../models/entities';
 import {normaliseLogNumber} from '../../models/log-number';
 import {endingKey} from '../../models/log-search';
-import {naturalKey} from '../../models/natural-order';
 import type {SearchRepo} from '../../models/repositories';
 import {onlyRow, type Database} from './driver';
 import {COUNT_AND_SUM} from './totals';
@@ -31,11 +30,14 @@ const SUGGEST = `
   LEFT JOIN Party unit ON unit.id = e.unitId
   ORDER BY m.logNumber = ?1 DESC, m.isLoaded, m.endingKey = ?2 DESC, m.naturalKey, m.logNumber`;
 
+const LOADED_AMONG = `
+  SELECT logNumber FROM MasterLog
+  WHERE isLoaded = 1 AND logNumber IN (SELECT value FROM json_each(?))`;
+
 // Sorted on demand: an index for this one list would slow every import.
 const LEFT = `
   SELECT ${MATCH}, NULL AS unit FROM MasterLog m
-  WHERE +m.isLoaded = 0 AND (m.naturalKey, m.logNumber) > (?, ?)
-  ORDER BY m.naturalKey, m.logNumber LIMIT ?`;
+  WHERE +m.isLoaded = 0 ORDER BY m.naturalKey, m.logNumber LIMIT ?`;
 
 const LEFT_TOTALS = `
   SELECT ${COUNT_AND_SUM} FROM MasterLog m INDEXED BY MasterLog_batch WHERE m.isLoaded = 0`;
@@ -54,8 +56,12 @@ export const searchMethods = (db: Database): SearchRepo => ({
       return [...prefixes.slice(0, room), ...endings].slice(0, limit);
     }),
 
-  listLeft: ({limit, after = ''}) =>
-    db.read(sql => sql<LogMatch>(LEFT, [naturalKey(after), after, limit])),
+  loadedAmong: logNumbers =>
+    db.read(async sql =>
+      (await sql<LogMatch>(LOADED_AMONG, [JSON.stringify(logNumbers)])).map(log => log.logNumber),
+    ),
+
+  listLeft: limit => db.read(sql => sql<LogMatch>(LEFT, [limit])),
 
   leftTotals: () => db.read(async sql => onlyRow(await sql<Totals>(LEFT_TOTALS))),
 });

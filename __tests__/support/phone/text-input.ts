@@ -14,6 +14,11 @@ export const nativeInput = {
       dropped: 0,
     }),
 
+  /** As the clerk sees it. */
+  shown() {
+    return this.text.replace(/[\u200B\u2060]/g, '');
+  },
+
   insert(inserted) {
     const {text, from, to} = this;
     this.text = text.slice(0, from) + inserted + text.slice(to);
@@ -23,7 +28,6 @@ export const nativeInput = {
 
   moveCaret(at) {
     this.from = this.to = at;
-    this.events.push(['selectionChange', {selection: {start: at, end: at}}]);
   },
 
   press(key) {

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, type ComponentRef, type RefObject} from 'react';
+import {Keyboard, type TextInput, type TextInputProps} from 'react-native';
+import type {ScreenProps} from '../app/routes';
+
+export type InputRef = RefObject<ComponentRef<typeof TextInput> | null>;
+
+/**
+ * `hold`: the field takes the focus back whenever it loses it, so that no scan goes elsewhere.
+ * `share`: behind a question, it keeps the focus until the clerk moves it.
+ * `release`: a picker has the keys.
+ */
+export type FocusRule = 'hold' | 'share' | 'release';
+
+// A browser adds the modifier keys to the event.
+type Key = {key: string; shiftKey?: boolean};
+
+/** The one owner of the log number field's focus. */
+export const useFieldFocus = (input: InputRef, rule: FocusRule, onTab: () => void) => {
+  const navigation = useNavigation<ScreenProps<'LoadEntry'>['navigation']>();
+  const mayLeave = useRef(false);
+
+  useEffect(() => {
+    if (rule === 'release') {
+      input.current?.blur();
+      return;
+    }
+    input.current?.focus();
+    // Android may not raise the keyboard during a transition, and ignores a second focus().
+    return navigation.addListener('transitionEnd', ({data}) => {
+      if (!data.closing && !Keyboard.isVisible()) {
+        input.current?.blur();
+        input.current?.focus();
+      }
+    });
+  }, [input, rule, navigation]);
+
+  const handlers: TextInputProps = {
+    // Tab ends a scan. Shift+Tab stays a keyboard user's way out of the field.
+    onKeyPress: event => {
+      const {key, shiftKey} = event.nativeEvent as Key;
+      mayLeave.current = key === 'Tab' && !!shiftKey;
+      if (key === 'Tab' && !shiftKey) {
+        event.preventDefault();
+        onTab();
+      }
+    },
+    onBlur: () => {
+      if (rule === 'hold' && !mayLeave.current && navigation.isFocused()) {
+        input.current?.focus();
+      }
+      mayLeave.current = false;
+    },
+  };
+  return {handlers, focus: () => input.current?.focus()};
+};
