@@ -1,6 +1,6 @@
 /** Why a file is refused. */
 export type FileFault =
-  | {code: 'unreadable'; cause: 'password' | 'damaged' | 'not-a-list' | 'no-access'}
+  | {code: 'unreadable'; cause: 'password' | 'web-page' | 'damaged' | 'not-a-list' | 'no-access'}
   | {code: 'unreadable'; cause: 'open-quote'; row: number}
   | {code: 'too-large'; cause: 'size' | 'unpacked'}
   | {code: 'too-many-rows'; cause: 'rows'};

@@ -28,3 +28,16 @@ export const createPacer = ({signal, onProgress}: Task) => {
 };
 
 export type Pacer = ReturnType<typeof createPacer>;
+
+/** Long work that yields its progress, from 0 to 1, wherever it can wait. */
+export type Steps<Result = void> = Generator<number, Result, undefined>;
+
+export const runPaced = async <Result>(steps: Steps<Result>, pacer: Pacer) => {
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) {
+    if (pacer.isDue()) {
+      await pacer.pause(step.value);
+    }
+  }
+  return step.value;
+};

@@ -61,10 +61,7 @@ const checkWorkbook = async (name: string) => {
 };
 
 const checkCsv = async (name: string) => {
-  const text = readFileSync(join(folder, 'csv-spectrum', 'csvs', name), 'utf8');
-  // The copies named _crlf have lost their carriage returns, which their JSON still expects.
-  const original = name.includes('_crlf') ? text.replace(/\r?\n/g, '\r\n') : text;
-  const {rows} = await readSheet(new TextEncoder().encode(original));
+  const {rows} = await readSheet(bytesOf('csv-spectrum', 'csvs', name));
   const [header = [], ...body] = rows.map(({cells}) => cells);
   const records = body.map(cells =>
     Object.fromEntries(header.map((key, column) => [key, cells[column]])),

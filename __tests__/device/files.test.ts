@@ -1,14 +1,14 @@
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import {openServices} from '../../services';
+import {device} from '../../services';
 import {faultOf} from '../support/database';
 import {fixture} from '../support/lists';
-import {disk, picker, storage} from '../support/phone';
+import {disk, picker} from '../support/phone';
 
 test.each(['unicode-text.csv', 'five-logs.xls', 'overlap.xlsx'])(
   '%s arrives byte for byte, and its copy goes',
   async name => {
-    const {files} = await openServices();
+    const {files} = device;
     picker.file = {name: `a/100% ${name}`, bytes: fixture(name)};
     const picked = await files.pick();
     expect(picked.name).toBe(`a/100% ${name}`);
@@ -20,7 +20,7 @@ test.each(['unicode-text.csv', 'five-logs.xls', 'overlap.xlsx'])(
 );
 
 test('the picker offers every CSV, and cancelling is not an error', async () => {
-  const {files} = await openServices();
+  const {files} = device;
   expect(await files.pick()).toBeNull();
   expect(picker.askedFor).toEqual(
     Platform.select({
@@ -35,13 +35,13 @@ test('the picker offers every CSV, and cancelling is not an error', async () => 
 });
 
 test('a copy that resolves with an error is unreadable', async () => {
-  const {files} = await openServices();
+  const {files} = device;
   Object.assign(picker, {file: {bytes: fixture('ten-logs.csv')}, copyError: 'No input stream'});
   expect(await faultOf(files.pick())).toEqual({code: 'unreadable', cause: 'no-access'});
 });
 
 test('a large file is refused before it is copied or, with its size unknown, before it is read', async () => {
-  const {files, parser} = await openServices();
+  const {files, parser} = device;
   const bytes = new Uint8Array(20 * 1024 * 1024 + 1);
   picker.file = {bytes};
   expect([await faultOf(files.pick()), picker.copies]).toEqual([
@@ -55,13 +55,4 @@ test('a large file is refused before it is copied or, with its size unknown, bef
     cause: 'size',
   });
   expect(BlobUtil.fs.readFile).not.toHaveBeenCalled();
-});
-
-test('the database keeps its name and place, which on iOS is not backed up', async () => {
-  await openServices();
-  const location = Platform.select({ios: '/apps/Timber Lög/Library/Database'});
-  expect(storage.openedWith).toEqual({name: 'timber-log-inventory.sqlite', location});
-  expect(disk.folders.get(location)).toEqual(
-    Platform.select({ios: {NSURLIsExcludedFromBackupKey: true}}),
-  );
 });

@@ -1,4 +1,8 @@
-import {inspect, reasonsOf, volumesOf} from '../support/lists';
+import {dsvFormat} from 'd3-dsv';
+import fc from 'fast-check';
+import {cellsByAddress, plainCells} from '../../scripts/support/plain-cells';
+import {readSheet} from '../../services/parsing/read-sheet';
+import {inspect, toBytes, reasonsOf, volumesOf} from '../support/lists';
 
 const utf16 = text => Buffer.from(`\uFEFF${text}`, 'utf16le');
 
@@ -21,6 +25,9 @@ test.each([
   ['trailing separators', 'Log No,Volume,,\nA1,1.5,,\n,,,\nA2,2,,'],
   ['an empty first column', ',Log No,Volume\n,A1,1.5\n,A2,2'],
   ['text formulas', 'Log No,Volume\n="A1",1.5\n"=""A2""",2'],
+  ['a separator inside a text formula', 'Log No,Volume\n="A1", ="1,5"\nA2,="2"'],
+  ['stray NULs', `Log No,Volume\0\nA\x001,1.5\nA2,2\n\x1A${'\0'.repeat(70_000)}`],
+  ['a first cell in angle brackets', '<none>,\nLog No,Volume\nA1,1.5\nA2,2'],
   ['UTF-16, big-endian', new Uint8Array(utf16('Log No\tVolume\nA1\t1.5\nA2\t2').swap16())],
 ])('%s', async (_, csv) => {
   const result = await inspect(csv);
@@ -54,10 +61,35 @@ test('two ditto marks give a warning', async () => {
 
 test.each([
   ['a PDF', '%PDF-1.7\n1 0 obj\n<<>>'],
-  ['a list that turns into zeros', `Tag,Vol\n${'A1,1\n'.repeat(2000)}\0\0\0`],
+  ['a file of zeros', new Uint8Array(5000)],
+  ['UTF-16 without its mark', new Uint8Array(utf16('Tag,Vol\nA1,1').subarray(2))],
 ])('%s is not a list', async (_, content) => {
   expect(await inspect(content)).toEqual({error: 'unreadable', cause: 'not-a-list'});
 });
 
 test('an empty file has no logs', async () =>
   expect(await inspect('')).toEqual({error: 'no-logs'}));
+
+test('a list with a block of zeros in its middle is damaged', async () => {
+  const csv = `Tag,Vol\nA1,1\nA2,2.${'\0'.repeat(4096)}5\nA900,1`;
+  expect(await inspect(csv)).toEqual({error: 'unreadable', cause: 'damaged'});
+});
+
+test('any table that d3-dsv writes is read back cell for cell', async () => {
+  const cell = fc.string({unit: fc.constantFrom(...'a0 ,;"\'\r\né🌲')});
+  const table = fc.array(fc.array(cell, {minLength: 1, maxLength: 5}), {maxLength: 6});
+  await fc.assert(
+    fc.asyncProperty(table, fc.constantFrom(',', ';', '\t'), async (rows, separator) => {
+      const csv = `sep=${separator}\n${dsvFormat(separator).formatRows(rows)}`;
+      expect(plainCells(await readSheet(toBytes(csv)))).toEqual(cellsByAddress(rows.entries()));
+    }),
+    {seed: 3, numRuns: 300},
+  );
+});
+
+test('one byte that is not UTF-8, however late, loses every letter outside ASCII', async () => {
+  const text = toBytes(`é1,1\n${'A1,1\n'.repeat(9000)}`);
+  const firstCell = async bytes => (await readSheet(bytes)).rows[0].cells[0];
+  expect(await firstCell(text)).toBe('é1');
+  expect(await firstCell(Uint8Array.from([...text, 0xe9]))).toBe('\uFFFD1');
+});

@@ -1,10 +1,13 @@
 import {CancelledError} from '../../models/errors';
 import {checkRows} from '../../models/log-list/check-rows';
 import {suggestMapping} from '../../models/log-list/mapping';
+import {MAX_CELL_LENGTH, MAX_SHEET_ROWS} from '../../models/log-list/sheet';
+import {decodeBase64} from '../../services/parsing/base64';
+import {readSheet} from '../../services/parsing/read-sheet';
 import {inventTable, saveAs} from '../../scripts/support/invented-list';
 import {createFileParser} from '../../services/parsing/file-parser';
 import {faultOf} from '../support/database';
-import {inspect, parse, volumesOf} from '../support/lists';
+import {inspect, parse, toBytes, volumesOf, workbook} from '../support/lists';
 import {HEADER_ROW, logRow, textCell, xlsxOf} from '../support/xlsx-parts';
 
 const rows = (count, row) => Array.from({length: count}, (_, i) => row(i)).join('');
@@ -25,6 +28,36 @@ test('over 20 MB is refused before the bytes are read', async () => {
 test('50,000 rows are read and 50,001 refused; titles and blank rows do not count', async () => {
   expect((await parse(csvOf(50_000))).rows).toHaveLength(50_000);
   expect(await faultOf(parse(csvOf(50_001)))).toEqual({code: 'too-many-rows', cause: 'rows'});
+});
+
+test.each([
+  ['a CSV', () => `No,Tag,Vol\n1,A1,2\n${rows(60_000, i => `${i + 2},,"0,00"\n`)},A2,3`],
+  [
+    'an XLSX',
+    () => {
+      const unused = i =>
+        `<row><c><f>ROW()</f><v>${i + 2}</v></c><c t="str"><f>""</f><v/></c><c><f>0</f><v>0</v></c></row>`;
+      const row = (...texts) => `<row>${texts.map(textCell).join('')}</row>`;
+      return xlsxOf(
+        row('No', 'Tag', 'Vol') + row(1, 'A1', 2) + rows(60_000, unused) + row('', 'A2', 3),
+      );
+    },
+  ],
+])('formulas filled down %s do not count, and a log under them is kept', async (_, build) => {
+  const sheet = await readSheet(toBytes(build()));
+  const used = sheet.rows.filter(row => !row.mayBeUnused);
+  expect(used.map(row => row.number)).toEqual([1, 2, 60_003]);
+  expect(sheet.rows).toHaveLength(MAX_SHEET_ROWS + 1);
+});
+
+test.each(['csv', 'xlsx', 'biff8', 'xlml', 'html'])('a long text is cut in %s', async format => {
+  const bytes = workbook([['x'.repeat(3000), 'y']], format, {type: 'buffer', bookSST: true});
+  expect((await readSheet(bytes)).rows[0].cells).toEqual(['x'.repeat(MAX_CELL_LENGTH), 'y']);
+});
+
+test('base64 is decoded in pieces that fit together', async () => {
+  const bytes = Buffer.from(rows(30_001, i => i));
+  expect(bytes.equals(await decodeBase64(bytes.toString('base64')))).toBe(true);
 });
 
 test('an XLSX is given up at the row limit, before the fault further on', async () => {
@@ -60,6 +93,11 @@ test('a sheet that claims a million rows and 16,384 columns is read', async () =
 });
 
 describe.each([
+  ['reading a CSV', task => parse(csvOf(20_000), task)],
+  ...['html', 'xlml'].map(format => [
+    `reading ${format}`,
+    task => parse(workbook(inventTable(500, 5, 1), format, {type: 'buffer'}), task),
+  ]),
   ['reading an XLS', task => parse(saveAs(inventTable(5000, 5, 1), 'xls'), task)],
   [
     'reading an XLSX',

@@ -4,14 +4,14 @@ const link = (type, target) =>
   `<Relationship Id="${type}" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/${type}" Target="${target}"/>`;
 
 /** An XLSX around hand-written sheet XML, for what SheetJS would never write. */
-export const xlsxOf = (sheetXml, {strings = '', extra = {}, level = 1} = {}) =>
+export const xlsxOf = (sheetXml, {strings = '', settings = '', extra = {}, level = 1} = {}) =>
   zipSync(
     {
       '_rels/.rels': strToU8(
         `<Relationships>${link('officeDocument', 'xl/workbook.xml')}</Relationships>`,
       ),
       'xl/workbook.xml': strToU8(
-        '<workbook><sheets><sheet name="A &amp; B" r:id="worksheet"/></sheets></workbook>',
+        `<workbook><sheets><sheet name="A &amp; B" r:id="worksheet"/></sheets>${settings}</workbook>`,
       ),
       'xl/_rels/workbook.xml.rels': strToU8(
         `<Relationships>${link('worksheet', '../xl/Sheet.xml')}${link('sharedStrings', '/xl/strings.xml')}</Relationships>`,

@@ -21,7 +21,12 @@ export const refuseOversized = (bytes: number) => {
 };
 
 /** Shared by all cells of one format, and applied only to the few cells whose look matters. */
-export type NumberFormat = {isDate: boolean; show: (value: number) => string};
+export type NumberFormat = {
+  isDate: boolean;
+  show: (value: number) => string;
+  /** A date's day as YYYY-MM-DD, whatever the format shows of it. */
+  toDay: (value: number) => string;
+};
 
 export type FormattedNumber = {value: number; format: NumberFormat};
 

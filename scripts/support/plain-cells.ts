@@ -1,5 +1,5 @@
 import {read, utils} from '@e965/xlsx';
-import {isFilled, type Sheet} from '../../models/log-list/sheet';
+import {isFilled, UNCALCULATED, type Sheet} from '../../models/log-list/sheet';
 
 /** Filled cells by address, such as `{B2: 1.5}`, so that two readers can be compared. */
 export const cellsByAddress = (rows: Iterable<readonly [number, unknown[]]>) => {
@@ -19,7 +19,9 @@ export const plainCells = ({rows}: Sheet) =>
   cellsByAddress(
     rows.map(({number, cells}) => [
       number - 1,
-      cells.map(cell => (typeof cell === 'object' ? cell.value : cell)),
+      cells.map(cell =>
+        typeof cell === 'object' ? cell.value : cell === UNCALCULATED ? '' : cell,
+      ),
     ]),
   );
 

@@ -1,10 +1,10 @@
-import {fromBase64} from '@exodus/bytes/base64.js';
 import {keepLocalCopy, pick, types} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type {FileAccess} from '../../models/device';
 import {refuseNoAccess} from '../../models/file-error';
 import {refuseOversized} from '../../models/log-list/sheet';
+import {decodeBase64} from '../parsing/base64';
 import {unlessCancelled} from './picker-cancel';
 
 // The picked name may be missing, or be no valid path.
@@ -37,8 +37,7 @@ export const files: FileAccess = {
   size: path => BlobUtil.fs.stat(path).then(({size}) => Number(size), refuseNoAccess),
 
   // As base64, because blob-util's utf8 loses bytes.
-  read: path =>
-    BlobUtil.fs.readFile(path, 'base64').then((text: string) => fromBase64(text), refuseNoAccess),
+  read: path => BlobUtil.fs.readFile(path, 'base64').then(decodeBase64, refuseNoAccess),
 
   // The picker puts each copy in a folder of its own.
   discard: path => BlobUtil.fs.unlink(path.slice(0, path.lastIndexOf('/'))).catch(() => {}),

@@ -1,56 +1,93 @@
-import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding-lite.js';
+/* eslint-disable no-bitwise */
+import {isomorphicDecode, legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import {FileError} from '../../../models/file-error';
-import {formatById} from '../number-format';
-import {RECORD, type RecordReader} from './records';
+import type {Steps} from '../../../models/task';
+import {formatsByIds, type Lookups} from '../number-format';
+import {textCell} from '../sheet-builder';
+import {codePageNamed, loseLetters} from '../text';
+import {readBof, RECORD, type RecordReader} from './records';
 
-const STRINGS_PER_STEP = 200;
-const WESTERN_CODE_PAGES = [367, 1200, 0x8001];
+const ITEMS_PER_STEP = 200;
+const WORKSHEET = 0;
+const STATE = {mask: 3, hidden: 1, veryHidden: 2};
+// An Excel 2 cell names its number format itself, in six bits.
+export const BIFF2_FORMATS = 64;
 
-// With an unknown code page, letters beyond ASCII come out as lost, which the row checks report.
-const encodingOf = (codePage: number) =>
-  normalizeEncoding(`windows-${WESTERN_CODE_PAGES.includes(codePage) ? 1252 : codePage}`) ??
-  'utf-8';
+const CODE_PAGE_NAMES: Partial<Record<number, string>> = {
+  866: 'ibm866',
+  1200: 'windows-1252',
+  10000: 'macintosh',
+  0x8000: 'macintosh',
+  0x8001: 'windows-1252',
+};
 
-/** Reads the part that all sheets share, yielding now and then. Excel 95 has no Unicode. */
-export function* readGlobals(records: RecordReader, isUnicode: boolean) {
-  const {u8, u16, u32} = records;
-  const sheets: {name: string; start: number}[] = [];
+export type Globals = Lookups & {
+  biff: number;
+  sheets: {name: string; start: number; isHidden: boolean}[];
+  text: (length: number) => string;
+};
+
+/** Reads the part that all sheets share. Before Excel 95, it is mixed in with the only sheet. */
+export function* readGlobals(records: RecordReader): Steps<Globals> {
+  const {u8, u16, u32, take} = records;
+  const biff = readBof(records);
+  const sheets: Globals['sheets'] = [];
   const strings: string[] = [];
   const customCodes = new Map<number, string>();
-  const formatIds: number[] = [];
-  let encoding = 'windows-1252';
+  const formatIds = biff === 2 ? [...Array(BIFF2_FORMATS).keys()] : [];
+  let encoding: string | undefined;
   let date1904 = false;
 
-  const text = (length: number) =>
-    isUnicode ? records.unicodeText(length) : legacyHookDecode(records.bytes(length), encoding);
+  const legacyText = (length: number) =>
+    encoding
+      ? legacyHookDecode(records.bytes(length), encoding)
+      : loseLetters(isomorphicDecode(records.bytes(length)));
+  const text = biff === 8 ? records.unicodeText : legacyText;
 
-  for (let type = records.next(); type !== RECORD.EOF; type = records.next()) {
-    if (type === RECORD.FilePass) {
-      throw new FileError({code: 'unreadable', cause: 'password'});
-    } else if (type === RECORD.CodePage) {
-      encoding = encodingOf(u16());
-    } else if (type === RECORD.Date1904) {
-      date1904 = u8() === 1;
-    } else if (type === RECORD.Format) {
-      customCodes.set(u16(), text(isUnicode ? u16() : u8()));
-    } else if (type === RECORD.XF) {
-      records.take(2);
-      formatIds.push(u16());
-    } else if (type === RECORD.BoundSheet) {
-      const start = u32();
-      const isVisibleWorksheet = u16() === 0;
-      if (isVisibleWorksheet) {
-        sheets.push({start, name: text(u8())});
-      }
-    } else if (type === RECORD.SST) {
-      records.take(4);
-      for (let left = u32(); left > 0 && records.hasMore(); left--) {
-        if (strings.push(text(u16())) % STRINGS_PER_STEP === 0) {
-          yield;
-        }
+  function* readStrings(): Steps {
+    take(4);
+    for (const count = u32(); strings.length < count && records.hasMore();) {
+      // Too short for a string: a Continue record that holds only its flags.
+      if (records.left() === 1) {
+        take(1);
+      } else if (strings.push(textCell(text(u16()))) % ITEMS_PER_STEP === 0) {
+        yield 0;
       }
     }
   }
-  const formats = formatIds.map(id => formatById(id, customCodes, date1904));
-  return {sheets, strings, formats, text};
+
+  for (let type = records.next(), count = 1; type !== RECORD.EOF; type = records.next()) {
+    if (type === RECORD.FilePass) {
+      throw new FileError({code: 'unreadable', cause: 'password'});
+    } else if (type === RECORD.CodePage) {
+      const codePage = u16();
+      encoding = codePageNamed(CODE_PAGE_NAMES[codePage] ?? `windows-${codePage}`);
+    } else if (type === RECORD.Date1904) {
+      date1904 = u8() === 1;
+    } else if (type === RECORD.Format) {
+      // Before Excel 95, formats are numbered by their order.
+      const id = u16();
+      customCodes.set(biff < 5 ? customCodes.size : id, text(biff === 8 ? u16() : u8()));
+    } else if (type === RECORD.Format2) {
+      customCodes.set(customCodes.size, legacyText(u8()));
+    } else if (type === RECORD.XF) {
+      take(2);
+      formatIds.push(u16());
+    } else if (type === RECORD.XF3 || type === RECORD.XF4) {
+      take(1);
+      formatIds.push(u8());
+    } else if (type === RECORD.BoundSheet && biff >= 5) {
+      const [start, state, kind] = [u32(), u8() & STATE.mask, u8()];
+      const isHidden = state === STATE.hidden || state === STATE.veryHidden;
+      if (kind === WORKSHEET) {
+        sheets.push({start, isHidden, name: text(u8())});
+      }
+    } else if (type === RECORD.SST) {
+      yield* readStrings();
+    }
+    if (count++ % ITEMS_PER_STEP === 0) {
+      yield 0;
+    }
+  }
+  return {biff, sheets, strings, text, formats: formatsByIds(formatIds, customCodes, date1904)};
 }

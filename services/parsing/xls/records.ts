@@ -22,7 +22,44 @@ export const RECORD = {
   Formula: 0x06,
   String: 0x207,
   MergeCells: 0xe5,
+  Row: 0x208,
+  FilterMode: 0x9b,
+  AutoFilterInfo: 0x9d,
+  Uncalced: 0x5e,
+  // These belong to Excel 2, 3 or 4, as their names say.
+  BOF2: 0x09,
+  BOF3: 0x209,
+  BOF4: 0x409,
+  Format2: 0x1e,
+  XF3: 0x243,
+  XF4: 0x443,
+  Integer2: 0x02,
+  Number2: 0x03,
+  Label2: 0x04,
+  BoolErr2: 0x05,
+  String2: 0x07,
+  Formula3: 0x206,
+  Formula4: 0x406,
 } as const;
+
+const BIFF_BY_BOF: Partial<Record<number, number>> = {
+  [RECORD.BOF2]: 2,
+  [RECORD.BOF3]: 3,
+  [RECORD.BOF4]: 4,
+  [RECORD.BOF]: 5,
+};
+const EXCEL_97 = 0x600;
+
+export const isBof = (type: number) => BIFF_BY_BOF[type] !== undefined;
+
+/** Reads a first record, and gives its version of the format: 2 to 5, or 8 from Excel 97 on. */
+export const readBof = (records: RecordReader) => {
+  const biff = BIFF_BY_BOF[records.next()];
+  if (biff === undefined) {
+    throw new Error('Records do not start with a BOF');
+  }
+  return biff === 5 && records.u16() === EXCEL_97 ? 8 : biff;
+};
 
 const HIGHEST_TYPE = 0x1100;
 const STRING_FLAGS = {wide: 1, phonetic: 4, rich: 8};
@@ -70,21 +107,29 @@ export const createRecordReader = (stream: Uint8Array) => {
     }
   };
 
+  const characters = (count: number, isWide: boolean) => {
+    const start = take(isWide ? 2 * count : count);
+    const codes = isWide
+      ? Array.from({length: count}, (_, index) => view.getUint16(start + 2 * index, true))
+      : stream.subarray(start, at);
+    return Reflect.apply(String.fromCharCode, null, codes) as string;
+  };
+
   const unicodeText = (length: number) => {
-    let flags = u8();
+    // Some programs end an empty text before its flags.
+    let flags = length === 0 && at === end ? 0 : u8();
     const extras =
       (flags & STRING_FLAGS.rich ? 4 * u16() : 0) + (flags & STRING_FLAGS.phonetic ? u32() : 0);
     let text = '';
     while (text.length < length) {
-      // Each Continue record says again how wide its characters are.
-      flags = at === end ? u8() : flags;
-      const width = flags & STRING_FLAGS.wide ? 2 : 1;
-      const count = Math.max(1, Math.min(length - text.length, Math.floor((end - at) / width)));
-      const codes: number[] = [];
-      for (let from = take(count * width); from < at; from += width) {
-        codes.push(width === 2 ? view.getUint16(from, true) : view.getUint8(from));
+      if (at === end) {
+        // Each Continue record says again how wide its characters are, even if it has none.
+        flags = u8();
+      } else {
+        const isWide = (flags & STRING_FLAGS.wide) !== 0;
+        const fitting = isWide ? Math.ceil((end - at) / 2) : end - at;
+        text += characters(Math.min(length - text.length, fitting), isWide);
       }
-      text += String.fromCharCode(...codes);
     }
     skip(extras);
     return text;
@@ -94,7 +139,7 @@ export const createRecordReader = (stream: Uint8Array) => {
     ...{view, next, hasMore, take, u8, u16, u32, unicodeText},
     bytes: (length: number) => stream.subarray(take(length), at),
     left: () => end - at,
-    position: () => at,
+    progress: () => at / stream.length,
     seek: (position: number) => {
       at = end = position;
     },

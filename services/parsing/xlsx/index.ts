@@ -1,98 +1,43 @@
-import type {Attributes} from 'saxen';
 import {FileError} from '../../../models/file-error';
 import {MAX_UNPACKED_BYTES, type Sheet} from '../../../models/log-list/sheet';
-import type {Pacer} from '../../../models/task';
-import type {Lookups} from '../number-format';
-import {decodeText, stringVisitor} from './strings';
-import {stylesVisitor} from './styles';
-import {walkXml, type XmlVisitor} from './walk-xml';
-import {worksheetVisitor} from './worksheet';
-import {listZip} from './zip';
+import type {Steps} from '../../../models/task';
+import {createSheetBuilder} from '../sheet-builder';
+import {sharedStringsVisitor} from './strings';
+import {createStylesReader} from './styles';
+import {readWorkbook} from './workbook';
+import {createWorksheetReader} from './worksheet';
+import {visitTags, xmlPieces, type TagVisitor} from './xml';
+import {listZip, type ZipEntry} from './zip';
 
-const folderOf = (path: string) => path.slice(0, path.lastIndexOf('/') + 1);
-
-const resolve = (from: string, target: string) =>
-  (target.startsWith('/') ? target.slice(1) : folderOf(from) + target)
-    .replace(/[^/]+\/\.\.\/|(^|\/)\.\//g, '$1')
-    .toLowerCase();
+const sizeOf = (entries: (ZipEntry | undefined)[]) =>
+  entries.reduce((sum, entry) => sum + (entry?.size ?? 0), 0);
 
 /** Streams the first visible sheet. Other sheets are never unpacked. */
-export const readXlsx = async (bytes: Uint8Array, pacer: Pacer): Promise<Sheet> => {
+export function* readXlsx(bytes: Uint8Array): Steps<Sheet> {
   const entries = listZip(bytes);
-  if ([...entries.values()].reduce((sum, {size}) => sum + size, 0) > MAX_UNPACKED_BYTES) {
+  if (sizeOf([...entries.values()]) > MAX_UNPACKED_BYTES) {
     throw new FileError({code: 'too-large', cause: 'unpacked'});
   }
-  const progress = {done: 0, total: Infinity};
+  const workbook = yield* readWorkbook(entries);
 
-  const walk = async (path: string, visitor: XmlVisitor) => {
-    const entry = entries.get(path);
-    if (!entry) {
-      throw new Error(`Workbook lacks ${path}`);
-    }
-    for (const size of walkXml(entry, visitor)) {
-      progress.done += size;
-      if (pacer.isDue()) {
-        await pacer.pause(progress.done / progress.total);
-      }
-    }
-  };
-  const tagsOf = async (path: string, ...names: string[]) => {
-    const tags: (Attributes & {tag: string})[] = [];
-    await walk(path, {
-      open: (tag, attributes) => names.includes(tag) && tags.push({...attributes(), tag}),
-    });
-    return tags;
-  };
-  const linksOf = async (path: string) => {
-    const linksPath = `${folderOf(path)}_rels/${path.slice(folderOf(path).length)}.rels`;
-    const links = entries.has(linksPath) ? await tagsOf(linksPath, 'Relationship') : [];
-    return links.map(({Id: id, Type = '', Target = ''}) => ({
-      id,
-      type: Type.slice(Type.lastIndexOf('/') + 1),
-      path: resolve(path, Target),
-    }));
-  };
-
-  // Word files, OpenDocument and XLSB are zip archives too.
-  const workbookPath = (await linksOf('')).find(({type}) => type === 'officeDocument')?.path;
-  const tags = workbookPath?.endsWith('.xml')
-    ? await tagsOf(workbookPath, 'sheet', 'workbookPr')
-    : [];
-  const links = await linksOf(workbookPath ?? '');
-  const [first, ...others] = tags.flatMap(tag => {
-    const id = Object.entries(tag).find(([name]) => name.endsWith(':id'))?.[1];
-    const link = links.find(candidate => candidate.id === id && candidate.type === 'worksheet');
-    const isVisible = (tag.state ?? 'visible') === 'visible';
-    return link && isVisible ? [{name: decodeText(tag.name ?? ''), path: link.path}] : [];
-  });
-  if (!first) {
-    throw new FileError({code: 'unreadable', cause: 'not-a-list'});
-  }
-
-  const date1904 = tags.some(tag => tag.date1904 === '1' || tag.date1904 === 'true');
-  const lookups: Lookups = {strings: [], formats: []};
-  const sheet: Sheet = {
-    name: first.name,
-    otherSheets: others.length,
-    separator: null,
-    rows: [],
-    merges: [],
-  };
-  const linked = (type: string) =>
-    links.find(link => link.type === type && entries.has(link.path))?.path;
-  const parts = [
-    {path: linked('styles'), visitor: stylesVisitor(lookups.formats, date1904)},
-    {path: linked('sharedStrings'), visitor: stringVisitor(text => lookups.strings.push(text))},
-    {path: first.path, visitor: worksheetVisitor(sheet, lookups)},
-  ];
-  progress.total = parts.reduce(
-    (sum, {path = ''}) => sum + (entries.get(path)?.size ?? 0),
-    progress.done,
-  );
-  for (const {path, visitor} of parts) {
-    if (path) {
-      await walk(path, visitor);
+  const total = sizeOf([workbook.styles, workbook.strings, workbook.sheet]);
+  let done = 0;
+  function* walk(entry: ZipEntry | undefined, visit: TagVisitor): Steps {
+    for (const {xml, size} of entry ? xmlPieces(entry) : []) {
+      visitTags(xml, visit);
+      yield (done += size) / total;
     }
   }
-  return sheet;
-};
+
+  const styles = createStylesReader();
+  yield* walk(workbook.styles, styles.visit);
+  const strings: string[] = [];
+  yield* walk(workbook.strings, sharedStringsVisitor(strings));
+
+  const sheet = createSheetBuilder();
+  const lookups = {strings, formats: styles.formats(workbook.date1904)};
+  const worksheet = createWorksheetReader(sheet, lookups, workbook.calculatesOnOpening);
+  yield* walk(workbook.sheet, worksheet.visit);
+  worksheet.endRow();
+  return sheet.finish({name: workbook.sheetName, otherSheets: workbook.otherSheets});
+}

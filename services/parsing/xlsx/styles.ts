@@ -1,28 +1,27 @@
-import {decode} from 'saxen';
-import type {NumberFormat} from '../../../models/log-list/sheet';
-import {formatById} from '../number-format';
-import type {XmlVisitor} from './walk-xml';
+import {formatsByIds} from '../number-format';
+import {refuseTooManyCells} from './strings';
+import {attribute, decodeText, type TagVisitor} from './xml';
 
-/** Fills `formats` with the number format of each cell style, by the style's index. */
-export const stylesVisitor = (
-  formats: (NumberFormat | undefined)[],
-  date1904: boolean,
-): XmlVisitor => {
+// The other lists hold <xf> and <numFmt> too, for named styles and conditional formats.
+const LISTS = new Set(['numFmts', 'cellXfs', 'cellStyleXfs', 'dxfs']);
+
+const formatIdOf = attribute('numFmtId');
+const formatCodeOf = attribute('formatCode');
+
+/** Collects the number format of each cell style, by the style's index. */
+export const createStylesReader = () => {
   const customCodes = new Map<number, string>();
-  let inCellStyles = false;
-  return {
-    open: (name, attributes) => {
-      inCellStyles ||= name === 'cellXfs';
-      if (name === 'numFmt') {
-        const {numFmtId, formatCode = ''} = attributes();
-        customCodes.set(Number(numFmtId), decode(formatCode));
-      } else if (name === 'xf' && inCellStyles) {
-        const id = Number(attributes().numFmtId ?? 0);
-        formats.push(formatById(id, customCodes, date1904));
-      }
-    },
-    close: name => {
-      inCellStyles &&= name !== 'cellXfs';
-    },
+  const formatIds: number[] = [];
+  let list = '';
+
+  const visit: TagVisitor = (name, attributes) => {
+    if (LISTS.has(name)) {
+      list = name;
+    } else if (name === 'numFmt' && list === 'numFmts') {
+      customCodes.set(Number(formatIdOf(attributes)), decodeText(formatCodeOf(attributes) ?? ''));
+    } else if (name === 'xf' && list === 'cellXfs') {
+      refuseTooManyCells(formatIds.push(Number(formatIdOf(attributes) ?? 0)));
+    }
   };
+  return {visit, formats: (date1904: boolean) => formatsByIds(formatIds, customCodes, date1904)};
 };

@@ -1,146 +1,108 @@
-import type {Attributes} from 'saxen';
-import {FileError} from '../../../models/file-error';
 import {columnIndex} from '../../../models/log-list/cell-text';
-import {
-  MAX_CELLS,
-  MAX_COLUMNS,
-  type Cell,
-  type Sheet,
-  type SheetRow,
-} from '../../../models/log-list/sheet';
-import {addRow} from '../add-row';
-import {numberCell, type Lookups} from '../number-format';
-import {decodeText, stringVisitor} from './strings';
-import type {XmlVisitor} from './walk-xml';
+import {MAX_COLUMNS, UNCALCULATED, type Cell, type SheetRow} from '../../../models/log-list/sheet';
+import {booleanCell, isoDateCell, writtenNumberCell, type Lookups} from '../number-format';
+import {textCell, type SheetBuilder} from '../sheet-builder';
+import {refuseTooManyCells, runVisitor} from './strings';
+import {attribute, decodeText, isTrue, type TagVisitor} from './xml';
 
-// A row and a cell as Excel, LibreOffice and Google Sheets write them. The groups are the cell's
-// column, style and type, and its value or inline text.
-const PLAIN_ROW = /<row r="(\d+)"[^>/]*>/y;
-const PLAIN_CELL =
-  /<c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="(\w+)")?(?:\/>|>(?:<f[^<]*(?:<\/f>)?)?(?:<v>([^<]*)<\/v>|<is><t>([^<]*)<\/t><\/is>)?<\/c>)/y;
+const referenceOf = attribute('r');
+const typeOf = attribute('t');
+const styleOf = attribute('s');
+const hiddenOf = attribute('hidden');
+const rangeOf = attribute('ref');
 
-const toCell = (
-  raw: string,
-  type: string | undefined,
-  style: string | undefined,
-  lookups: Lookups,
-): Cell => {
-  switch (type) {
+// A table keeps its filter in a part of its own.
+const FILTERS = new Set(['autoFilter', 'tablePart']);
+
+const toCell = (raw: string, attributes: string, {strings, formats}: Lookups): Cell => {
+  switch (typeOf(attributes)) {
     case 's':
-      return lookups.strings[+raw] ?? '#REF!';
+      return strings[+raw] ?? '#REF!';
     case 'n':
-    case undefined: {
-      const value = +raw;
-      const format = lookups.formats[style === undefined ? 0 : +style];
-      if (Number.isNaN(value) || (value === 0 && raw.trim() === '')) {
-        return decodeText(raw);
-      }
-      return numberCell(value, format);
-    }
+    case undefined:
+      return writtenNumberCell(decodeText(raw), formats[+(styleOf(attributes) ?? 0)]);
     case 'b':
-      return raw === '1' || raw === 'true' ? 'TRUE' : 'FALSE';
+      return booleanCell(isTrue(raw));
     case 'd':
-      return {value: 0, format: {isDate: true, show: () => raw}};
+      return isoDateCell(raw);
     default:
-      return decodeText(raw);
+      return textCell(decodeText(raw));
   }
 };
 
 const toMergedRange = (reference = '') => {
-  const [first = '', last = first] = reference.split(':');
+  const [first = '', last = first] = reference.replace(/\$/g, '').split(':');
+  const rowOf = (cell: string) => Number(cell.replace(/\D/g, ''));
   return {
-    top: Number(first.replace(/\D/g, '')),
-    bottom: Number(last.replace(/\D/g, '')),
+    top: rowOf(first),
+    bottom: rowOf(last),
     left: columnIndex(first),
     right: columnIndex(last),
   };
 };
 
-/** Fills the sheet's rows and merges. A row or cell without an address follows the last one. */
-export const worksheetVisitor = ({rows, merges}: Sheet, lookups: Lookups): XmlVisitor => {
+/** A row or cell without an address follows the last one. */
+export const createWorksheetReader = (
+  sheet: SheetBuilder,
+  lookups: Lookups,
+  calculatesOnOpening: boolean,
+) => {
   let row: SheetRow = {number: 0, cells: []};
+  let rowAttributes = '';
   let column = -1;
-  let cellAttributes: Attributes = {};
-  let cellCount = 0;
-  let raw = '';
-  let inValue = false;
-  let inInlineString = false;
+  let cellAttributes = '';
+  let isFormula = false;
+  let inlineText = '';
+  let keptCells = 0;
+  let cellsInRow = 0;
 
-  const countCell = () => {
-    if (++cellCount > MAX_CELLS) {
-      throw new FileError({code: 'too-large', cause: 'unpacked'});
-    }
-  };
   const put = (cell: Cell) => {
     if (column >= 0 && column < MAX_COLUMNS) {
-      countCell();
+      cellsInRow += row.cells[column] === undefined ? 1 : 0;
       row.cells[column] = cell;
     }
   };
-  const inlineString = stringVisitor(put);
-
-  const readPlainRow = (xml: string, start: number, end: number) => {
-    PLAIN_ROW.lastIndex = start;
-    const opening = PLAIN_ROW.exec(xml);
-    if (!opening) {
-      return false;
+  const endRow = () => {
+    if (cellsInRow > 0 && sheet.addRow(row, isTrue(hiddenOf(rowAttributes)))) {
+      refuseTooManyCells((keptCells += cellsInRow));
     }
-    row = {number: Number(opening[1]), cells: []};
-    PLAIN_CELL.lastIndex = PLAIN_ROW.lastIndex;
-    while (PLAIN_CELL.lastIndex < end) {
-      const cell = PLAIN_CELL.exec(xml);
-      if (!cell) {
-        return false;
-      }
-      const value = cell[4] ?? cell[5];
-      if (value) {
-        column = columnIndex(cell[1] ?? '');
-        put(toCell(value, cell[3], cell[2], lookups));
-      }
-    }
-    addRow(rows, row);
-    return true;
+    cellsInRow = 0;
   };
+  /** Empty text is a formula's result only where the cell says that it is text. */
+  const isResult = (raw: string) =>
+    raw === '' ? typeOf(cellAttributes) === 'str' : !(calculatesOnOpening && +raw === 0);
+  const visitRun = runVisitor(raw => put((inlineText = textCell(inlineText + decodeText(raw)))));
 
-  return {
-    shortcut: {endTag: '</row>', read: readPlainRow},
-    open: (name, attributes) => {
-      if (name === 'c') {
-        cellAttributes = attributes();
-        column = cellAttributes.r ? columnIndex(cellAttributes.r) : column + 1;
-      } else if (name === 'v') {
-        inValue = true;
-        raw = '';
-      } else if (name === 'row') {
-        row = {number: Number(attributes().r) || row.number + 1, cells: []};
-        column = -1;
-      } else if (name === 'is' || inInlineString) {
-        inInlineString = true;
-        inlineString.open(name, attributes);
-      } else if (name === 'mergeCell') {
-        countCell();
-        merges.push(toMergedRange(attributes().ref));
+  const visit: TagVisitor = (name, attributes, text) => {
+    if (name === 'c') {
+      const reference = referenceOf(attributes);
+      column = reference ? columnIndex(reference) : column + 1;
+      cellAttributes = attributes;
+      isFormula = false;
+      inlineText = '';
+    } else if (name === 'v') {
+      if (isFormula ? isResult(text) : text !== '') {
+        put(toCell(text, cellAttributes, lookups));
       }
-    },
-    text: text => {
-      if (inValue) {
-        raw += text;
-      } else if (inInlineString) {
-        inlineString.text(text);
-      }
-    },
-    close: name => {
-      if (inValue) {
-        inValue = false;
-        if (raw !== '') {
-          put(toCell(raw, cellAttributes.t, cellAttributes.s, lookups));
-        }
-      } else if (inInlineString) {
-        inInlineString = name !== 'is';
-        inlineString.close(name);
-      } else if (name === 'row') {
-        addRow(rows, row);
-      }
-    },
+    } else if (name === 'row') {
+      endRow();
+      row = {number: Number(referenceOf(attributes)) || row.number + 1, cells: []};
+      rowAttributes = attributes;
+      column = -1;
+    } else if (name === 'f') {
+      isFormula = true;
+      put(row.cells[column] ?? UNCALCULATED);
+    } else if (name === 'mergeCell') {
+      refuseTooManyCells(++keptCells);
+      sheet.addMerge(toMergedRange(rangeOf(attributes)));
+    } else if (FILTERS.has(name)) {
+      sheet.noteFilter();
+    } else if (name === 'extLst') {
+      // Extensions have an <f> and a <t> of their own.
+      column = MAX_COLUMNS;
+    } else {
+      visitRun(name, attributes, text);
+    }
   };
+  return {visit, endRow};
 };

@@ -3,10 +3,30 @@ import {Inflate} from 'pako';
 
 export type ZipEntry = {packed: Uint8Array; isDeflated: boolean; size: number; checksum: number};
 
-const END_OF_DIRECTORY = 0x06054b50;
+// The offsets of the fields in each of the archive's records, and the length of its fixed part.
+const END = {signature: 0x06054b50, directory: 16, length: 22};
+const ZIP64_LOCATOR = {end: 8, length: 20};
+const ZIP64_END = {directory: 48};
+const ENTRY = {
+  signature: 0x02014b50,
+  method: 10,
+  checksum: 16,
+  packedSize: 20,
+  size: 24,
+  nameLength: 28,
+  extraLength: 30,
+  commentLength: 32,
+  header: 42,
+  length: 46,
+};
+const HEADER = {nameLength: 26, extraLength: 28, length: 30};
+const EXTRA = {zip64Id: 1, dataLength: 2, length: 4};
+
+const STORED = 0;
 const SEE_ZIP64 = 0xffffffff;
-// Small, since 1 KB can unpack to 1 MB.
-const PACKED_CHUNK = 2048;
+const MAX_COMMENT_LENGTH = 0xffff;
+// Small, since it can unpack to a thousand times its size.
+const PACKED_CHUNK = 256;
 const PIECE_BYTES = 32_768;
 
 /**
@@ -19,29 +39,46 @@ export const listZip = (bytes: Uint8Array) => {
   const u32 = (at: number) => view.getUint32(at, true);
   const u64 = (at: number) => u32(at) + u32(at + 4) * 2 ** 32;
 
-  let end = bytes.length - 22;
-  while (u32(end) !== END_OF_DIRECTORY) {
-    end = bytes.length - end > 0xffff + 22 ? -1 : end - 1;
-  }
-  const entries = new Map<string, ZipEntry>();
-  let at = u32(end + 16) === SEE_ZIP64 ? u64(u64(end - 12) + 48) : u32(end + 16);
-  for (; u32(at) === 0x02014b50; at += 46 + u16(at + 28) + u16(at + 30) + u16(at + 32)) {
-    const nameEnd = at + 46 + u16(at + 28);
-    let zip64 = nameEnd;
-    while (zip64 < nameEnd + u16(at + 30) && u16(zip64) !== 1) {
-      zip64 += 4 + u16(zip64 + 2);
+  const findDirectory = () => {
+    const last = bytes.length - END.length;
+    for (let end = last; end >= last - MAX_COMMENT_LENGTH; end--) {
+      if (u32(end) === END.signature) {
+        return u32(end + END.directory) === SEE_ZIP64
+          ? u64(u64(end - ZIP64_LOCATOR.length + ZIP64_LOCATOR.end) + ZIP64_END.directory)
+          : u32(end + END.directory);
+      }
     }
+    throw new Error('Zip archive has no directory');
+  };
+
+  const entries = new Map<string, ZipEntry>();
+  for (let at = findDirectory(); u32(at) === ENTRY.signature;) {
+    const nameEnd = at + ENTRY.length + u16(at + ENTRY.nameLength);
+    const extrasEnd = nameEnd + u16(at + ENTRY.extraLength);
+    let extra = nameEnd;
+    while (extra < extrasEnd && u16(extra) !== EXTRA.zip64Id) {
+      extra += EXTRA.length + u16(extra + EXTRA.dataLength);
+    }
+    // The Zip64 extra holds only those of these fields that point to it, in this order.
+    let wideFields = 0;
     const field = (offset: number) =>
-      u32(at + offset) === SEE_ZIP64 ? u64((zip64 += 8) - 4) : u32(at + offset);
-    const [size, packedSize, header] = [field(24), field(20), field(42)];
-    const start = header + 30 + u16(header + 26) + u16(header + 28);
-    const name = String.fromCharCode(...bytes.subarray(at + 46, nameEnd));
+      u32(at + offset) === SEE_ZIP64
+        ? u64(extra + EXTRA.length + 8 * wideFields++)
+        : u32(at + offset);
+    const size = field(ENTRY.size);
+    const packedSize = field(ENTRY.packedSize);
+    const header = field(ENTRY.header);
+
+    const start =
+      header + HEADER.length + u16(header + HEADER.nameLength) + u16(header + HEADER.extraLength);
+    const name = String.fromCharCode(...bytes.subarray(at + ENTRY.length, nameEnd));
     entries.set(name.replace(/\\/g, '/').replace(/^\//, '').toLowerCase(), {
       packed: bytes.subarray(start, start + packedSize),
-      isDeflated: u16(at + 10) !== 0,
+      isDeflated: u16(at + ENTRY.method) !== STORED,
       size,
-      checksum: view.getInt32(at + 16, true),
+      checksum: view.getInt32(at + ENTRY.checksum, true),
     });
+    at = extrasEnd + u16(at + ENTRY.commentLength);
   }
   return entries;
 };
@@ -51,10 +88,11 @@ export function* unpack({packed, isDeflated, size, checksum}: ZipEntry) {
   const pieces: Uint8Array[] = [];
   const inflate = new Inflate({raw: true, chunkSize: PIECE_BYTES});
   inflate.onData = piece => pieces.push(piece);
+  const chunkBytes = isDeflated ? PACKED_CHUNK : PIECE_BYTES;
   let unpackedSize = 0;
   let unpackedChecksum = 0;
-  for (let at = 0; at < packed.length && unpackedSize <= size && !inflate.err; at += PACKED_CHUNK) {
-    const chunk = packed.subarray(at, at + PACKED_CHUNK);
+  for (let at = 0; at < packed.length && unpackedSize <= size && !inflate.err; at += chunkBytes) {
+    const chunk = packed.subarray(at, at + chunkBytes);
     if (isDeflated) {
       inflate.push(chunk);
     } else {

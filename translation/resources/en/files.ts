@@ -1,7 +1,9 @@
 export const files = {
   fileError: {
     unreadable: 'Could not read file',
-    password: 'It is protected by a password. Ask for a copy without one.',
+    password:
+      'It is protected, even if Excel asks for no password. Ask for an unprotected copy, or save the sheet as CSV UTF-8.',
+    'web-page': 'It was saved as a web page or web archive. Open it in Excel and save it as XLSX.',
     damaged: 'It is damaged or incomplete. Download it again, or ask for a new copy.',
     'not-a-list': 'It is not a CSV, XLS or XLSX list. Ask for it as XLSX or CSV UTF-8.',
     'no-access':

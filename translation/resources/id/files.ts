@@ -1,7 +1,10 @@
 export const files = {
   fileError: {
     unreadable: 'File tidak dapat dibaca',
-    password: 'File dilindungi kata sandi. Minta salinan tanpa kata sandi.',
+    password:
+      'File diproteksi, meskipun Excel tidak meminta kata sandi. Minta salinan tanpa proteksi, atau simpan lembarnya sebagai CSV UTF-8.',
+    'web-page':
+      'File disimpan sebagai halaman atau arsip web. Buka di Excel, lalu simpan sebagai XLSX.',
     damaged: 'File rusak atau tidak lengkap. Unduh lagi, atau minta salinan baru.',
     'not-a-list': 'Ini bukan daftar CSV, XLS, atau XLSX. Minta dalam bentuk XLSX atau CSV UTF-8.',
     'no-access': 'File kosong atau tidak dapat dibuka. Jika ada di drive awan, unduh dahulu.',
