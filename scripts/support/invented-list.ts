@@ -2,8 +2,8 @@ import {dsvFormat} from 'd3-dsv';
 import {utils, write} from '@e965/xlsx';
 
 export const FORMATS = ['csv', 'xlsx', 'xls'] as const;
-type Format = (typeof FORMATS)[number];
-type Table = (string | number)[][];
+export type Format = (typeof FORMATS)[number];
+export type Table = (string | number)[][];
 
 /** Repeatable numbers from 0 up to 1 (the Park–Miller generator). */
 export const seededRandom = (seed: number) => {
