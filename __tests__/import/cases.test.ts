@@ -1,10 +1,13 @@
 import {readFileSync} from 'node:fs';
-import expected from '../fixtures/lists/expected.json';
 import {fixture, inspect} from '../support/lists';
 
-test.each(Object.entries(expected))('%s', async (name, {shows: _shows, columns, ...result}) => {
-  const letters = {logNumber: columns?.log, volume: columns?.volume};
-  expect(await inspect(fixture(name), letters)).toMatchObject(result);
+describe.each(['lists', 'office-forms'])('%s', folder => {
+  const expected = JSON.parse(Buffer.from(fixture('expected.json', folder)).toString());
+
+  test.each(Object.entries(expected))('%s', async (name, {shows: _shows, columns, ...result}) => {
+    const letters = {logNumber: columns?.log, volume: columns?.volume};
+    expect(await inspect(fixture(name, folder), letters)).toMatchObject(result);
+  });
 });
 
 test.each(['log-list.csv', 'office-form.xlsx'])('the sample %s has 300 logs', async name => {

@@ -1,4 +1,4 @@
-import {recognise} from '../../models/log-list/column-words';
+import {readHeading} from '../../models/log-list/headings';
 import {assignColumn, suggestMapping} from '../../models/log-list/mapping';
 import {inspect, parse, volumesOf, workbook} from '../support/lists';
 
@@ -81,7 +81,7 @@ const HEADINGS = {
 };
 
 test.each(Object.entries(HEADINGS))('headings for %s', (kind, headings) => {
-  const others = headings.filter(heading => (recognise([heading])?.kind ?? 'nothing') !== kind);
+  const others = headings.filter(heading => (readHeading([heading]).kind ?? 'nothing') !== kind);
   expect(others).toEqual([]);
 });
 

@@ -39,9 +39,14 @@ const titled = body => [
   ...body,
 ];
 
+// A length with nothing else reads as a running number.
+const isUnused = ([log, species, length, m3]) =>
+  !log && !species && !m3 && (!length || length === 10);
+
 const planFor = async (bytes, logs) => {
   const list = await parse(bytes);
-  return planImport(await checkRows(list, suggestMapping(list)), 'add', logs);
+  const checked = await checkRows(list, suggestMapping(list));
+  return {...(await planImport(checked, 'add', logs)), checked};
 };
 
 test('one list as CSV, XLS and XLSX imports the same', async () => {
@@ -63,7 +68,7 @@ test('every non-blank row is added, skipped or invalid, and a second import adds
       const {logs} = await openDatabase();
       const bytes = saveAs(titled(body), format);
       const filledRows = body.flatMap((cells, i) =>
-        cells.some(cell => cell !== '') ? [i + 4] : [],
+        cells.some(cell => cell !== '') && !isUnused(cells) ? [i + 4] : [],
       );
 
       const first = await planFor(bytes, logs);
@@ -71,9 +76,11 @@ test('every non-blank row is added, skipped or invalid, and a second import adds
       const second = await planFor(bytes, logs);
       await logs.importLogs(toBatch(second, 'list'));
 
-      for (const {added, skipped, invalid} of [first, second]) {
+      for (const {checked} of [first, second]) {
         expect(
-          [...added, ...skipped, ...invalid].map(note => note.row).sort((a, b) => a - b),
+          [...checked.logs, ...checked.repeats, ...checked.invalid, ...checked.notLogs]
+            .map(note => note.row)
+            .sort((a, b) => a - b),
         ).toEqual(filledRows);
       }
       expect(second.added).toEqual([]);

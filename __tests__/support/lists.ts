@@ -5,8 +5,8 @@ import {inspectList} from '../../scripts/support/inspect-list';
 import {createFileParser} from '../../services/parsing/file-parser';
 import {createSqlite} from './database';
 
-export const fixture = name =>
-  new Uint8Array(readFileSync(join(__dirname, '../fixtures/lists', name)));
+export const fixture = (name, folder = 'lists') =>
+  new Uint8Array(readFileSync(join(__dirname, '../fixtures', folder, name)));
 
 export const toBytes = content =>
   typeof content === 'string' ? Uint8Array.from(Buffer.from(content)) : content;

@@ -1,7 +1,8 @@
 import {useCallback, useEffect, useState} from 'react';
 import type {ImportMode} from '../../models/entities';
 import {CancelledError} from '../../models/errors';
-import {checkRows, type CheckedRows} from '../../models/log-list/check-rows';
+import {checkRows} from '../../models/log-list/check-rows';
+import type {CheckedRows} from '../../models/log-list/checked-rows';
 import {planImport} from '../../models/log-list/import-plan';
 import type {LogList} from '../../models/log-list/log-list';
 import {isComplete, type Mapping} from '../../models/log-list/mapping';

@@ -1,31 +1,47 @@
 import {createPacer, type Task} from '../task';
-import {cellText} from './cell-text';
-import {looksLikeColumnNumbers, numbersTheColumns} from './column-numbers';
+import {rowText} from './cell-shape';
+import {createRowCollector, type Verdicts} from './checked-rows';
+import {createLineReader, type Line} from './lines';
 import type {LogList} from './log-list';
-import {readLogNumber} from './log-number-cell';
-import {secondBlockStart, type CompleteMapping} from './mapping';
-import {readLog, type LogRow} from './read-log';
-import {createRowCollector, type CheckedRows, type Verdicts} from './checked-rows';
-import {isFilled, type SheetRow} from './sheet';
-import {createShiftCheck} from './shifted-cells';
-import {createTotalSpotter, hasDigit, totalLabel} from './total-rows';
-import {readVolume} from './volume-cell';
+import type {CompleteMapping} from './mapping';
+import {printedTotals, type TotalLine} from './printed-totals';
+import {withWarning} from './read-log';
+import {createRowJudge} from './row-judge';
+import {isUnusedRow} from './unused-rows';
 
-export type {CheckedRows};
+const ROWS_PER_CLOCK_CHECK = 50;
+/** Reading takes about this share of the time, and judging the rest. */
+const READING = 0.7;
 
-const ROWS_PER_CLOCK_CHECK = 100;
-
-const wholeRow = ({cells}: SheetRow) => cells.filter(isFilled).map(cellText).join(' | ');
-
+/** Reads each row under the header as a log, then judges it beside the rows around it. */
 export const checkRows = async (list: LogList, mapping: CompleteMapping, task: Task = {}) => {
   const {logNumber: logColumn, volume: volumeColumn} = mapping.columns;
-  const nextBlock = secondBlockStart(list);
-  const blockEnd = nextBlock !== undefined && logColumn < nextBlock ? nextBlock : undefined;
-  const isShifted = createShiftCheck(list, mapping);
-  const totals = createTotalSpotter();
-  const seen = new Set<string>();
-  const withoutDigit: LogRow[] = [];
-  const checked: Verdicts = {
+  const pacer = createPacer(task);
+  const visitAll = async <Item>(
+    items: Item[],
+    visit: (item: Item, index: number) => void,
+    from: number,
+    to: number,
+  ) => {
+    for (let index = 0; index < items.length; index++) {
+      visit(items[index] as Item, index);
+      if (index % ROWS_PER_CLOCK_CHECK === 0 && pacer.isDue()) {
+        await pacer.pause(from + ((to - from) * index) / items.length);
+      }
+    }
+  };
+
+  const readLine = createLineReader(list, mapping);
+  const lines: Line[] = [];
+  await visitAll(
+    list.rows,
+    row => isUnusedRow(row, logColumn, volumeColumn) || lines.push(readLine(row)),
+    0,
+    READING,
+  );
+
+  const judge = createRowJudge(list, mapping, lines);
+  const verdicts: Verdicts = {
     valid: [],
     invalid: [],
     notLogs: [],
@@ -33,72 +49,37 @@ export const checkRows = async (list: LogList, mapping: CompleteMapping, task: T
     totals: [],
     filteredOut: new Set(),
   };
-  const rows = createRowCollector(checked);
+  const rows = createRowCollector(verdicts);
+  const totals: TotalLine[] = [];
+  const logCount = () => verdicts.valid.length + verdicts.invalid.length;
 
-  const judge = (sheetRow: SheetRow) => {
-    const {number: row, cells} = sheetRow;
-    const logNumber = readLogNumber(cells[logColumn]);
-    if (sheetRow.mayHideRows) {
-      checked.warnings.push({row, logNumber, reason: 'may-hide-rows', text: wholeRow(sheetRow)});
+  const fileLine = (line: Line, index: number) => {
+    const {source, reading, logNumber} = line;
+    const row = source.number;
+    const verdict = judge(line, index);
+    if (source.isFilteredOut) {
+      verdicts.filteredOut.add(row);
     }
-    if (numbersTheColumns(sheetRow) || looksLikeColumnNumbers(sheetRow, logColumn, volumeColumn)) {
-      checked.notLogs.push({
-        row,
-        logNumber,
-        log: null,
-        reason: 'column-numbers',
-        text: wholeRow(sheetRow),
-      });
-      return;
+    if (source.mayHideRows) {
+      verdicts.warnings.push({row, logNumber, reason: 'may-hide-rows', text: rowText(source)});
     }
-    const volume = readVolume(cells[volumeColumn]);
-    const label = totalLabel(sheetRow, logColumn, blockEnd);
-    if (label !== undefined || (volume !== undefined && totals.isTotal(logNumber, volume))) {
-      const log = readLog(sheetRow, mapping);
-      checked.totals.push(...(volume === undefined ? [] : [{row, volume}]));
-      checked.notLogs.push({
-        row,
-        logNumber,
-        log: 'reason' in log ? null : log,
-        reason: 'total-row',
-        text: label ?? wholeRow(sheetRow),
-      });
-      totals.passTotal();
-      return;
+    if (verdict === 'total-row') {
+      totals.push({line, logsAbove: logCount()});
     }
-    const result = isShifted(sheetRow)
-      ? {row, logNumber, reason: 'extra-cells' as const, text: wholeRow(sheetRow)}
-      : readLog(sheetRow, mapping);
-    if ('reason' in result) {
-      checked.invalid.push(result);
-      totals.passRow('invalid', logNumber, volume);
-      return;
-    }
-    totals.passRow(seen.has(logNumber) ? 'repeated' : 'valid', logNumber, volume);
-    seen.add(logNumber);
-    checked.valid.push(result);
-    rows.add(result);
-    if (!hasDigit(logNumber)) {
-      withoutDigit.push(result);
+    if (verdict !== 'log' && verdict !== 'odd-log') {
+      const log = 'reason' in reading ? null : reading;
+      verdicts.notLogs.push({row, logNumber, reason: verdict, text: rowText(source), log});
+    } else if ('reason' in reading) {
+      verdicts.invalid.push(reading);
+    } else {
+      const oddity = line.isNumbered ? 'log-unlike-others' : 'log-without-digit';
+      const log = verdict === 'log' ? reading : withWarning(reading, oddity, logNumber);
+      verdicts.valid.push(log);
+      rows.add(log);
     }
   };
+  await visitAll(lines, fileLine, READING, 1);
 
-  const pacer = createPacer(task);
-  for (let start = 0; start < list.rows.length; start += ROWS_PER_CLOCK_CHECK) {
-    list.rows.slice(start, start + ROWS_PER_CLOCK_CHECK).forEach(judge);
-    if (pacer.isDue()) {
-      await pacer.pause(start / list.rows.length);
-    }
-  }
-
-  if (withoutDigit.length * 2 < checked.valid.length) {
-    for (const log of withoutDigit) {
-      const {row, logNumber} = log;
-      log.warnings = [
-        ...log.warnings,
-        {row, logNumber, reason: 'log-without-digit', text: logNumber},
-      ];
-    }
-  }
+  verdicts.totals = printedTotals(totals, logCount(), volumeColumn);
   return rows.finish();
 };

@@ -6,123 +6,99 @@ export type Field = (typeof FIELDS)[number];
 export const SIZE_UNITS = ['m', 'cm', 'mm'] as const;
 export type SizeUnit = (typeof SIZE_UNITS)[number];
 
-// All words are written as `fold` leaves them. A space inside one is optional.
-
-const eitherOrder = (firsts: string[], seconds: string[]) =>
-  firsts.flatMap(first => seconds.flatMap(second => [`${first} ${second}`, `${second} ${first}`]));
-
-const NUMBER = ['number', 'no', 'n', 'nr', 'num', 'nomor', 'id'];
-const LOG = ['log', 'timber', 'bunch', 'tag'];
-const NET = ['net', 'nett', 'netto', 'neto', 'bersih'];
-const GROSS = ['gross', 'bruto', 'brutto', 'kotor'];
-const AVERAGE = ['avg', 'average', 'rata rata', 'rata 2'];
-const QUALIFIERS = [...NET, ...GROSS, ...AVERAGE, 'log', 'kayu', 'id'];
-const METRES = ['m', 'meter', 'meters', 'metre', 'metres'];
-const CUBIC_METRES = ['m 3', 'cbm', 'fm', 'cu m'];
-const SIZES = [...METRES, 'cm', 'mm'];
-
-const HEADINGS = {
-  logNumber: {
-    words: [
-      ...eitherOrder(LOG, NUMBER),
-      ...eitherOrder(['nomor', 'no'], ['kayu', 'batang', 'balak']),
-      ...['n grume', 'no grume', 'n da tora', 'no da tora', 'codigo de troza', 'holznummer'],
-    ],
-    units: [],
-  },
-  /** "Timber" alone may as well head the species. */
-  bareLog: {words: LOG, units: []},
-  barcode: {words: ['bar code', ...eitherOrder(['bar code'], NUMBER)], units: []},
-  volume: {
-    words: ['volume', 'vol', 'volumen', 'isi', 'kubikasi', 'isi padu', ...CUBIC_METRES],
-    units: [...CUBIC_METRES, 'm'],
-  },
-  species: {words: ['species', 'jenis', 'essence', 'especie', 'holzart'], units: []},
-  length: {
-    words: ['length', 'panjang', 'longueur', 'comprimento', 'longitud', 'largo', 'lange', 'laenge'],
-    units: SIZES,
-  },
-  diameter: {
-    words: ['diameter', 'dia', 'diam', 'ø', '⌀', 'diametre', 'diametro', 'durchmesser'],
-    units: SIZES,
-  },
+/** The words of headings by what they mean, written as `splitWords` leaves them. */
+const WORDS = {
+  diameter: 'ø ⌀ φ diameter dia diam diametre diametro durchmesser',
+  length: 'length panjang pjg longueur comprimento longitud largo lange laenge',
+  species: 'species jenis jns essence especie holzart',
+  volume: 'volume vol volumen isi isipadu kubikasi',
+  barcode: 'barcode',
+  /** These name the log number even alone. */
+  log: 'log timber bunch tag',
+  /** These name it only beside a word for number. */
+  stem: 'batang btg balak grume bille tora troza stamm holz',
+  wood: 'kayu',
+  number: 'number no n nr num nomor numero nummer cod codigo',
+  id: 'id',
+  net: 'net nett netto neto bersih liquido',
+  gross: 'gross bruto brutto brut kotor',
+  average: 'avg average rata rata2 rt2 moyen medio promedio',
+  m3: 'm3 cbm fm cum',
+  m: 'm meter meters metre metres',
+  cm: 'cm',
+  mm: 'mm',
+  filler: 'de da du la en cubic kubik',
+  /** These make a column something else: a defect's length, a price per m³, cubic feet. */
+  other:
+    'cacat gerowong growong defect defects deduction price harga rate prix preco precio preis ' +
+    'weight berat girth keliling lilit ft ft3 cft feet bf mbf inch inches ton tons kg cm3 dm3',
 };
 
-export type HeadingKind = keyof typeof HEADINGS;
+export type Meaning = keyof typeof WORDS | 'unknown';
 
-/** Above a column, these make it something else: a defect's length, a price per m³, cubic feet. */
-const OTHER_SUBJECTS = [
-  ...['cacat', 'gerowong', 'growong', 'defect', 'defects', 'deduction', 'price', 'harga', 'rate'],
-  ...['ft', 'ft 3', 'cft', 'feet', 'bf', 'inch', 'inches', 'ton', 'tons', 'girth'],
-];
+const VOCABULARY = Object.entries(WORDS)
+  .flatMap(([meaning, words]) =>
+    words.split(' ').map(word => ({word, meaning: meaning as Meaning})),
+  )
+  .sort((a, b) => b.word.length - a.word.length);
 
 const LONGEST_HEADING = 60;
 
-/** Lower case, without accents or punctuation. `%`, `$` and foot marks mean something and stay. */
-const fold = (heading: string) =>
-  heading
+/** Lower case, without accents or punctuation. `%` and `$` mean something and stay. */
+export const splitWords = (text: string) =>
+  text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036F]/g, '')
     .replace(/\(['"]\)/g, ' ft ')
     .replace(/[\s!"#&'()*+,\-./:;<=>?[\\\]^_`{|}~°·\u2010-\u201F]+/g, ' ')
-    .trim();
+    .replace(/\b(m|ft|rata|rt|isi|bar|cu) (?=(?:[23]|padu|code|m)\b)/g, '$1')
+    .split(' ')
+    .filter(Boolean);
 
-// A lost character stands for any letter, or for a mark between words.
-const GAP = `[ ${LOST_CHARACTER}]{0,2}`;
-const anyOf = (words: string[]) => {
-  const spell = (word: string) =>
-    word.replace(/./g, letter => (letter === ' ' ? GAP : `[${letter}${LOST_CHARACTER}]`));
-  return `(?:${words.map(spell).join('|')})`;
-};
+const startsWith = (text: string, word: string) =>
+  text.includes(LOST_CHARACTER)
+    ? [...word].every((letter, at) => text[at] === letter || text[at] === LOST_CHARACTER)
+    : text.startsWith(word);
 
-// Words may run together (volumeM3), except a lone m, or "Mid dia" would be in metres.
-const headingPattern = ({words, units}: {words: string[]; units: string[]}) => {
-  const joining = anyOf([...QUALIFIERS, ...units.filter(unit => unit !== 'm')]);
-  const extra = units.includes('m') ? `(?:${joining}|\\bm\\b)` : joining;
-  return new RegExp(`^(?:${extra} ?){0,3}${anyOf(words)}(?: ?${extra}){0,4}$`);
-};
-
-const PATTERNS = Object.entries(HEADINGS).map(
-  ([kind, heading]) => [kind as HeadingKind, headingPattern(heading)] as const,
-);
-
-const mentions = (words: string[]) => {
-  const pattern = new RegExp(`\\b(?:${words.join('|').replace(/ /g, ' ?')})\\b`);
-  return (heading: string) => pattern.test(fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2')));
-};
-
-export const isNet = mentions(NET);
-export const isGross = mentions(GROSS);
-export const isAverage = mentions(AVERAGE);
-const isOtherSubject = mentions(OTHER_SUBJECTS);
-
-const kindOf = (heading: string) => {
-  const folded = heading.length > LONGEST_HEADING ? '' : fold(heading);
-  // A heading in another alphabet is all lost characters, which would match anything.
-  const lost = folded.split(LOST_CHARACTER).length - 1;
-  const isLegible = lost <= 1 || lost * 3 <= folded.length;
-  return isLegible ? PATTERNS.find(([, pattern]) => pattern.test(folded))?.[0] : undefined;
-};
-
-/** What a column's header cells name: joined, or else its lower ones, which ranks below. */
-export const recognise = (cells: string[]) => {
-  for (let dropped = 0; dropped < cells.length; dropped++) {
-    const kind = kindOf(cells.slice(dropped).join(' '));
-    if (kind) {
-      return isOtherSubject(cells.slice(0, dropped).join(' ')) ? undefined : {kind, dropped};
+/** The known words that have run together into this one, as in `volumem3`. */
+const spell = (text: string, isWhole = true): Meaning[] | undefined => {
+  if (text === '') {
+    return [];
+  }
+  for (const {word, meaning} of VOCABULARY) {
+    // A single letter only ends a word, or "Mid" would be metres and an id.
+    const fits = word.length > 1 || (text.length === 1 && (isWhole || word === 'm'));
+    const rest = fits && startsWith(text, word) && spell(text.slice(word.length), false);
+    if (rest) {
+      return [meaning, ...rest];
     }
   }
-  return undefined;
+  // A lost character may also have been a mark between two words.
+  return text[0] === LOST_CHARACTER ? spell(text.slice(1), false) : undefined;
 };
 
-export const isLogHeading = (kind: HeadingKind | undefined) =>
-  kind === 'logNumber' || kind === 'bareLog' || kind === 'barcode';
+// A word in another alphabet is all lost characters, which would match anything.
+const isLegible = (word: string) => {
+  const lost = word.split(LOST_CHARACTER).length - 1;
+  return lost <= 1 || (lost <= 3 && lost * 3 <= word.length);
+};
 
-const UNIT_IN_HEADING = new RegExp(`(cm|mm)\\b|\\b(?:${METRES.join('|')})\\b(?! 3)`, 'g');
+const MAX_REMEMBERED = 2000;
+// The search for the header asks about each cell many times.
+const remembered = new Map<string, Meaning[]>();
 
-/** The last unit named, since a sub-heading overrules the heading above it. */
-export const unitInHeading = (heading: string): SizeUnit | undefined => {
-  const unit = fold(heading).match(UNIT_IN_HEADING)?.pop();
-  return unit === undefined || unit === 'cm' || unit === 'mm' ? unit : 'm';
+/** What each word of a heading means. */
+export const meaningsOf = (heading: string): Meaning[] => {
+  if (heading.length > LONGEST_HEADING) {
+    return ['unknown'];
+  }
+  if (remembered.size > MAX_REMEMBERED) {
+    remembered.clear();
+  }
+  const meanings =
+    remembered.get(heading) ??
+    splitWords(heading).flatMap<Meaning>(word => (isLegible(word) && spell(word)) || ['unknown']);
+  remembered.set(heading, meanings);
+  return meanings;
 };

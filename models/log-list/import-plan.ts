@@ -1,9 +1,8 @@
 import type {ImportMode} from '../entities';
 import type {ImportBatch, LogRepo} from '../repositories';
 import type {Volume} from '../volume';
-import type {CheckedRows} from './check-rows';
-import type {LogRow} from './read-log';
-import type {InvalidReason, RowNote, SkippedRow, WarningReason} from './row-notes';
+import type {CheckedRows} from './checked-rows';
+import type {InvalidReason, LogRow, RowNote, SkippedRow, WarningReason} from './row-notes';
 
 /** What an import will do. The preview, the write and the summary all use this one result. */
 export type ImportPlan = {

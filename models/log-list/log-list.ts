@@ -1,6 +1,9 @@
 import {FileError} from '../file-error';
-import {findHeader, withRowsUnder, type Header} from './header';
+import {findHeader, headerAt} from './header';
+import type {Header} from './header-rows';
+import {namesLog, readHeading} from './headings';
 import {HEADER_SEARCH_ROWS, isFilled, MAX_ROWS, type Sheet, type SheetRow} from './sheet';
+import {countsTowardLimit} from './unused-rows';
 
 /** A file's first sheet, split at its header. */
 export type LogList = Pick<Sheet, 'otherSheets' | 'separator'> & {
@@ -8,7 +11,7 @@ export type LogList = Pick<Sheet, 'otherSheets' | 'separator'> & {
   sheetName: string | null;
   /** The number of the header's first row, or null if the list has none. */
   headerRow: number | null;
-  /** One heading per column. Empty when no header was found: then every row is in `rows`. */
+  /** One heading per column. Empty without a header: then every row is in `rows`. */
   headers: string[];
   /** The cells that each heading is made of, top to bottom. */
   headerCells: string[][];
@@ -17,32 +20,41 @@ export type LogList = Pick<Sheet, 'otherSheets' | 'separator'> & {
   columnCount: number;
 };
 
-const splitAt = (sheet: Sheet, header: Header | null): LogList => {
-  const rows = sheet.rows.slice(header?.end);
-  if (rows.length > MAX_ROWS) {
+const countColumns = (rows: Pick<SheetRow, 'cells'>[]) => {
+  let count = 0;
+  rows.forEach(({cells}) => {
+    for (let column = cells.length; column > count; column--) {
+      count = cells[column - 1] !== '' && isFilled(cells[column - 1]) ? column : count;
+    }
+  });
+  return count;
+};
+
+const refuseTooLong = (rows: SheetRow[], headerCells: string[][]) => {
+  const logColumn = headerCells.map(cells => namesLog(readHeading(cells))).lastIndexOf(true);
+  if (
+    rows.length > MAX_ROWS &&
+    rows.filter(row => countsTowardLimit(row, logColumn)).length > MAX_ROWS
+  ) {
     throw new FileError({code: 'too-many-rows', cause: 'rows'});
   }
-  const headerCells = header?.columns ?? [];
-  const headers = headerCells.map(cells => cells.join(' '));
+};
 
-  let columnCount = 0;
-  for (const {cells} of [{cells: headers}, ...rows]) {
-    for (let column = columnCount; column < cells.length; column++) {
-      columnCount = isFilled(cells[column]) ? column + 1 : columnCount;
-    }
-  }
-  const {name: sheetName, otherSheets, separator} = sheet;
-  const headerRow = sheet.rows[header?.start ?? -1]?.number ?? null;
+const splitAt = (sheet: Sheet, header: Header | null): LogList => {
+  const rows = sheet.rows.slice(header?.end);
+  const headerCells = header?.columns ?? [];
+  refuseTooLong(rows, headerCells);
+  const headers = headerCells.map(cells => cells.join(' '));
   return {
     sheet,
-    headerRow,
-    sheetName,
-    otherSheets,
-    separator,
+    sheetName: sheet.name,
+    otherSheets: sheet.otherSheets,
+    separator: sheet.separator,
+    headerRow: sheet.rows[header?.start ?? -1]?.number ?? null,
     headers,
     headerCells,
     rows,
-    columnCount,
+    columnCount: Math.max(countColumns([{cells: headers}]), countColumns(rows)),
   };
 };
 
@@ -54,5 +66,9 @@ export const headerChoices = ({sheet}: LogList) => sheet.rows.slice(0, HEADER_SE
 /** The same sheet with its header starting in the row of this number, or with none. */
 export const withHeaderRow = ({sheet}: LogList, row: number | null) => {
   const start = sheet.rows.findIndex(({number}) => number === row);
-  return splitAt(sheet, start < 0 ? null : withRowsUnder(sheet.rows, sheet.merges, start, 1));
+  return splitAt(sheet, start < 0 ? null : headerAt(sheet.rows, sheet.merges, start));
 };
+
+/** The titles and the header. */
+export const rowsAbove = ({sheet, rows}: LogList) =>
+  sheet.rows.slice(0, sheet.rows.length - rows.length);

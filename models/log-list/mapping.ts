@@ -1,19 +1,10 @@
+import {hasDigit} from './cell-shape';
 import {cellText} from './cell-text';
-import {
-  FIELDS,
-  isAverage,
-  isGross,
-  isLogHeading,
-  isNet,
-  recognise,
-  unitInHeading,
-  type Field,
-  type HeadingKind,
-  type SizeUnit,
-} from './column-words';
+import {FIELDS, type Field, type SizeUnit} from './column-words';
+import {namesLog, readHeading, unitOf, type Heading, type HeadingKind} from './headings';
 import type {LogList} from './log-list';
+import {bestOf} from './ranking';
 import {isSizeField, readSize, type SizeField} from './size-cell';
-import {hasTotalWord} from './total-rows';
 
 export type Mapping = {
   /** Counted from 0. */
@@ -26,52 +17,94 @@ export type CompleteMapping = Mapping & {columns: {logNumber: number; volume: nu
 export const isComplete = (mapping: Mapping): mapping is CompleteMapping =>
   mapping.columns.logNumber !== null && mapping.columns.volume !== null;
 
-type Candidate = {column: number; heading: string; kind: HeadingKind; dropped: number};
+/** How many of a column's cells are looked at to judge it. */
+const SAMPLE = 500;
 
-const candidatesOf = ({headerCells}: LogList) =>
-  headerCells.flatMap((cells, column): Candidate[] => {
-    const match = recognise(cells);
-    return match ? [{...match, column, heading: cells.join(' ')}] : [];
-  });
+type Column = Heading & {index: number; text: string};
+
+const columnsOf = ({headerCells}: LogList): Column[] =>
+  headerCells.map((cells, index) => ({...readHeading(cells), index, text: cells.join(' ')}));
 
 /** Where a second block of the same columns starts, in a list laid out side by side. */
 export const secondBlockStart = (list: LogList) => {
-  const candidates = candidatesOf(list);
-  const same = (a: Candidate, b: Candidate) => a.heading.toLowerCase() === b.heading.toLowerCase();
-  const repeats = candidates.filter(later => candidates.find(c => same(c, later)) !== later);
-  const block = candidates.filter(({column}) => column < (repeats[0]?.column ?? 0));
-  const isWholeBlock = (columns: Candidate[]) =>
-    columns.some(({kind}) => isLogHeading(kind)) && columns.some(({kind}) => kind === 'volume');
-  return isWholeBlock(block) && isWholeBlock(repeats) ? repeats[0]?.column : undefined;
+  const named = columnsOf(list).filter(({kind}) => kind);
+  const same = (a: Column, b: Column) => a.text.toLowerCase() === b.text.toLowerCase();
+  const repeats = named.filter(later => named.find(column => same(column, later)) !== later);
+  const start = repeats[0]?.index ?? 0;
+  const isWholeBlock = (columns: Column[]) =>
+    columns.some(namesLog) && columns.some(({kind}) => kind === 'volume');
+  return isWholeBlock(named.filter(({index}) => index < start)) && isWholeBlock(repeats)
+    ? start
+    : undefined;
 };
 
-/** The leftmost of those that score highest. */
-const best = (candidates: Candidate[], score: (candidate: Candidate) => number) => {
-  const scores = candidates.length > 1 ? candidates.map(score) : [0];
-  return candidates[scores.indexOf(Math.max(...scores))]?.column ?? null;
+const rankAsLogNumber = ({rows}: LogList, {index, kind, namedBy}: Column) => {
+  const texts = rows
+    .slice(0, SAMPLE)
+    .flatMap(({cells, mayBeUnused}) => (mayBeUnused ? [] : cellText(cells[index]) || []));
+  const numbered = texts.filter(hasDigit);
+  const distinct = new Set(numbered).size;
+  const steps = numbered.filter((text, at) => Number(text) === Number(numbered[at - 1]) + 1).length;
+  const restarts = numbered.filter(text => Number(text) === 1).length;
+  const countsUp = (steps + restarts) * 4 >= (numbered.length - Number(restarts === 0)) * 3;
+  const isRunning = countsUp && restarts > 0;
+  return [
+    // Even a running number tells logs apart better than a species or a pile does.
+    isRunning ? 1 : 2 * Number(distinct * 2 > numbered.length),
+    distinct,
+    !countsUp,
+    new Set(texts).size,
+    namedBy !== 'upper',
+    kind === 'logNumber',
+  ];
 };
 
-const distinctValues = ({rows}: LogList, column: number) => {
-  const values = new Set(rows.map(({cells}) => cellText(cells[column])));
-  return [...values].filter(value => value !== '' && !hasTotalWord(value)).length;
+const netFirst = ({words, namedBy}: Column) => [
+  words.includes('net'),
+  !words.includes('gross') && !words.includes('average'),
+  namedBy === 'all',
+];
+
+/** A heading over sub-headings that are not known says little, unless it has only one. */
+const surest = (columns: Column[]) =>
+  columns.length === 1 ? columns : columns.filter(({namedBy}) => namedBy !== 'upper');
+
+const chooseVolume = (columns: Column[]) => {
+  const named = surest(columns.filter(({kind}) => kind === 'volume'));
+  const unclear = columns.filter(
+    column =>
+      !named.includes(column) &&
+      !column.words.includes('other') &&
+      column.words.some(word => word === 'volume' || word === 'm3' || word === 'net'),
+  );
+  const chosen = bestOf(named, netFirst);
+  if (chosen) {
+    // The other one may be the net volume, so the clerk has to say.
+    return chosen.words.includes('gross') && unclear.length > 0 ? undefined : chosen;
+  }
+  return unclear.length === 1 ? unclear.find(({text}) => /\(m[3³]\)$/i.test(text)) : undefined;
 };
+
+const chooseDiameter = (columns: Column[]) =>
+  bestOf(
+    columns.filter(({words}) => columns.length === 1 || words.includes('average')),
+    ({words}) => [words.includes('diameter'), words.includes('net')],
+  );
 
 const MEDIAN_IN_METRES_BELOW = {length: 50, diameter: 3};
-const MEDIAN_SAMPLE = 2000;
 
 const guessUnit = (list: LogList, field: SizeField, column: number | null): SizeUnit => {
   if (column === null) {
     return 'cm';
   }
-  const stated = unitInHeading(list.headers[column] ?? '');
+  const stated = unitOf(readHeading(list.headerCells[column] ?? []));
   if (stated) {
     return stated;
   }
   const filled = list.rows.filter(({cells}) => cells[column]);
-  const step = Math.ceil(filled.length / MEDIAN_SAMPLE);
-  const values = filled
-    .filter((_, index) => index % step === 0)
-    .map(({cells}) => readSize(cells[column]))
+  const step = Math.ceil(filled.length / SAMPLE);
+  const values = Array.from({length: Math.min(filled.length, SAMPLE)}, (_, at) => filled[at * step])
+    .map(row => readSize(row?.cells[column]))
     .flatMap(size => (size && !size.unit && size.value > 0 ? [size.value] : []))
     .sort((a, b) => a - b);
   const median = values[Math.floor((values.length - 1) / 2)] ?? Infinity;
@@ -79,26 +112,17 @@ const guessUnit = (list: LogList, field: SizeField, column: number | null): Size
 };
 
 export const suggestMapping = (list: LogList): Mapping => {
-  const blockEnd = secondBlockStart(list) ?? Infinity;
-  const candidates = candidatesOf(list).filter(({column}) => column < blockEnd);
-  const named = (...kinds: HeadingKind[]) => candidates.filter(({kind}) => kinds.includes(kind));
-  const byDistinctValues = ({column, kind}: Candidate) =>
-    distinctValues(list, column) * 2 + Number(kind === 'logNumber');
-  const netFirst = ({heading, dropped}: Candidate) =>
-    (Number(isNet(heading)) - Number(isGross(heading) || isAverage(heading))) * 10 - dropped;
-
-  const diameters = named('diameter');
+  const block = columnsOf(list).slice(0, secondBlockStart(list));
+  const named = (...kinds: HeadingKind[]) => block.filter(({kind}) => kind && kinds.includes(kind));
+  const asLogNumber = (column: Column) => rankAsLogNumber(list, column);
+  const logNumber =
+    bestOf(named('logNumber', 'bareLog'), asLogNumber) ?? bestOf(named('barcode'), asLogNumber);
   const columns = {
-    logNumber:
-      best(named('logNumber', 'bareLog'), byDistinctValues) ??
-      best(named('barcode'), byDistinctValues),
-    volume: best(named('volume'), netFirst),
-    species: best(named('species'), netFirst),
-    length: best(named('length'), netFirst),
-    diameter: best(
-      diameters.filter(({heading}) => diameters.length === 1 || isAverage(heading)),
-      netFirst,
-    ),
+    logNumber: logNumber?.index ?? null,
+    volume: chooseVolume(block)?.index ?? null,
+    species: bestOf(surest(named('species')), netFirst)?.index ?? null,
+    length: bestOf(surest(named('length')), netFirst)?.index ?? null,
+    diameter: chooseDiameter(named('diameter'))?.index ?? null,
   };
   const units = {
     length: guessUnit(list, 'length', columns.length),

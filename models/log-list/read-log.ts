@@ -1,77 +1,139 @@
 import {z} from 'zod';
-import {MAX_LOG_NUMBER_LENGTH} from '../log-number';
+import {MAX_LOG_NUMBER_LENGTH, type LogNumber} from '../log-number';
 import {LOST_CHARACTER} from '../text';
 import {ONE_M3} from '../volume';
+import {rowText} from './cell-shape';
 import {cellText} from './cell-text';
+import type {LogList} from './log-list';
 import {readLogNumber, wasChangedBySpreadsheet} from './log-number-cell';
 import type {CompleteMapping} from './mapping';
 import type {InvalidReason, LogRow, RowNote, WarningReason} from './row-notes';
-import {isFilled, type SheetRow} from './sheet';
+import {isFilled, UNCALCULATED, type Cell, type SheetRow} from './sheet';
+import {createShiftCheck} from './shifted-cells';
 import {readCentimetres, type SizeField} from './size-cell';
 import {readVolume} from './volume-cell';
 
 const MAX_VOLUME = 1_000_000 * ONE_M3;
-const LARGE_VOLUME = 100 * ONE_M3;
+export const LARGE_VOLUME = 100 * ONE_M3;
 
-const because = (reason: InvalidReason) => reason;
+// Compiled, it takes a fifteenth of the time.
+const requiredCells = z.compile(
+  z.object({
+    logNumber: z.string().min(1).max(MAX_LOG_NUMBER_LENGTH),
+    volume: z.number().max(MAX_VOLUME),
+  }),
+);
 
-const requiredCells = z.object({
-  logNumber: z
-    .string()
-    .min(1, because('log-missing'))
-    .max(MAX_LOG_NUMBER_LENGTH, because('log-too-long'))
-    .refine(text => !text.includes(LOST_CHARACTER), because('log-garbled')),
-  volume: z.number(because('volume-unreadable')).max(MAX_VOLUME, because('volume-too-large')),
+const NO_WARNINGS: LogRow['warnings'] = [];
+
+export const withWarning = (log: LogRow, reason: WarningReason, text: string): LogRow => ({
+  ...log,
+  warnings: [...log.warnings, {row: log.row, logNumber: log.logNumber, reason, text}],
 });
 
-export type {LogRow};
+/** A list has few species, lengths and diameters, so each is read once. */
+const remembering = <Value>(read: (cell: Cell) => Value) => {
+  const values = new Map<Cell, Value | null>();
+  return (cell: Cell | undefined) => {
+    if (cell === undefined || typeof cell === 'object') {
+      return cell ? read(cell) : null;
+    }
+    let value = values.get(cell);
+    if (value === undefined) {
+      values.set(cell, (value = read(cell)));
+    }
+    return value;
+  };
+};
 
-/** One row's log with what is odd about it, or the reason that the row holds none. */
-export const readLog = (
-  {number: row, cells}: SheetRow,
-  {columns, units}: CompleteMapping,
-): LogRow | RowNote<InvalidReason> => {
-  const logNumber = readLogNumber(cells[columns.logNumber]);
-  const required = {logNumber, volume: readVolume(cells[columns.volume])};
-  const textAt = (column: number | null) => (column === null ? '' : cellText(cells[column]));
+export type Reading = LogRow | RowNote<InvalidReason>;
 
-  if (wasChangedBySpreadsheet(cells[columns.logNumber], required.logNumber)) {
-    return {row, logNumber, reason: 'log-changed', text: textAt(columns.logNumber)};
-  }
-  const {data, error} = requiredCells.safeParse(required);
-  if (error) {
-    const [issue] = error.issues;
-    const reason = issue?.message as InvalidReason;
-    const volumeText = textAt(columns.volume);
+/** Reads a row as a log, or says why it is invalid. It makes no guess at what else the row may be. */
+export const createLogReader = (list: LogList, mapping: CompleteMapping) => {
+  const {columns, units} = mapping;
+  const isShifted = createShiftCheck(list, mapping);
+  const readSpecies = remembering(cell => {
+    const name = cellText(cell);
+    return name && !name.includes(LOST_CHARACTER) && name !== UNCALCULATED ? name : null;
+  });
+  const sizeReader = (field: SizeField) =>
+    remembering(cell => readCentimetres(cell, field, units[field]));
+  const readLength = sizeReader('length');
+  const readDiameter = sizeReader('diameter');
+
+  const invalid = (
+    source: SheetRow,
+    logNumber: LogNumber,
+    reason: InvalidReason,
+    column?: number,
+  ) => ({
+    row: source.number,
+    logNumber: logNumber === UNCALCULATED ? '' : logNumber,
+    reason,
+    text: (column !== undefined && cellText(source.cells[column])) || rowText(source),
+  });
+
+  const explain = (source: SheetRow, logNumber: LogNumber, [issue]: z.core.$ZodIssue[]) => {
+    const isTooBig = issue?.code === 'too_big';
     if (issue?.path[0] === 'logNumber') {
-      return {row, logNumber, reason, text: required.logNumber || cellText(cells.find(isFilled))};
+      return invalid(
+        source,
+        logNumber,
+        isTooBig ? 'log-too-long' : 'log-missing',
+        columns.logNumber,
+      );
     }
-    return volumeText
-      ? {row, logNumber, reason, text: volumeText}
-      : {row, logNumber, reason: 'volume-missing', text: required.logNumber};
-  }
-
-  const warnings: RowNote<WarningReason>[] = [];
-  const warn = (reason: WarningReason, column: number | null) =>
-    warnings.push({row, logNumber, reason, text: textAt(column)});
-  const size = (field: SizeField) => {
-    const cell = cells[columns[field] ?? -1];
-    const centimetres = cell === undefined ? null : readCentimetres(cell, field, units[field]);
-    if (centimetres === null && isFilled(cell)) {
-      warn(`${field}-unreadable`, columns[field]);
-    }
-    return centimetres;
+    const unread = isFilled(source.cells[columns.volume]) ? 'volume-unreadable' : 'volume-missing';
+    return invalid(source, logNumber, isTooBig ? 'volume-too-large' : unread, columns.volume);
   };
 
-  const {volume} = data;
-  const species = textAt(columns.species) || null;
-  if (volume === 0 || volume > LARGE_VOLUME) {
-    warn(volume === 0 ? 'volume-zero' : 'volume-large', columns.volume);
-  }
-  if (species?.includes(LOST_CHARACTER)) {
-    warn('species-garbled', columns.species);
-  }
-  const lengthCm = size('length');
-  const diameterCm = size('diameter');
-  return {row, logNumber, volume, species, lengthCm, diameterCm, warnings};
+  const warnIfUnread = (log: LogRow, cell: Cell | undefined, reason: WarningReason) =>
+    isFilled(cell) ? withWarning(log, reason, cellText(cell)) : log;
+
+  return (source: SheetRow): Reading => {
+    const {cells} = source;
+    const logCell = cells[columns.logNumber];
+    const volumeCell = cells[columns.volume];
+    const logNumber = readLogNumber(logCell);
+    if (isShifted(source)) {
+      return invalid(source, logNumber, 'extra-cells');
+    }
+    if (logCell === UNCALCULATED || volumeCell === UNCALCULATED) {
+      return {...invalid(source, logNumber, 'uncalculated'), text: ''};
+    }
+    if (wasChangedBySpreadsheet(logCell, logNumber)) {
+      return invalid(source, logNumber, 'log-changed', columns.logNumber);
+    }
+    if (logNumber.includes(LOST_CHARACTER)) {
+      return invalid(source, logNumber, 'log-garbled', columns.logNumber);
+    }
+    const {data, error} = requiredCells.safeParse({logNumber, volume: readVolume(volumeCell)});
+    if (error) {
+      return explain(source, logNumber, error.issues);
+    }
+
+    const {volume} = data;
+    const speciesCell = columns.species === null ? undefined : cells[columns.species];
+    const lengthCell = columns.length === null ? undefined : cells[columns.length];
+    const diameterCell = columns.diameter === null ? undefined : cells[columns.diameter];
+    let log: LogRow = {
+      row: source.number,
+      logNumber,
+      volume,
+      species: readSpecies(speciesCell),
+      lengthCm: readLength(lengthCell),
+      diameterCm: readDiameter(diameterCell),
+      warnings: NO_WARNINGS,
+    };
+    if (volume === 0 || volume > LARGE_VOLUME) {
+      log = withWarning(log, volume === 0 ? 'volume-zero' : 'volume-large', cellText(volumeCell));
+    }
+    if (log.species === null && speciesCell !== UNCALCULATED) {
+      log = warnIfUnread(log, speciesCell, 'species-garbled');
+    }
+    if (log.lengthCm === null) {
+      log = warnIfUnread(log, lengthCell, 'length-unreadable');
+    }
+    return log.diameterCm === null ? warnIfUnread(log, diameterCell, 'diameter-unreadable') : log;
+  };
 };

@@ -1,20 +1,33 @@
-import {volumeFromDigits, type Volume} from '../volume';
+import {ONE_M3, volumeFromDigits, type Volume} from '../volume';
 import {cellText, storedNumber} from './cell-text';
 import type {Cell} from './sheet';
 
 // A single separator is the decimal one: no log has 1,250 m³.
 const DECIMAL = /^(?=[.,]?\d)(\d*)(?:[.,](\d*))?(?: ?(?:m[3³\uFFFD]|cbm|fm))?$/i;
+const PLAIN = /^\d+[.,]?\d*$/;
 
 /** Undefined for anything but a number from 0 up. */
 export const readVolume = (cell: Cell | undefined): Volume | undefined => {
-  const value = storedNumber(cell);
-  if (value === undefined && typeof cell !== 'string') {
+  const value =
+    typeof cell === 'string' && PLAIN.test(cell) ? +cell.replace(',', '.') : storedNumber(cell);
+  if (value !== undefined && value >= 0) {
+    // Only close to a half can a float round otherwise than its digits do.
+    const rounded = Math.round(value * ONE_M3);
+    if (Math.abs(value * ONE_M3 - rounded) < 0.49) {
+      return rounded;
+    }
+  } else if (typeof cell !== 'string') {
     return undefined;
-  }
-  // JavaScript would write these with an exponent.
-  if (value !== undefined && value > 0 && value < 1e-6) {
-    return 0;
   }
   const match = DECIMAL.exec(cellText(cell));
   return match ? volumeFromDigits(match[1] ?? '', match[2] ?? '') : undefined;
+};
+
+const THOUSANDS_MARK = /[ .,'](?=\d{3}(?:[ .,']\d{3})*[.,]\d)/g;
+const WITH_UNIT = /\d(?:[\d.,]| (?=\d{3}[.,]))* ?(?:m[3³]|cbm|fm)/i;
+
+/** A total may have thousands marks, and may stand inside its label: "3 logs, 1.234,56 m³". */
+export const readTotalVolume = (cell: Cell | undefined, rowText: string) => {
+  const read = (text = '') => readVolume(text.replace(THOUSANDS_MARK, ''));
+  return read(cellText(cell)) ?? read(WITH_UNIT.exec(rowText)?.[0]);
 };

@@ -1,5 +1,5 @@
 import {FileError} from '../../../models/file-error';
-import {findHeader} from '../../../models/log-list/header';
+import {hasKnownHeader} from '../../../models/log-list/header';
 import type {Sheet, SheetRow} from '../../../models/log-list/sheet';
 import type {Steps} from '../../../models/task';
 import {createSheetBuilder} from '../sheet-builder';
@@ -37,7 +37,7 @@ function* chooseSeparator(text: string): Steps<string> {
   const likely = trials.filter(({rows}) => splitsMost(rows));
   for (const {separator, rows} of new Set([...likely, ...trials])) {
     yield 0;
-    if (findHeader(rows, [])) {
+    if (hasKnownHeader(rows)) {
       return separator;
     }
   }

@@ -22,7 +22,7 @@ export const rowNotes = {
     'volume-large': 'The volume is over 100 m³. Check its decimal point.',
     'log-without-digit': 'Unlike the others, this log number has no digit. Check that it is a log.',
     'species-garbled':
-      'The species has an unreadable character. Save the file as CSV UTF-8 or XLSX.',
+      'The species has an unreadable character, so it is left out. Save the file as CSV UTF-8 or XLSX.',
     'length-unreadable': 'The length is not a number, so it is left out.',
     'diameter-unreadable': 'The diameter is not a number, so it is left out.',
     'may-hide-rows':

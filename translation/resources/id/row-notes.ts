@@ -23,7 +23,7 @@ export const rowNotes = {
     'log-without-digit':
       'Tidak seperti yang lain, nomor ini tanpa angka. Pastikan ini memang kayu.',
     'species-garbled':
-      'Ada karakter tak terbaca pada jenis. Simpan file sebagai CSV UTF-8 atau XLSX.',
+      'Ada karakter tak terbaca pada jenis, jadi dikosongkan. Simpan file sebagai CSV UTF-8 atau XLSX.',
     'length-unreadable': 'Panjang bukan angka, jadi dikosongkan.',
     'diameter-unreadable': 'Diameter bukan angka, jadi dikosongkan.',
     'may-hide-rows':

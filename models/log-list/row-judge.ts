@@ -1,0 +1,160 @@
+import {ONE_M3} from '../volume';
+import {filledTexts, isNumber, rowText, shapeOf} from './cell-shape';
+import {looksLikeColumnNumbers, numbersTheColumns} from './column-numbers';
+import {isAlike} from './likeness';
+import type {Line} from './lines';
+import {rowsAbove, type LogList} from './log-list';
+import {secondBlockStart, type CompleteMapping} from './mapping';
+import {LARGE_VOLUME} from './read-log';
+import type {NotLogReason} from './row-notes';
+import {neighboursOf, NEIGHBOURS, traitsOf, type Traits} from './row-traits';
+import {isFilled, type SheetRow} from './sheet';
+import {createSums} from './sums';
+import {isTotal, summaryLength, type Place} from './totals';
+
+/** A `log` is meant as one, and may still be invalid. An `odd-log` is unlike the rest. */
+export type Verdict = 'log' | 'odd-log' | NotLogReason;
+
+// A page's title comes back with another page number.
+const withoutNumbers = (row: SheetRow) => rowText(row).replace(/\d+/g, '0');
+
+/** Tells a table's logs from its other rows. Ask it about each line, in order. */
+export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: Line[]) => {
+  const {logNumber: logColumn, volume: volumeColumn, length, diameter} = mapping.columns;
+  const nextBlock = secondBlockStart(list) ?? 0;
+  const otherColumns = [
+    ...Array(logColumn < nextBlock ? nextBlock : list.columnCount).keys(),
+  ].filter(column => column !== logColumn && column !== volumeColumn);
+  const titlesAndHeader = new Set(rowsAbove(list).map(withoutNumbers));
+
+  const sums = createSums();
+  const logs: Line[] = [];
+  /** Since the last row that was no plain log. */
+  let largest = -1;
+  let hasTotals = false;
+  let isUnderTotal = false;
+  let summaryEnd = 0;
+
+  /** Most rows are settled by this alone: a total would be larger than the logs above it. */
+  const isPlainLog = ({logNumber, isNumbered, volume = 0}: Line) => {
+    const last = logs[logs.length - 1];
+    return (
+      volume > 0 &&
+      volume < largest &&
+      logNumber !== '' &&
+      isNumbered === last?.isNumbered &&
+      (logNumber.length === last.logNumber.length || !logNumber.includes(' ')) &&
+      // It may be a row of column numbers.
+      (logNumber.length > 3 || volume % ONE_M3 !== 0)
+    );
+  };
+
+  /** Without a volume a row is invalid if it was meant as a log, and otherwise mere text. */
+  const isMeantAsLog = (
+    {source}: Line,
+    {entry, isLikeOthers, countsOn, isFull, isClosing}: Traits,
+  ) => {
+    if (isLikeOthers || countsOn) {
+      return true;
+    }
+    if (isUnderTotal || filledTexts(source).length < 2) {
+      return entry === 'code' && !isClosing && isFilled(source.cells[volumeColumn]);
+    }
+    const hasSizes = [length, diameter].some(
+      at => at !== null && isNumber(shapeOf(source.cells[at])),
+    );
+    const hasBadVolume = isFilled(source.cells[volumeColumn]) && !isClosing;
+    return (
+      entry === 'code' ||
+      entry === 'count' ||
+      hasSizes ||
+      (hasBadVolume && (isFull || entry === 'empty'))
+    );
+  };
+
+  const isSummary = ({logNumber}: Line, traits: Traits) => {
+    const {entry, label, labelBeside, isSparse, isFull, countsOn, isClosing} = traits;
+    if (countsOn || entry === 'code') {
+      return false;
+    }
+    if (entry === 'count') {
+      return isUnderTotal && isSparse && Number(logNumber) <= sums.all.count;
+    }
+    if (label === 'average' || labelBeside === 'average') {
+      return true;
+    }
+    return isUnderTotal && (entry === 'words' || isSparse || (isClosing && !isFull));
+  };
+
+  /** With no header to end the titles, they run on to the first row that is like the rest. */
+  const isTitle = ({volume = 0, logNumber}: Line, {entry, isSparse}: Traits) =>
+    logNumber.endsWith(':') ||
+    (list.headerRow === null &&
+      logs.length === 0 &&
+      entry !== 'code' &&
+      entry !== 'count' &&
+      (isSparse || volume > LARGE_VOLUME || volume % ONE_M3 === 0));
+
+  const lookCloser = (line: Line, index: number): Verdict => {
+    const {source, volume} = line;
+    if (numbersTheColumns(source) || looksLikeColumnNumbers(source, logColumn, volumeColumn)) {
+      return 'column-numbers';
+    }
+    const above = logs.slice(-NEIGHBOURS);
+    const others = neighboursOf(lines, index, above);
+    if (/\D/.test(line.logNumber) && isAlike(line, above)) {
+      return 'log';
+    }
+    const traits = traitsOf(line, lines[index + 1], {above, others}, otherColumns);
+    const place: Place = {line, index, lines, sums, hasTotals};
+    if (!(traits.isLikeOthers && line.isNumbered) && titlesAndHeader.has(withoutNumbers(source))) {
+      return 'heading-row';
+    }
+    if (isTotal(place, traits)) {
+      return 'total-row';
+    }
+    if (volume === undefined) {
+      return isMeantAsLog(line, traits) ? 'log' : 'text-row';
+    }
+    summaryEnd = traits.countsOn ? 0 : index + summaryLength(place, above, otherColumns);
+    if (index < summaryEnd || isSummary(line, traits)) {
+      return 'summary-row';
+    }
+    if (isTitle(line, traits)) {
+      return 'text-row';
+    }
+    const isOdd =
+      traits.entry === 'phrase'
+        ? !traits.isFull
+        : isUnderTotal && traits.isClosing && !traits.isFull;
+    return traits.entry === 'words' || (isOdd && !traits.isLikeOthers && line.logNumber !== '')
+      ? 'odd-log'
+      : 'log';
+  };
+
+  return (line: Line, index: number): Verdict => {
+    let verdict: Verdict = 'summary-row';
+    if (index >= summaryEnd) {
+      verdict = isPlainLog(line) ? 'log' : lookCloser(line, index);
+    }
+    if (verdict === 'log' || verdict === 'odd-log') {
+      sums.add(line);
+      isUnderTotal = false;
+    }
+    if (verdict === 'log') {
+      largest = Math.max(largest, line.volume ?? -1);
+      if (line.logNumber !== '') {
+        logs.push(line);
+      }
+    } else if (verdict === 'total-row') {
+      sums.markTotal();
+      hasTotals = true;
+      isUnderTotal = logs.length > 0;
+      largest = -1;
+    } else {
+      sums.markBreak();
+      largest = -1;
+    }
+    return verdict;
+  };
+};
