@@ -30,10 +30,9 @@ export const createSqlite = () => {
 };
 
 /** SQLite on a file with this content. `bytes()` is the file itself, to look at or to damage. */
-export const sqliteOnFile = content => {
+export const sqliteOnFile = (content, room = content.length * 2 + 2 ** 18) => {
   const {capi, wasm} = sqlite3;
   const sqlite = createSqlite();
-  const room = content.length * 2 + 2 ** 18;
   const start = wasm.alloc(room);
   const bytes = () => Buffer.from(wasm.heap8u().buffer, start, content.length);
   bytes().set(content);

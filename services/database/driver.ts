@@ -7,6 +7,7 @@ import {
 } from '../../models/errors';
 import type {Signal} from '../../models/task';
 import type {Connection, SqlValue} from './connection';
+import {checkEveryPage} from './page-check';
 import {isDamage, isOutsideTransaction} from './sqlite-errors';
 
 export type Sql = <Row = never>(statement: string, params?: SqlValue[]) => Promise<Row[]>;
@@ -17,14 +18,6 @@ export type Database = {
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** One transaction. Resolves after the commit, or rolls back and rejects with a WriteError. */
   write<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
-};
-
-/** SQLite keeps no checksums, so a query over a damaged page can give a wrong answer and no error. */
-export const checkEveryPage = async (sql: Sql) => {
-  const {quick_check: finding} = onlyRow(await sql<{quick_check: string}>('PRAGMA quick_check(1)'));
-  if (finding !== 'ok') {
-    throw new DamageError(finding);
-  }
 };
 
 const asDamage = (cause: unknown) => {

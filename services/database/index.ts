@@ -1,8 +1,9 @@
 import type {Repositories} from '../../models/app-services';
 import {DamageError, OpenError} from '../../models/errors';
 import type {Connection} from './connection';
-import {checkEveryPage, createDatabase, onlyRow, type Database, type Sql} from './driver';
+import {createDatabase, onlyRow, type Database, type Sql} from './driver';
 import {MIGRATIONS, type MigrationStep} from './migrations';
+import {checkEveryPage, isQuickToCheck, watchForQuiet} from './page-check';
 import {createRepositories} from './repositories';
 
 const configure = async (sql: Sql) => {
@@ -18,15 +19,10 @@ const configure = async (sql: Sql) => {
   await sql('PRAGMA secure_delete = ON');
 };
 
-const migrate = async (db: Database, migrations: MigrationStep[][]) => {
-  const version = await db.read(async sql => {
-    await configure(sql);
-    return onlyRow(await sql<{user_version: number}>('PRAGMA user_version')).user_version;
-  });
-  if (version > migrations.length) {
-    throw new OpenError('newer-than-app');
-  }
-  await db.read(checkEveryPage);
+const readVersion = async (sql: Sql) =>
+  onlyRow(await sql<{user_version: number}>('PRAGMA user_version')).user_version;
+
+const migrate = async (db: Database, migrations: MigrationStep[][], version: number) => {
   for (const [index, steps] of [...migrations.entries()].slice(version)) {
     await db.write(async sql => {
       for (const step of [...steps, `PRAGMA user_version = ${index + 1}`]) {
@@ -39,8 +35,8 @@ const migrate = async (db: Database, migrations: MigrationStep[][]) => {
 type Options = {migrations?: MigrationStep[][]; onDamage?: (damage: DamageError) => void};
 
 /**
- * Resolves once the file is checked and migrated. Otherwise it rejects with an OpenError or a
- * DamageError, and leaves the file alone.
+ * Resolves once the migrations are done, or rejects with an OpenError or a DamageError and leaves
+ * the file alone. Every page is checked first, or in a large file when the clerk next pauses.
  */
 export const openRepositories = async (
   connect: () => Promise<Connection>,
@@ -49,8 +45,25 @@ export const openRepositories = async (
   let connection: Connection | undefined;
   try {
     connection = await connect();
-    await migrate(createDatabase(connection), migrations);
-    return createRepositories(createDatabase(connection, onDamage));
+    const opening = createDatabase(connection);
+    await opening.read(configure);
+    const version = await opening.read(readVersion);
+    if (version > migrations.length) {
+      throw new OpenError('newer-than-app');
+    }
+    const checksNow = version < migrations.length || (await opening.read(isQuickToCheck));
+    if (checksNow) {
+      await opening.read(checkEveryPage);
+    }
+    await migrate(opening, migrations, version);
+
+    // Damage reaches `onDamage`, and no other failure of this check concerns the clerk.
+    const checkLater = () => db.read(checkEveryPage).catch(() => {});
+    const db: Database = createDatabase(
+      checksNow ? connection : watchForQuiet(connection, checkLater),
+      onDamage,
+    );
+    return createRepositories(db);
   } catch (cause) {
     await connection?.close().catch(() => {});
     throw cause instanceof OpenError || cause instanceof DamageError
