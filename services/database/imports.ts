@@ -1,42 +1,65 @@
 import {WriteError} from '../../models/errors';
+import type {LogNumber} from '../../models/log-number';
 import type {ImportRepo} from '../../models/repositories';
 import type {Volume} from '../../models/volume';
-import {onlyRow, type Database} from './driver';
-import {insertLogs, ROWS_PER_STATEMENT} from './insert-logs';
+import {correctionMethods} from './corrections';
+import {onlyRow, type Database, type Sql} from './driver';
+import {emptyList} from './empty-list';
+import {insertEntries, readStoredSessions} from './imported-entries';
+import {inPieces} from './in-pieces';
+import {insertLogs} from './insert-logs';
 import {newId} from './new-id';
 
 const STORED_VOLUMES = `
   SELECT json_group_array(json_array(m.logNumber, m.volumeTenThousandths)) AS pairs
   FROM json_each(?) CROSS JOIN MasterLog m ON m.logNumber = value`;
 
+/** About as many rows are dropped in the time that one takes to insert. */
+const DROPS_PER_INSERT = 6;
+
+const countRows = async (sql: Sql) =>
+  onlyRow(
+    await sql<{count: number}>(
+      'SELECT (SELECT COUNT(*) FROM MasterLog) + (SELECT COUNT(*) FROM LoadEntry) AS count',
+    ),
+  ).count;
+
 export const importMethods = (db: Database): ImportRepo => ({
+  ...correctionMethods(db),
+
   storedVolumes: logNumbers =>
     db.read(async sql => {
-      const volumes = new Map<string, Volume>();
-      for (let start = 0; start < logNumbers.length; start += ROWS_PER_STATEMENT) {
-        const asked = JSON.stringify(logNumbers.slice(start, start + ROWS_PER_STATEMENT));
-        const {pairs} = onlyRow(await sql<{pairs: string}>(STORED_VOLUMES, [asked]));
-        (JSON.parse(pairs) as [string, Volume][]).forEach(pair => volumes.set(pair[0], pair[1]));
-      }
+      const volumes = new Map<LogNumber, Volume>();
+      await inPieces(logNumbers, async piece => {
+        const {pairs} = onlyRow(
+          await sql<{pairs: string}>(STORED_VOLUMES, [JSON.stringify(piece)]),
+        );
+        (JSON.parse(pairs) as [LogNumber, Volume][]).forEach(pair => volumes.set(pair[0], pair[1]));
+      });
       return volumes;
     }),
 
-  importLogs: ({fileName, mode, logs, skipped, invalid}, onProgress) =>
+  storedSessions: logNumbers => db.read(sql => readStoredSessions(sql, logNumbers)),
+
+  importLogs: ({fileName, mode, logs, entries = [], skipped, invalid}, onProgress) =>
     db.write(async sql => {
-      if (mode === 'replace') {
-        if (logs.length === 0) {
-          throw new WriteError({code: 'no-logs'});
-        }
-        await sql('DELETE FROM LoadEntry');
-        await sql('DELETE FROM MasterLog');
+      if (mode === 'replace' && logs.length === 0) {
+        throw new WriteError({code: 'no-logs'});
       }
-      const batchId = newId();
-      const now = new Date().toISOString();
+      const dropping = mode === 'replace' ? (await countRows(sql)) / DROPS_PER_INSERT : 0;
+      const step = (before: number, size: number) => (fraction: number) =>
+        onProgress?.((before + size * fraction) / (dropping + logs.length + entries.length));
+
+      if (mode === 'replace') {
+        await emptyList(sql, step(0, dropping));
+      }
+      const batch = {id: newId(), at: new Date().toISOString()};
       await sql(
         `INSERT INTO ImportBatch (id, fileName, mode, added, skipped, invalid, at)
          VALUES (?, ?, ?, ?, ?, ?, ?)`,
-        [batchId, fileName, mode, logs.length, skipped, invalid, now],
+        [batch.id, fileName, mode, logs.length, skipped, invalid, batch.at],
       );
-      await insertLogs(sql, {id: batchId, at: now}, logs, onProgress);
+      await insertLogs(sql, batch, logs, step(dropping, logs.length));
+      await insertEntries(sql, batch.at, entries, step(dropping + logs.length, entries.length));
     }),
 });

@@ -1,0 +1,11 @@
+import {ROWS_PER_STATEMENT} from './insert-logs';
+
+/** Hands over a statement's worth at a time, so that the screen runs while SQLite works. */
+export const inPieces = async <Item>(
+  items: Item[],
+  work: (piece: Item[], start: number) => Promise<unknown>,
+) => {
+  for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT) {
+    await work(items.slice(start, start + ROWS_PER_STATEMENT), start);
+  }
+};
