@@ -1,9 +1,9 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 import BlobUtil from 'react-native-blob-util';
+import * as checking from '../../models/log-list/check-rows';
 import {
   choose,
   chooseFile,
-  expectFigures,
   expectHome,
   goBack,
   importFile,
@@ -15,17 +15,10 @@ import {
   tap,
   tapId,
 } from '../support/app';
-import {fixture} from '../support/lists';
+import {expectPlan, holdNext} from '../support/importing';
+import {fixture, toBytes} from '../support/lists';
 import {disk, picker, storage} from '../support/phone';
 import {library} from '../support/phone/picker';
-
-const expectPlan = (added, volume, skipped, invalid) =>
-  expectFigures({
-    'plan-added': added,
-    'plan-volume': volume,
-    'plan-skipped': skipped,
-    'plan-invalid': invalid,
-  });
 
 const openImport = async (logs = {'LG-001': 99_000}) => {
   await prepare(logs, {loaded: ['LG-001']});
@@ -131,7 +124,7 @@ test('a list in an unknown language is mapped by hand, and survives a failed wri
   await tap(/^Column D.*Бирка.*107/);
   await tapId('map-volume');
   await tap(/^Column C/);
-  await expectPlan(3, '0.53', 0, 3);
+  await expectPlan(3, '0.53', 0, 2);
 
   storage.sqlite.failNext(/COMMIT/, 'database or disk is full');
   await tapId('import-run');
@@ -181,4 +174,201 @@ test('the summary lists warnings and differing volumes, and only a screenful of 
   await importFile('list.csv', `Tag,Vol\nB1,1\n${'B2,x\n'.repeat(5000)}`);
   await see('Invalid 5000');
   expect(screen.getAllByText(/^Row \d/).length).toBeLessThan(100);
+});
+
+const FORM = `Tag,Vol
+A1,1.5
+A2,0
+A3,2.25
+A1,1.6
+A4,abc
+Total,5.35`;
+
+test('the top says what decides: first numbers, warnings, repeats and the list’s own total', async () => {
+  await openImport();
+  await chooseFile('form.csv', FORM);
+  await expectPlan(3, '3.75', 1, 1);
+  expect(screen.getByTestId('plan-first-logs')).toHaveTextContent('A1A2A3');
+  await see('Agrees with the list’s own total');
+  await see('1 warning · 1 repeat in the file');
+  await see('Repeats row 2, so it is skipped. It has 1.6000 m³, and that row 1.5000 m³.');
+  expect(screen.getByText('Row 6').parent).toHaveTextContent('Row 6A4abc');
+
+  await tapId('import-run');
+  await see('Invalid 1');
+  await see('1 repeat in the file');
+  expect(screen.queryByText(/already in the list/)).toBeNull();
+});
+
+test.each([
+  ['4', /0\.25 m³ short of the list’s own total of 4\.00 m³/],
+  ['3.5', /0\.25 m³ over the list’s own total of 3\.50 m³/],
+])('a total of %s that the rows miss is told, and is not invalid', async (total, text) => {
+  await openImport();
+  await chooseFile('form.csv', `Tag,Vol\nA1,1.5\nA2,2.25\nTotal,${total}`);
+  await expectPlan(2, '3.75', 0, 0);
+  await see(text);
+});
+
+test('the clerk leaves out a warned row and imports one taken for no log, and can undo both', async () => {
+  await openImport();
+  await chooseFile('form.csv', FORM);
+  await tap('Leave out: Row 3');
+  await expectPlan(2, '3.75', 1, 1);
+  await see('1 repeat in the file · 1 left out');
+  await tap('Put back: Row 3');
+  await expectPlan(3, '3.75', 1, 1);
+  await tap('Leave out: Row 3');
+
+  await tapId('notes-notLogs');
+  await tap('Import anyway: Row 7');
+  await expectPlan(3, '9.10', 1, 1);
+  expect(screen.queryByText(/own total/)).toBeNull();
+  expect(screen.queryByRole('button', {name: /Row 6/})).toBeNull();
+
+  await choose('Replace all');
+  await tapId('import-run');
+  await tapId('confirm');
+  await see('Added 3');
+  expect(storage.sqlite.db.selectValues('SELECT logNumber FROM MasterLog ORDER BY 1')).toEqual([
+    'A1',
+    'A3',
+    'TOTAL',
+  ]);
+});
+
+test('the clerk names the header’s row, or none', async () => {
+  await openImport();
+  await chooseFile('two.csv', 'Tag,Vol\nA1,1\nA2,2\nVol,Log No\n4,B1\n8,B2');
+  await tapId('map-header');
+  await tap(/^Row 4/);
+  await expectPlan(2, '12.00', 0, 0);
+  expect(screen.getByTestId('plan-first-logs')).toHaveTextContent('B1B2');
+
+  await tap('Header row: Row 4');
+  await tap('No header');
+  await see(/Choose the columns/);
+  expect(screen.queryByTestId('import-run')).toBeNull();
+});
+
+test('the preview keeps the end of a long number', async () => {
+  await openImport();
+  await chooseFile('long.csv', `Tag,Vol\n${'7'.repeat(90)}0041,1`);
+  expect(await inside('import-preview').findByText(/^7+…7+0041$/)).toBeOnTheScreen();
+});
+
+test('rows that a filter hides are counted', async () => {
+  await openImport();
+  const {checkRows} = checking;
+  jest
+    .spyOn(checking, 'checkRows')
+    .mockImplementationOnce((list, ...rest) =>
+      checkRows(
+        {...list, rows: list.rows.map((row, i) => ({...row, isFilteredOut: i < 2}))},
+        ...rest,
+      ),
+    );
+  await chooseFile('ten-logs.csv');
+  await see('2 rows hidden by a filter are included');
+});
+
+describe('cancelling a second file keeps the first one’s mapping and mode', () => {
+  const chooseSecond = async hold => {
+    await openImport();
+    await chooseFile('gross-and-net.csv');
+    await choose('Replace all');
+    await tapId('map-volume');
+    await tap(/^F · Gross Volume/);
+    await expectPlan(3, '9.84', 0, 0);
+    hold();
+    picker.file = {name: 'second.csv', bytes: toBytes('Tag,Vol\nA1,1')};
+    await userEvent.press(screen.getByRole('button', {name: 'Choose file'}));
+  };
+  const expectFirst = async () => {
+    await expectPlan(3, '9.84', 0, 0);
+    expect(screen.getByRole('radio', {name: 'Replace all'})).toBeChecked();
+  };
+
+  test('while it is read', async () => {
+    let finishReading;
+    await chooseSecond(() =>
+      BlobUtil.fs.readFile.mockImplementationOnce(
+        () => new Promise(resolve => (finishReading = resolve)),
+      ),
+    );
+    await see('Reading second.csv…');
+    await tap('Cancel');
+    finishReading('');
+    await expectFirst();
+  });
+
+  test('while its rows are checked', async () => {
+    await chooseSecond(() =>
+      jest.spyOn(checking, 'checkRows').mockReturnValueOnce(new Promise(() => {})),
+    );
+    await see('second.csv');
+    await tap('Cancel');
+    await expectFirst();
+  });
+});
+
+test.each([
+  [
+    'check',
+    () => jest.spyOn(checking, 'checkRows').mockRejectedValueOnce(new RangeError('memory')),
+  ],
+  ['look-up', () => storage.sqlite.failNext(/json_each/)],
+])('Try again reruns a failed %s', async (_, fail) => {
+  await openImport();
+  fail();
+  await chooseFile('ten-logs.csv');
+  await tap('Try again');
+  await expectPlan(9, '20.85', 1, 0);
+});
+
+describe('a plan for other choices cannot be imported', () => {
+  const expectNoPlan = () => {
+    expect(screen.queryByTestId('import-run')).toBeNull();
+    expect(screen.getByTestId('plan-added')).toHaveTextContent('…');
+  };
+
+  test.each([
+    ['column', async () => tapId('map-volume').then(() => tap(/^C · Kubik/)), [1, '7.00', 1, 0]],
+    ['row', () => tap('Leave out: Row 3'), [0, '0.00', 1, 0]],
+  ])('after a change of %s', async (_, change, figures) => {
+    await openImport();
+    await chooseFile('list.csv', 'Tag,Vol,Kubik2\nLG-001,9.9,9.9\nA2,0,7');
+    await expectPlan(1, '0.00', 1, 0);
+    const release = holdNext(/json_each/);
+    await change();
+    expectNoPlan();
+    await release();
+    await expectPlan(...figures);
+  });
+
+  test('after a change of mode, also when an older answer comes last', async () => {
+    await openImport();
+    await chooseFile('ten-logs.csv');
+    await choose('Replace all');
+    await expectPlan(10, '22.08', 0, 0);
+    const release = holdNext(/json_each/);
+    await choose('Add data');
+    expectNoPlan();
+
+    await choose('Replace all');
+    await release();
+    await expectPlan(10, '22.08', 0, 0);
+  });
+});
+
+test('two presses of Import, before the screen has answered, write once', async () => {
+  await openImport();
+  await chooseFile('again.csv', 'Tag,Vol\nLG-001,9.9');
+  const button = await screen.findByTestId('import-run');
+  const click = () => button.props.onClick({nativeEvent: {}});
+  await act(async () => [click(), click()]);
+  await see('Skipped 1');
+  expect(
+    storage.sqlite.db.selectValue("SELECT COUNT(*) FROM ImportBatch WHERE fileName = 'again.csv'"),
+  ).toBe(1);
 });

@@ -1,15 +1,13 @@
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {FIELDS, SIZE_UNITS, type Field} from '../../models/log-list/column-words';
 import type {LogList} from '../../models/log-list/log-list';
 import {assignColumn, type Mapping} from '../../models/log-list/mapping';
 import {isSizeField} from '../../models/log-list/size-cell';
-import {layout} from '../../stylesheets';
 import {AppDialog, inPortal} from '../ui/AppDialog';
 import {Choices} from '../ui/Choices';
+import {ListRow} from '../ui/ListRow';
 import {OptionRow} from '../ui/OptionRow';
-import {Row} from '../ui/Row';
 import {SelectRow} from '../ui/SelectRow';
 import {columnName, sampleValues} from './column-labels';
 
@@ -68,8 +66,9 @@ export const ColumnMapping = (props: Props) => {
             onPress={() => setPicking(field)}
           />
           {isSizeField(field) && mapping.columns[field] !== null && (
-            <Row>
-              <View testID={`unit-${field}`} style={layout.fill}>
+            <ListRow
+              testID={`unit-${field}`}
+              title={
                 <Choices
                   label={t('import.unitOf', {field: t(`field.${field}`)})}
                   options={SIZE_UNITS}
@@ -78,8 +77,8 @@ export const ColumnMapping = (props: Props) => {
                     onChange({...mapping, units: {...mapping.units, [field]: unit}})
                   }
                 />
-              </View>
-            </Row>
+              }
+            />
           )}
         </Fragment>
       ))}

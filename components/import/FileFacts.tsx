@@ -2,25 +2,21 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {columnLetter} from '../../models/log-list/cell-text';
+import type {LogList} from '../../models/log-list/log-list';
 import {secondBlockStart} from '../../models/log-list/mapping';
 import {layout, themedStyles} from '../../stylesheets';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
 import {Notice} from '../ui/Notice';
-import type {ListFile} from './use-list-file';
 
 const useStyles = themedStyles(colors => ({
   panel: {backgroundColor: colors.panel},
 }));
 
+type Props = {name: string; list: LogList; onChoose?: () => void};
+
 /** Which file and sheet this is, and what of it is not read. */
-export const FileFacts = ({
-  file: {name, list},
-  onChoose,
-}: {
-  file: ListFile;
-  onChoose?: () => void;
-}) => {
+export const FileFacts = ({name, list, onChoose}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const secondBlock = useMemo(() => secondBlockStart(list), [list]);

@@ -7,7 +7,7 @@ import type {LogList} from '../../models/log-list/log-list';
 import type {Mapping} from '../../models/log-list/mapping';
 import {themedStyles} from '../../stylesheets';
 import {AppText, type Tone} from '../ui/AppText';
-import {columnName, PREVIEW_ROWS, shownCell} from './column-labels';
+import {columnName, PREVIEW_ROWS, shortenMiddle, shownCell} from './column-labels';
 
 const MAX_PREVIEW_COLUMNS = 26;
 // Keeps an empty cell as high as its neighbours.
@@ -15,7 +15,6 @@ const BLANK = '\u00A0';
 
 const useStyles = themedStyles(colors => ({
   table: {flexDirection: 'row'},
-  column: {maxWidth: 260},
   head: {paddingHorizontal: 10, paddingVertical: 4, backgroundColor: colors.panel},
   mappedHead: {backgroundColor: colors.brand},
   cell: {
@@ -38,7 +37,7 @@ const Column = ({title, subtitle, isMapped, cells}: ColumnProps) => {
   const styles = useStyles();
   const tone = isMapped ? 'onBrand' : 'muted';
   return (
-    <View style={styles.column}>
+    <View>
       <View style={[styles.head, isMapped && styles.mappedHead]}>
         <AppText size="smallBold" tone={tone} numberOfLines={1}>
           {title}
@@ -82,7 +81,7 @@ export const PreviewTable = memo(({list, mapping, plan}: Props) => {
       <ScrollView horizontal tabIndex={0}>
         {[...columns].map(column => {
           const field = fieldAt(column);
-          const name = columnName(list, column);
+          const name = shortenMiddle(columnName(list, column));
           return (
             <Column
               key={column}

@@ -1,78 +1,142 @@
-import {memo, useMemo, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SectionList, View} from 'react-native';
+import {SectionList, StyleSheet, View} from 'react-native';
 import type {ImportPlan} from '../../models/log-list/import-plan';
-import type {
-  InvalidReason,
-  RowNote,
-  SkippedRow,
-  WarningReason,
-} from '../../models/log-list/row-notes';
-import {formatLogVolume} from '../../models/volume';
-import {layout} from '../../stylesheets';
+import {layout, themedStyles} from '../../stylesheets';
+import {LogNumberText} from '../entries/LogNumberText';
+import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
-import {Heading} from '../ui/Heading';
-import {Row} from '../ui/Row';
-import {shorten} from './column-labels';
+import {CountPill} from '../ui/CountPill';
+import {Icon} from '../ui/Icon';
+import {ListRow} from '../ui/ListRow';
+import {noteSections, type Note, type NoteSection} from './note-sections';
 
-type Note = RowNote<InvalidReason | WarningReason> | SkippedRow;
-type Section = {key: 'invalidRows' | 'warnings' | 'otherVolume'; data: Note[]};
+type Key = NoteSection['key'];
+type OnWish = (row: number, isWanted: boolean) => void;
 
-const NoteRow = memo(({note, isInvalid}: {note: Note; isInvalid: boolean}) => {
+/** Rows that are no logs are no fault, so they start out of sight. */
+const rowsWhenFolded = (key: Key) => (key === 'notLogs' ? 0 : 3);
+const toneOf = (key: Key) => (key === 'invalid' || key === 'clashes' ? 'error' : 'accent');
+
+const styles = StyleSheet.create({title: {alignItems: 'baseline', rowGap: 0}});
+const useHeadingStyles = themedStyles(colors => ({heading: {backgroundColor: colors.panel}}));
+
+const NoteRow = ({note, kind, onWish}: {note: Note; kind: Key; onWish?: OnWish}) => {
   const {t} = useTranslation();
+  const {row, logNumber, text, lines, isImported} = note;
+  const wish = isImported ? 'leaveOut' : kind === 'notLogs' ? 'takeIn' : 'putBack';
   return (
-    <Row>
-      <View accessible style={layout.fill}>
-        <View style={layout.wrap}>
-          <AppText size="bold" tone={isInvalid ? 'error' : 'accent'}>
-            {t('import.rowNumber', {row: note.row})}
-          </AppText>
-          <AppText size="bold" style={layout.shrink}>
-            {'reason' in note ? shorten(note.text) : note.logNumber}
-          </AppText>
+    <ListRow
+      title={
+        <View style={[layout.wrap, styles.title]}>
+          {row !== undefined && (
+            <AppText size="bold" tone={toneOf(kind)}>
+              {t('import.rowNumber', {row})}
+            </AppText>
+          )}
+          {!!logNumber && <LogNumberText text={logNumber} size="bold" />}
+          {!!text && (
+            <AppText size={row === undefined ? 'bold' : 'body'} style={layout.shrink}>
+              {text}
+            </AppText>
+          )}
         </View>
-        <AppText size="small" tone="muted">
-          {'reason' in note
-            ? t(`rowNote.${note.reason}`)
-            : t('import.otherVolumeReason', {
-                volume: formatLogVolume(note.volume),
-                kept: formatLogVolume(note.keptVolume),
-              })}
+      }
+      description={lines.map(line => (
+        <AppText key={line} size="small" tone="muted">
+          {line}
         </AppText>
-      </View>
-    </Row>
+      ))}
+      action={
+        onWish &&
+        row !== undefined &&
+        isImported !== undefined && (
+          <ActionButton
+            kind="plain"
+            label={t(`import.${wish}`)}
+            aria-label={`${t(`import.${wish}`)}: ${t('import.rowNumber', {row})}`}
+            onPress={() => onWish(row, !isImported)}
+          />
+        )
+      }
+    />
   );
-});
+};
 
-const sectionsOf = (plan: ImportPlan): Section[] => [
-  {key: 'invalidRows', data: plan.invalid},
-  {key: 'warnings', data: plan.warnings},
-  {key: 'otherVolume', data: plan.skipped.filter(({volume, keptVolume}) => volume !== keptVolume)},
-];
+type HeadingProps = {section: NoteSection; isOpen: boolean; onToggle: () => void};
 
-type Props = {plan: ImportPlan | undefined; testID?: string; children: ReactNode};
+const SectionHeading = ({section: {key, count}, isOpen, onToggle}: HeadingProps) => {
+  const {t} = useTranslation();
+  const canFold = count > rowsWhenFolded(key);
+  return (
+    <ListRow
+      testID={`notes-${key}`}
+      aria-expanded={isOpen}
+      style={useHeadingStyles().heading}
+      onPress={canFold ? onToggle : undefined}
+      title={
+        <View style={layout.row}>
+          <AppText
+            role={canFold ? undefined : 'heading'}
+            size="bold"
+            tone={toneOf(key)}
+            style={layout.shrink}>
+            {t(`noteSection.${key}`)}
+          </AppText>
+          <CountPill count={count} />
+        </View>
+      }
+      right={canFold && <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
+    />
+  );
+};
+
+type Props = {
+  plan: ImportPlan | undefined;
+  /** The sections that show all their rows at first. */
+  opened?: Key[];
+  onWish?: OnWish;
+  testID?: string;
+  children: ReactNode;
+  below?: ReactNode;
+};
 
 /** Every row that needs the clerk's eye, under `children`. Virtualised: there may be 50,000. */
-export const RowNotes = ({plan, testID, children}: Props) => {
-  const {t} = useTranslation();
+export const RowNotes = ({plan, opened = [], onWish, testID, children, below}: Props) => {
+  const [open, setOpen] = useState(opened);
+  const all = useMemo(() => (plan ? noteSections(plan) : []), [plan]);
   const sections = useMemo(
-    () => (plan ? sectionsOf(plan).filter(({data}) => data.length > 0) : []),
-    [plan],
+    () =>
+      all.map(section => {
+        const {key, count} = section;
+        const shown = open.includes(key) ? count : Math.min(count, rowsWhenFolded(key));
+        return {...section, data: Array<Key>(shown).fill(key)};
+      }),
+    [all, open],
   );
+  const toggle = (key: Key) =>
+    setOpen(open.includes(key) ? open.filter(other => other !== key) : [...open, key]);
+
   return (
-    <SectionList<Note, Section>
+    <SectionList<Key, NoteSection>
       testID={testID}
       tabIndex={0}
       sections={sections}
       stickySectionHeadersEnabled={false}
-      windowSize={7}
+      initialNumToRender={24}
+      windowSize={5}
       ListHeaderComponent={<>{children}</>}
+      ListFooterComponent={<>{below}</>}
       keyExtractor={(_, index) => String(index)}
       renderSectionHeader={({section}) => (
-        <Heading title={t(`import.${section.key}`)} count={section.data.length} />
+        <SectionHeading
+          section={section}
+          isOpen={open.includes(section.key)}
+          onToggle={() => toggle(section.key)}
+        />
       )}
-      renderItem={({item, section}) => (
-        <NoteRow note={item} isInvalid={section.key === 'invalidRows'} />
+      renderItem={({section, index}) => (
+        <NoteRow note={section.noteAt(index)} kind={section.key} onWish={onWish} />
       )}
     />
   );

@@ -1,14 +1,48 @@
 import {usePreventRemove} from '@react-navigation/native';
+import {t} from 'i18next';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Overview} from '../../models/entities';
 import {toBatch, type ImportPlan} from '../../models/log-list/import-plan';
 import {ActionButton} from '../ui/ActionButton';
-import {ConfirmDialog} from '../app/ConfirmDialog';
+import {Confirmation} from '../app/ConfirmDialog';
 import {ErrorNotice} from '../ui/ErrorNotice';
 import {useServices} from '../app/services-context';
 import {useWrite} from '../app/use-write';
+import {useExportAllEntries} from '../entries/use-export-all';
+import {inPortal} from '../ui/AppDialog';
 import {Working} from './Working';
+
+/** What the plan brings in: its logs, and an export's entries. */
+const wordAdded = ({added, entries}: ImportPlan) => {
+  const logs = t('common.logs', {count: added.length});
+  const count = entries?.added.length;
+  return count ? t('import.logsAndEntries', {logs, entries: t('common.entries', {count})}) : logs;
+};
+
+type DialogProps = {
+  plan: ImportPlan;
+  toDelete: Overview;
+  onConfirm: () => Promise<void>;
+  onDismiss: () => void;
+};
+
+const ReplaceDialog = inPortal(({plan, toDelete: {logCount, loaded}, ...dialog}: DialogProps) => {
+  const exporting = useExportAllEntries();
+  return (
+    <Confirmation
+      {...dialog}
+      title={t('import.replaceTitle')}
+      body={t('import.replaceBody', {
+        logs: t('common.logs', {count: logCount}),
+        entries: t('common.entries', {count: loaded.count}),
+        added: wordAdded(plan),
+      })}
+      confirmLabel={t('import.replaceConfirm')}
+      canConfirm={!exporting.isBusy}>
+      {loaded.count > 0 && exporting.controls}
+    </Confirmation>
+  );
+});
 
 type Props = {
   plan: ImportPlan;
@@ -20,7 +54,6 @@ type Props = {
 
 /** The button that writes the plan, after a confirmation if it replaces everything. */
 export const RunImport = ({plan, fileName, isSaving, onSavingChange, onImported}: Props) => {
-  const {t} = useTranslation();
   const {logs} = useServices();
   const {run, error} = useWrite();
   const [toDelete, setToDelete] = useState<Overview>();
@@ -48,18 +81,13 @@ export const RunImport = ({plan, fileName, isSaving, onSavingChange, onImported}
       <ErrorNotice error={error} />
       <ActionButton
         testID="import-run"
-        label={t('import.run', {count: plan.added.length})}
+        kind={plan.added.length > 0 || plan.entries?.added.length ? 'main' : 'outlined'}
+        label={t('import.run', {added: wordAdded(plan)})}
         onPress={plan.mode === 'replace' ? askFirst : save}
       />
       {toDelete && (
-        <ConfirmDialog
-          title={t('import.replaceTitle')}
-          body={t('import.replaceBody', {
-            logs: t('common.logs', {count: toDelete.logCount}),
-            entries: t('common.entries', {count: toDelete.loaded.count}),
-            added: t('common.logs', {count: plan.added.length}),
-          })}
-          confirmLabel={t('import.replaceConfirm')}
+        <ReplaceDialog
+          {...{plan, toDelete}}
           onConfirm={save}
           onDismiss={() => setToDelete(undefined)}
         />

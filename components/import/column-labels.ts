@@ -3,15 +3,26 @@ import {cellText, columnLetter} from '../../models/log-list/cell-text';
 import {readLogNumber} from '../../models/log-list/log-number-cell';
 import type {LogList} from '../../models/log-list/log-list';
 import type {Mapping} from '../../models/log-list/mapping';
-import type {SheetRow} from '../../models/log-list/sheet';
+import {isFilled, type SheetRow} from '../../models/log-list/sheet';
 
 export const PREVIEW_ROWS = 20;
 const SAMPLES = 3;
 const LONGEST_TEXT = 120;
+const LONGEST_CELL = 28;
+const ENDING = 16;
 
 /** A stray cell can hold a whole page. */
 export const shorten = (text: string) =>
   text.length > LONGEST_TEXT ? `${text.slice(0, LONGEST_TEXT)}…` : text;
+
+/** Keeps the ending, by which people tell long numbers apart. */
+export const shortenMiddle = (text: string) =>
+  text.length > LONGEST_CELL
+    ? `${text.slice(0, LONGEST_CELL - ENDING - 1)}…${text.slice(-ENDING)}`
+    : text;
+
+export const rowSample = ({cells}: SheetRow) =>
+  shorten(cells.filter(isFilled).map(cellText).join('  ·  '));
 
 export const columnName = ({headers}: LogList, column: number) => {
   const letter = columnLetter(column);
@@ -20,7 +31,9 @@ export const columnName = ({headers}: LogList, column: number) => {
 
 /** A log number shows as it will be stored, with the zeros that its format gives it. */
 export const shownCell = ({cells}: SheetRow, column: number, {columns}: Mapping) =>
-  shorten(column === columns.logNumber ? readLogNumber(cells[column]) : cellText(cells[column]));
+  shortenMiddle(
+    column === columns.logNumber ? readLogNumber(cells[column]) : cellText(cells[column]),
+  );
 
 export const sampleValues = ({rows}: LogList, column: number, mapping: Mapping) =>
   rows

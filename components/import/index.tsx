@@ -1,44 +1,45 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import type {ImportPlan} from '../../models/log-list/import-plan';
 import {layout} from '../../stylesheets';
+import type {ScreenProps} from '../app/routes';
 import {ActionButton} from '../ui/ActionButton';
 import {EmptyHint} from '../ui/EmptyHint';
 import {ErrorNotice} from '../ui/ErrorNotice';
-import type {ScreenProps} from '../app/routes';
 import {Screen} from '../ui/Screen';
+import {EarlierImports} from './EarlierImports';
 import {ImportSummary} from './ImportSummary';
 import {ListReview} from './ListReview';
-import {useListFile} from './use-list-file';
+import {useDraft} from './use-draft';
 import {Working} from './Working';
 
 export const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
   const {t} = useTranslation();
-  const {file, reading, error, choose, cancel, drop} = useListFile();
+  const {draft, reading, error, choose, change, cancelReading, cancelDraft, forget} = useDraft();
   const [imported, setImported] = useState<{fileName: string; plan: ImportPlan}>();
 
   if (imported) {
     return <ImportSummary {...imported} onDone={() => navigation.popToTop()} />;
   }
-  if (file && !reading) {
+  if (draft && !reading) {
     const onImported = (plan: ImportPlan) => {
-      setImported({fileName: file.name, plan});
-      drop();
+      setImported({fileName: draft.fileName, plan});
+      forget();
     };
     return (
       <ListReview
-        key={file.path}
-        file={file}
+        key={draft.id}
+        {...{draft, onImported}}
+        onChange={change}
         onChoose={choose}
-        onCancel={drop}
-        onImported={onImported}
+        onCancel={cancelDraft}
       />
     );
   }
   return (
     <Screen>
-      <ScrollView>
+      <EarlierImports isShown={!reading}>
         {error !== undefined && (
           <View style={layout.block}>
             <ErrorNotice error={error} />
@@ -49,7 +50,7 @@ export const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
             <Working
               label={t('import.reading', {file: reading.name})}
               fraction={reading.fraction}
-              onCancel={cancel}
+              onCancel={cancelReading}
             />
           ) : (
             <ActionButton
@@ -59,7 +60,7 @@ export const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
             />
           )}
         </EmptyHint>
-      </ScrollView>
+      </EarlierImports>
     </Screen>
   );
 };

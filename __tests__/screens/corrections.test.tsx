@@ -1,0 +1,199 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  choose,
+  chooseFile,
+  expectHome,
+  goBack,
+  importFile,
+  prepare,
+  see,
+  settle,
+  startApp,
+  storedEntries,
+  tap,
+  tapId,
+} from '../support/app';
+import {expectPlan, holdNext} from '../support/importing';
+import {sharing, storage} from '../support/phone';
+
+const HEADER = 'logNumber,volumeM3,date,route,driver,captain,unit';
+
+const start = async () => {
+  await prepare({A1: 10_000, A2: 20_000, A3: 30_000}, {loaded: ['A1', 'A2'], date: '2027-01-06'});
+  await startApp();
+};
+const preview = async (...file) => {
+  await start();
+  await tap('Import');
+  await chooseFile(...file);
+};
+
+describe('corrected volumes', () => {
+  const CORRECTED = 'Tag,Vol\nA1,1.505\nA2,2\nA3,2.5';
+
+  test('are shown with each unit’s total, and applied though the file adds no log', async () => {
+    await preview('corrected.csv', CORRECTED);
+    await see('2 volumes differ');
+    await tapId('update-volumes');
+    await see('3.00 → 3.51');
+    await see('1.0000 → 1.5050');
+    await see('3.0000 → 2.5000');
+
+    const before = storage.sqlite.dump();
+    storage.sqlite.failNext(/COMMIT/);
+    await tapId('confirm');
+    await see(/Could not save/);
+    expect(storage.sqlite.dump()).toBe(before);
+
+    await tapId('confirm');
+    await see('2 volumes updated');
+    await expectPlan(0, '0.00', 3, 0);
+    expect(screen.queryByTestId('update-volumes')).toBeNull();
+    await goBack();
+    await expectHome(3, 2, '3.51');
+  });
+
+  test('are left alone by Import, whose summary still offers them', async () => {
+    await start();
+    await importFile('corrected.csv', `${CORRECTED}\nA4,1`);
+    await see('This row has 1.5050 m³. The list keeps 1.0000 m³.');
+    await tapId('update-volumes');
+    await see('3.00 → 3.51');
+    await tapId('confirm');
+    await see('2 volumes updated');
+    await tap('Back to Home');
+    await expectHome(4, 2, '3.51');
+  });
+
+  test('are warned about like new ones, and one that is left out stays as it is', async () => {
+    await preview('corrected.csv', 'Tag,Vol\nA1,1505\nA2,2.5');
+    await see('2 volumes differ');
+    const release = holdNext(/json_each/);
+    await tap('Leave out: Row 2');
+    expect(screen.getByTestId('update-volumes')).toBeDisabled();
+    await release();
+    await tapId('update-volumes');
+    await see('3.00 → 3.50');
+  });
+
+  test('are not offered with Replace all', async () => {
+    await preview('corrected.csv', CORRECTED);
+    await choose('Replace all');
+    await expectPlan(3, '6.01', 0, 0);
+    expect(screen.queryByTestId('update-volumes')).toBeNull();
+  });
+});
+
+describe('taking a file back', () => {
+  const askAbout = async index => {
+    await fireEvent.press((await screen.findAllByTestId('take-back'))[index]);
+    await settle();
+  };
+
+  test('removes its logs and no others', async () => {
+    await start();
+    await importFile('december.csv', 'Tag,Vol\nD1,1.5\nD2,2.25\nA3,3');
+    await tap('Back to Home');
+    await tap('Import');
+    await see(/ · 2 logs · 3\.75\sm³$/);
+    await askAbout(0);
+    await see('Take back december.csv?');
+    await tapId('confirm');
+    await see('2 logs of december.csv removed');
+    expect(screen.getAllByTestId('take-back')).toHaveLength(1);
+    await goBack();
+    await expectHome(3, 2, '3.00');
+  });
+
+  test('keeps its loaded logs, and says how many', async () => {
+    await start();
+    await tap('Import');
+    await askAbout(0);
+    await see('1 log of 3.00 m³ that is not loaded will be removed from the list.');
+    await see('2 loaded logs stay.');
+    await tapId('confirm');
+    await see(/ · 2 logs · 3\.00\sm³$/);
+
+    await askAbout(0);
+    await see(/nothing to remove/);
+    expect(screen.getByTestId('confirm')).toBeDisabled();
+    expect(storedEntries()).toEqual(['A1', 'A2']);
+  });
+
+  test('is not offered on a new phone', async () => {
+    await startApp();
+    await tap('Import');
+    await see('Bring in the log list');
+    expect(screen.queryByText('Earlier imports')).toBeNull();
+  });
+});
+
+describe('the app’s own export', () => {
+  const EXPORT = `${HEADER}
+A1,1.0000,2027-01-06,Km 12,Budi,Hasan,BG Sinar 8
+A2,2.0000,2027-01-05,Km 9,Agus,Eko,Rakit 3
+A3,3.0000,2027-01-05,Km 9,Agus,Eko,Rakit 3
+B1,0.5000,2027-01-05,Km 9,Agus,Eko,Rakit 3
+B2,0.5000,05/01/2027,Km 9,Agus,Eko,Rakit 3`;
+
+  const expectClash = async () => {
+    await see('1 log is counted twice');
+    await see('Here: BG Sinar 8 · 6 Jan 2027 · Km 12 · Budi · Hasan');
+    await see('In the file: Rakit 3 · 5 Jan 2027 · Km 9 · Agus · Eko');
+  };
+
+  test('brings its entries back by default, and shows a log that was counted twice', async () => {
+    await preview('recap.csv', EXPORT);
+    await expectPlan(1, '0.50', 3, 1);
+    await see('2 load entries come back');
+    await see('1 is here already.');
+    await see('5 Jan 2027 · Km 9 · Agus · Eko');
+    await see('2 logs · 3.50 m³');
+    await see(/day and month cannot be told apart/);
+    await expectClash();
+
+    await tap('Import 1 log and 2 load entries');
+    await see('2 load entries brought back');
+    await expectClash();
+    await tap('Back to Home');
+    await expectHome(4, 4, '6.50');
+  });
+
+  test('can be imported as a plain list', async () => {
+    await preview('recap.csv', EXPORT);
+    await tap('Logs only');
+    await expectPlan(2, '1.00', 3, 0);
+    await tap('Import 2 logs');
+    await tap('Back to Home');
+    await expectHome(5, 2, '3.00');
+  });
+
+  test('made from the Replace all dialog undoes the loss of the entries', async () => {
+    await preview('new.csv', 'Tag,Vol\nN1,1');
+    await choose('Replace all');
+    await tapId('import-run');
+    const release = holdNext(/LoadEntry/);
+    await tap('Export the entries first');
+    expect(screen.getByTestId('confirm')).toBeDisabled();
+    await release();
+    await waitFor(() => expect(screen.getByTestId('confirm')).toBeEnabled());
+    await tapId('confirm');
+    await tap('Back to Home');
+    await expectHome(1, 0, '0.00');
+
+    await importFile('recap.csv', sharing.sheets[0].files[0].bytes);
+    await tap('Back to Home');
+    await expectHome(3, 2, '3.00');
+  });
+});
+
+test('Replace all offers no export while nothing is loaded', async () => {
+  await prepare({A1: 1});
+  await startApp();
+  await tap('Import');
+  await chooseFile('ten-logs.csv');
+  await choose('Replace all');
+  await tapId('import-run');
+  await see('Replace all data?');
+  expect(screen.queryByText('Export the entries first')).toBeNull();
+});

@@ -1,0 +1,118 @@
+import {t} from 'i18next';
+import {PARTY_KINDS} from '../../models/entities';
+import type {ImportPlan} from '../../models/log-list/import-plan';
+import type {LogRow} from '../../models/log-list/row-notes';
+import {hasRow, mergeByRow} from '../../models/log-list/row-order';
+import {SESSION_FAULTS, type SessionFault} from '../../models/own-export/read-session';
+import type {NamedSession} from '../../models/repositories';
+import {formatLogVolume, formatVolume} from '../../models/volume';
+import {formatDay} from '../../translation/dates';
+import {shorten} from './column-labels';
+
+/** One row of a section, in words. */
+export type Note = {
+  row?: number;
+  logNumber?: string;
+  /** Stands beside the row's number: the cell at fault, or a unit's name. */
+  text?: string;
+  lines: string[];
+  /** Set where the clerk may overrule the app. */
+  isImported?: boolean;
+};
+
+export type NoteSection = {
+  key: 'clashes' | 'sessions' | 'invalid' | 'warnings' | 'repeats' | 'otherVolumes' | 'notLogs';
+  count: number;
+  /** Words one row. Only those on screen are asked for, of what may be 50,000. */
+  noteAt: (index: number) => Note;
+};
+
+const section = <Item>(key: NoteSection['key'], items: Item[], toNote: (item: Item) => Note) => ({
+  key,
+  count: items.length,
+  noteAt: (index: number) => toNote(items[index] as Item),
+});
+
+type Reasoned =
+  ImportPlan['invalid' | 'warnings'][number] | ImportPlan['checked']['notLogs'][number];
+
+const isSessionFault = (reason: string): reason is SessionFault =>
+  SESSION_FAULTS.some(fault => fault === reason);
+
+const wordReason = ({reason}: Reasoned) =>
+  isSessionFault(reason) ? t(`sessionFault.${reason}`) : t(`rowNote.${reason}`);
+
+const faultNote = (note: Reasoned): Note => ({
+  row: note.row,
+  logNumber: shorten(note.logNumber),
+  text: note.text === note.logNumber ? undefined : shorten(note.text),
+  lines: [wordReason(note)],
+});
+
+const otherParties = (session: NamedSession) =>
+  [
+    formatDay(session.date),
+    ...PARTY_KINDS.flatMap(kind => (kind === 'unit' ? [] : session[kind])),
+  ].join(' · ');
+
+const wholeSession = (session: NamedSession) => `${session.unit} · ${otherParties(session)}`;
+
+const leftOutNote = ({row, logNumber, warnings}: LogRow): Note => ({
+  ...{row, logNumber, isImported: false},
+  lines: [[t('import.isLeftOut'), ...warnings.map(wordReason)].join(' ')],
+});
+
+/** Every row of a plan that needs the clerk's eye, the gravest first. */
+export const noteSections = (plan: ImportPlan): NoteSection[] => {
+  const {checked, entries} = plan;
+  const sections = [
+    section('clashes', entries?.clashes ?? [], ({row, logNumber, session, storedSession}) => ({
+      ...{row, logNumber},
+      lines: [
+        t('ownExport.here', {session: wholeSession(storedSession)}),
+        t('ownExport.inFile', {session: wholeSession(session)}),
+      ],
+    })),
+    section('invalid', plan.invalid, faultNote),
+    section('warnings', mergeByRow(plan.warnings, checked.leftOut), note => {
+      if (!('reason' in note)) {
+        return leftOutNote(note);
+      }
+      const isLog = !hasRow(plan.invalid, note.row) && !hasRow(checked.notLogs, note.row);
+      return {...faultNote(note), isImported: isLog || undefined};
+    }),
+    section('sessions', entries?.sessions ?? [], ({session, count, volume}) => ({
+      text: session.unit,
+      lines: [otherParties(session), `${t('common.logs', {count})} · ${formatVolume(volume)} m³`],
+    })),
+    section('repeats', checked.repeats, ({row, logNumber, keptRow, volume, keptVolume}) => ({
+      ...{row, logNumber},
+      lines: [
+        t(volume === keptVolume ? 'import.repeats' : 'import.repeatsOtherVolume', {
+          row: keptRow,
+          volume: formatLogVolume(volume),
+          kept: formatLogVolume(keptVolume),
+        }),
+      ],
+    })),
+    section('otherVolumes', plan.otherVolumes, ({row, logNumber, volume, keptVolume}) => ({
+      ...{row, logNumber},
+      lines: [
+        t('import.otherVolumeReason', {
+          volume: formatLogVolume(volume),
+          kept: formatLogVolume(keptVolume),
+        }),
+      ],
+    })),
+    section('notLogs', checked.verdicts.notLogs, note => {
+      const isImported = !hasRow(checked.notLogs, note.row);
+      return {
+        row: note.row,
+        text: shorten(note.text),
+        lines: [isImported ? t('import.isTakenIn') : wordReason(note)],
+        isImported: note.log ? isImported : undefined,
+      };
+    }),
+  ];
+  return sections.filter(({count}) => count > 0);
+};

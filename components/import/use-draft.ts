@@ -1,0 +1,57 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import type {PickedFile} from '../../models/device';
+import {CancelledError} from '../../models/errors';
+import {useServices} from '../app/services-context';
+import {newDraft, type ChangeDraft, type Draft} from './draft';
+
+/** Picks a file and reads it, once. Cancelling it brings back the file before, as it was left. */
+export const useDraft = () => {
+  const {files, parser} = useServices();
+  const [drafts, setDrafts] = useState<{draft?: Draft; earlier?: Draft}>({});
+  const [reading, setReading] = useState<{name: string; fraction: number}>();
+  const [error, setError] = useState<unknown>();
+  const current = useRef<AbortController>(null);
+
+  const cancelReading = () => current.current?.abort();
+  useEffect(() => cancelReading, []);
+
+  const read = async ({name, path}: PickedFile) => {
+    const {signal} = (current.current = new AbortController());
+    const onProgress = (fraction: number) => setReading({name, fraction});
+    try {
+      setError(undefined);
+      onProgress(0);
+      const draft = newDraft(name, await parser.parse(path, {signal, onProgress}));
+      setDrafts(before => ({draft, earlier: before.draft}));
+    } finally {
+      setReading(undefined);
+      void files.discard(path);
+    }
+  };
+
+  const choose = async () => {
+    try {
+      const picked = await files.pick();
+      if (picked) {
+        await read(picked);
+      }
+    } catch (failure) {
+      if (!(failure instanceof CancelledError)) {
+        // The clerk must not take the earlier file for the one just refused.
+        setDrafts({});
+        setError(failure);
+      }
+    }
+  };
+
+  const change: ChangeDraft = useCallback(
+    changes => setDrafts(({draft}) => ({draft: draft && {...draft, ...changes}})),
+    [],
+  );
+
+  return {
+    ...{draft: drafts.draft, reading, error, choose, change, cancelReading},
+    cancelDraft: () => setDrafts(({earlier}) => ({draft: earlier})),
+    forget: () => setDrafts({}),
+  };
+};
