@@ -15,6 +15,17 @@ test.each([
   expect(require('i18next').language).toBe(language);
 });
 
+test('reopening the app takes up a language that was chosen meanwhile', () => {
+  jest.resetModules();
+  let languageCode = 'en';
+  jest.doMock('react-native-localize', () => ({getLocales: () => [{languageCode}]}));
+  require('../translation');
+  languageCode = 'in';
+  const [[, onChange]] = require('react-native').AppState.addEventListener.mock.calls;
+  onChange('active');
+  expect(require('i18next').t('screens.recap')).toBe('Rekap');
+});
+
 test('both languages fill in the same values', () => {
   const slots = words =>
     typeof words === 'string'

@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {today} from '../models/day';
 import {expect, fixture, test} from './support/test';
 
 const loadTen = async (clerk, ...logNumbers) => {
@@ -118,7 +119,7 @@ test('10, 11: the recap of two units, exported with the network off and imported
   await clerk.tap('Export');
   await expect
     .poll(() => downloads.map(download => download.suggestedFilename()).sort())
-    .toEqual(['recap-by-unit-all-dates.csv', 'recap-by-unit-all-dates.txt']);
+    .toEqual(['csv', 'txt'].map(type => `recap-by-unit-all-dates-exported-${today()}.${type}`));
 
   const csv = await downloads
     .find(download => download.suggestedFilename().endsWith('.csv'))

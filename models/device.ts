@@ -1,3 +1,5 @@
+import type {ExportedEntry} from './repositories';
+
 export type PickedFile = {name: string; path: string};
 
 /** The clerk's files. Every failure is a FileError. */
@@ -38,6 +40,8 @@ export type Delivery = {
 };
 
 export type Exporter = {
+  /** The entries as an XLSX. `name` is without the extension. */
+  workbookFile(name: string, pages: Pieces<ExportedEntry[]>): OutgoingFile;
   /** Rejects with the error of the disk, or of the file's pieces. */
   write(parcel: Parcel): Promise<Delivery>;
   /** Deletes the exports and the copies of picked files that earlier runs left in the cache. */

@@ -10,9 +10,11 @@ const KEPT_NUMBER = /^(0|-?[1-9]\d{0,10})$/;
 const MONTH =
   'jan(uar[yi])?|[fp]eb(ruar[yi])?|mar(ch|et)?|apr(il)?|may|mei|jun[ei]?|jul[yi]?|aug(ust)?|' +
   'ag(u|t|s|ust|ustus)|sept?(ember)?|o[ck]t(ober)?|no[vp](ember)?|de[cs](ember)?';
-const MARKS = '[\\s.,:/%()$€£+-]';
+const MARK = '[\\s.,:/%()$€£+-]|rp|idr';
+const EXPONENT = '(?<=[\\d.,] ?)e(?= ?[+-]? ?\\d)';
+const END_OF_TIME = ' [ap]|[ap]m|t\\d+:[\\d:.]+';
 const NUMBER_DATE_OR_TIME = new RegExp(
-  `^(?=.*\\d)(rp|idr)?(\\d|${MARKS}|${MONTH})+(e[+-]?\\d+| [ap]|[ap]m|t\\d+:[\\d:.]+)?$`,
+  `^(?=.*\\d)(\\d|${MARK}|${EXPONENT}|${MONTH})+(${END_OF_TIME})?$`,
   'i',
 );
 const TRUTH_VALUE = /^(true|false|benar|salah)$/i;

@@ -4,7 +4,7 @@ import {guardFormula, unguardFormula} from '../../models/formula-guard';
 test.each([
   ...['0012', '00', '1.10', '1.250', '1,25', '12E3', '1E-5', '+5', '-05', '-1.50', '5%', '(12)'],
   ...['123456789012', '123456789012345678', '1/2', '1 1/2', '12-3', '2027-01-06', '12:30', '3 PM'],
-  ...['MAR-01', 'SEPT2', '1 Mei', 'DES 27', 'RP5', '$5', 'TRUE', 'benar'],
+  ...['MAR-01', 'SEPT2', '1 Mei', 'DES 27', 'RP5', '24RP', '5E8-', '$5', 'TRUE', 'benar'],
 ])('%s, which a spreadsheet would change, is written as a text formula', text => {
   expect(guardFormula(text)).toBe(`="${text}"`);
 });

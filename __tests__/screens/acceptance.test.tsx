@@ -1,4 +1,4 @@
-import {screen, within} from '@testing-library/react-native';
+import {screen, waitFor, within} from '@testing-library/react-native';
 import {today} from '../../models/day';
 import {formatDay} from '../../translation/dates';
 import {
@@ -20,7 +20,8 @@ import {
   type,
 } from '../support/app';
 import {manyLogs} from '../support/database';
-import {nativeInput, sharing} from '../support/phone';
+import {nativeInput} from '../support/phone';
+import {sheetAt} from '../support/sheet-at';
 
 test('1, 2: a CSV on a fresh install, then an XLSX that overlaps it', async () => {
   await startApp();
@@ -128,14 +129,15 @@ test('10, 11: the recap of two units, and its export', async () => {
     ['BG Sinar 8', '2', '3.33 m³'],
     ['Rakit 3', '1', '2.68 m³'],
   ]);
-  expect(screen.getAllByText(/^A\d$/)).toHaveLength(3);
+  await waitFor(() => expect(screen.getAllByText(/^A\d$/)).toHaveLength(3));
 
   await tap('Export');
-  const [{files, message}] = sharing.sheets;
+  const {files} = await sheetAt(0);
   expect(files[0].text.split('\r\n')[0]).toBe(
     '\uFEFFlogNumber,volumeM3,date,route,driver,captain,unit',
   );
-  expect(message).toContain('Grand total: 3 logs, 6.01 m³');
+  await tap('Summary');
+  expect((await sheetAt(1)).message).toContain('Grand total: 3 logs, 6.01 m³');
 });
 
 test('12: a driver in use cannot be deleted, and a message says why', async () => {

@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {today} from '../../models/day';
+import type {Exporter} from '../../models/device';
 import type {DateRange, Day} from '../../models/entities';
 import {csvFile, exportName, summaryFile} from '../../models/recap-files';
 import type {Recap, RecapRepo} from '../../models/repositories';
@@ -16,12 +17,17 @@ export const wordRange = (range: DateRange, wordDay = (day: Day) => day) => {
   return to ? t('recap.rangeTo', {to}) : t('recap.allDates');
 };
 
-/** The recap's CSV and summary, both dated today. Entries are read only as the CSV is written. */
-export const recapParcel = (logs: RecapRepo, recap: Recap, task?: Task) => {
+/** The recap's file and summary, dated today. Entries are read only as the file is written. */
+export const recapParcel = (
+  logs: RecapRepo,
+  recap: Recap,
+  task?: Task,
+  toFile: Exporter['workbookFile'] = csvFile,
+) => {
   const day = today();
   const name = exportName(recap, day);
   return {
-    file: csvFile(name, logs.recapEntries(recap, task)),
+    file: toFile(name, logs.recapEntries(recap, task)),
     summary: summaryFile(name, recap, {
       title: t(`recap.title.${recap.groupBy}`),
       range: wordRange(recap.range),

@@ -1,19 +1,20 @@
 import {create} from 'zustand';
-import type {EntryFilter, Preferences, SessionFigures} from '../../models/entities';
+import type {EntryFilter} from '../../models/entities';
+
+export type LastEdit = {kind: 'saved' | 'deleted'; logNumber: string};
 
 type SessionState = {
-  /** The session as last saved. */
-  preferences: Preferences | null;
-  /** As last read from SQL. Nothing here ever adds one to a counter. */
-  figures: SessionFigures | null;
   /** Input Results' filters. */
   filter: EntryFilter;
+  /** What Edit Entry has just done. The list cannot tell: a saved entry may leave its filters. */
+  lastEdit?: LastEdit;
 };
 
-export const useSessionStore = create<SessionState>(() => ({
-  preferences: null,
-  figures: null,
-  filter: {},
-}));
+export const useSessionStore = create<SessionState>(() => ({filter: {}}));
 
-export const resetSessionStore = () => useSessionStore.setState(useSessionStore.getInitialState());
+export const changeFilter = (changed: EntryFilter) =>
+  useSessionStore.setState(({filter}) => ({filter: {...filter, ...changed}, lastEdit: undefined}));
+
+export const setLastEdit = (lastEdit?: LastEdit) => useSessionStore.setState({lastEdit});
+
+export const resetSessionStore = () => useSessionStore.setState({filter: {}, lastEdit: undefined});

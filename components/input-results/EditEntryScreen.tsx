@@ -1,13 +1,15 @@
 import {usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {PARTY_KINDS, type Session} from '../../models/entities';
+import {normaliseLogNumber} from '../../models/log-number';
 import {layout} from '../../stylesheets';
 import {ActionButton} from '../ui/ActionButton';
 import {ConfirmDialog} from '../app/ConfirmDialog';
 import {DeleteEntryDialog} from '../entries/DeleteEntryDialog';
 import {SessionFields} from '../entries/SessionFields';
+import {setLastEdit, type LastEdit} from '../entries/store';
 import {ErrorNotice} from '../ui/ErrorNotice';
 import type {ScreenProps} from '../app/routes';
 import {Screen} from '../ui/Screen';
@@ -15,14 +17,16 @@ import {useServices} from '../app/services-context';
 import {TextField} from '../ui/TextField';
 import {useWrite} from '../app/use-write';
 
+const styles = StyleSheet.create({note: {minHeight: 88}});
+
 export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) => {
   const {entry} = route.params;
   const {t} = useTranslation();
   const {logs} = useServices();
-  const {run, error} = useWrite();
+  const {run, error, clearError} = useWrite();
   const [logNumber, setLogNumber] = useState<string>(entry.logNumber);
   const [note, setNote] = useState(entry.note ?? '');
-  const [session, setHeader] = useState<Session>(entry);
+  const [session, setSession] = useState<Session>(entry);
   const [isDeleting, setDeleting] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction>();
   const [isDone, setDone] = useState(false);
@@ -39,8 +43,15 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
     }
   }, [isDone, navigation]);
 
-  const finish = () => setDone(true);
-  const save = () => run(() => logs.editEntry(entry.id, {logNumber, session, note}).then(finish));
+  const finish = (kind: LastEdit['kind'], number: string) => {
+    setLastEdit({kind, logNumber: normaliseLogNumber(number)});
+    setDone(true);
+  };
+  const save = () =>
+    run(async () => {
+      await logs.editEntry(entry.id, {logNumber, session, note});
+      finish('saved', logNumber);
+    });
 
   const footer = (
     <>
@@ -56,13 +67,24 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
             label={t('common.logNumber')}
             autoCapitalize="characters"
             value={logNumber}
-            onChangeText={setLogNumber}
+            onChangeText={text => {
+              setLogNumber(text);
+              clearError();
+            }}
           />
-          <TextField label={t('results.note')} autoCorrect value={note} onChangeText={setNote} />
+          <TextField
+            label={t('results.note')}
+            autoCorrect
+            multiline
+            numberOfLines={3}
+            contentStyle={styles.note}
+            value={note}
+            onChangeText={setNote}
+          />
         </View>
         <SessionFields
           session={session}
-          onChange={async change => setHeader({...session, ...change})}
+          onChange={async change => setSession({...session, ...change})}
         />
         <View style={layout.block}>
           <ActionButton
@@ -74,7 +96,11 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
         </View>
       </ScrollView>
       {isDeleting && !isDone && (
-        <DeleteEntryDialog entry={entry} onDeleted={finish} onDismiss={() => setDeleting(false)} />
+        <DeleteEntryDialog
+          entry={entry}
+          onDeleted={() => finish('deleted', entry.logNumber)}
+          onDismiss={() => setDeleting(false)}
+        />
       )}
       {leaving && (
         <ConfirmDialog

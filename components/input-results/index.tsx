@@ -1,4 +1,5 @@
-import {memo, useCallback} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {memo, useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import type {LoadEntry} from '../../models/entities';
@@ -8,9 +9,9 @@ import {LogRow} from '../entries/LogRow';
 import {ReadStatus} from '../app/ReadStatus';
 import type {ScreenProps} from '../app/routes';
 import {Screen} from '../ui/Screen';
-import {useSessionStore} from '../entries/store';
-import {TotalsLine} from '../entries/TotalsLine';
+import {changeFilter, setLastEdit, useSessionStore} from '../entries/store';
 import {Filters} from './Filters';
+import {ResultsFooter} from './ResultsFooter';
 import {useEntries} from './use-entries';
 
 const EntryRow = memo(({entry, onOpen}: {entry: LoadEntry; onOpen: (entry: LoadEntry) => void}) => (
@@ -26,17 +27,21 @@ const EntryRow = memo(({entry, onOpen}: {entry: LoadEntry; onOpen: (entry: LoadE
 
 export const InputResultsScreen = ({navigation}: ScreenProps<'InputResults'>) => {
   const {t} = useTranslation();
-  const {entries, totals, loadMore, ...status} = useEntries(useSessionStore(state => state.filter));
+  const filter = useSessionStore(state => state.filter);
+  const isFocused = useIsFocused();
+  const {entries, loadMore, ...status} = useEntries(filter, isFocused);
   const open = useCallback(
-    (entry: LoadEntry) => navigation.navigate('EditEntry', {entry}),
+    (entry: LoadEntry) => {
+      setLastEdit();
+      navigation.navigate('EditEntry', {entry});
+    },
     [navigation],
   );
+  // A search is for one log. Kept, it would hide the entries that are made next.
+  useEffect(() => () => changeFilter({search: undefined}), []);
 
   return (
-    <Screen
-      footer={
-        totals && <TotalsLine totals={totals} countID="results-count" volumeID="results-volume" />
-      }>
+    <Screen footer={entries && <ResultsFooter filter={filter} isActive={isFocused} />}>
       <FlatList
         data={entries}
         renderItem={({item}) => <EntryRow entry={item} onOpen={open} />}
@@ -49,7 +54,7 @@ export const InputResultsScreen = ({navigation}: ScreenProps<'InputResults'>) =>
         ListEmptyComponent={
           entries && <EmptyHint title={t('common.noEntries')} hint={t('common.noEntriesHint')} />
         }
-        ListFooterComponent={!entries || status.hasFailed ? <ReadStatus {...status} /> : undefined}
+        ListFooterComponent={!entries || status.error ? <ReadStatus {...status} /> : undefined}
       />
     </Screen>
   );

@@ -5,10 +5,11 @@ import {formatVolume} from '../../models/volume';
 import {GUTTER, layout, themedStyles} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
 import {useRead} from '../app/use-read';
+import {LogNumberText} from '../entries/LogNumberText';
 import {AppText} from '../ui/AppText';
 import {CountPill} from '../ui/CountPill';
 import {Icon} from '../ui/Icon';
-import {Row} from '../ui/Row';
+import {ListRow} from '../ui/ListRow';
 import {useBlocks, type BlockItem} from './use-blocks';
 
 const useStyles = themedStyles(colors => ({
@@ -47,21 +48,23 @@ export const RecapBlocks = ({recap, header, footer}: Props) => {
     switch (item.part) {
       case 'heading':
         return (
-          <Row
+          <ListRow
             aria-expanded={item.isOpen}
             style={styles.heading}
-            onPress={() => change(group, {isOpen: !item.isOpen})}>
-            <View testID="recap-group" style={[layout.wrap, layout.fill]}>
-              <AppText size="title" style={layout.shrink}>
-                {group.party.name}
-              </AppText>
-              <CountPill count={group.count} />
-              <AppText size="title" tone="accent" style={styles.volume}>
-                {formatVolume(group.volume)} m³
-              </AppText>
-            </View>
-            <Icon name={item.isOpen ? 'chevron-up' : 'chevron-down'} />
-          </Row>
+            onPress={() => change(group, {isOpen: !item.isOpen})}
+            title={
+              <View testID="recap-group" style={layout.wrap}>
+                <AppText size="title" style={layout.shrink}>
+                  {group.party.name}
+                </AppText>
+                <CountPill count={group.count} />
+                <AppText size="title" tone="accent" style={styles.volume}>
+                  {formatVolume(group.volume)} m³
+                </AppText>
+              </View>
+            }
+            right={<Icon name={item.isOpen ? 'chevron-up' : 'chevron-down'} />}
+          />
         );
       case 'unread':
         return <UnreadNumbers recap={item.recap} group={group} onRead={change} />;
@@ -69,9 +72,9 @@ export const RecapBlocks = ({recap, header, footer}: Props) => {
         return (
           <View style={styles.numbers}>
             {item.numbers.slice(item.start, item.end).map(logNumber => (
-              <AppText key={logNumber} style={styles.number}>
-                {logNumber}
-              </AppText>
+              <View key={logNumber} style={styles.number}>
+                <LogNumberText text={logNumber} size="body" />
+              </View>
             ))}
           </View>
         );

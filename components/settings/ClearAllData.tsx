@@ -7,14 +7,13 @@ import {EraseDialog} from '../app/EraseDialog';
 import {Notice} from '../ui/Notice';
 import {useServices} from '../app/services-context';
 
-export const ClearAllData = ({onCleared}: {onCleared: () => void}) => {
+export const ClearAllData = () => {
   const {t} = useTranslation();
   const {clearAll, exporter} = useServices();
   const [step, setStep] = useState<'asking' | 'cleared' | 'exportsLeft'>();
 
   const clear = async () => {
     await clearAll();
-    onCleared();
     await exporter.clear().then(
       () => setStep('cleared'),
       () => setStep('exportsLeft'),

@@ -1,61 +1,119 @@
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SectionList, View} from 'react-native';
-import {PARTY_KINDS} from '../../models/entities';
+import {SectionList} from 'react-native';
+import {PARTY_KINDS, type PartyKind} from '../../models/entities';
 import {layout} from '../../stylesheets';
+import {ConfirmDialog} from '../app/ConfirmDialog';
+import {ReadStatus} from '../app/ReadStatus';
+import {useServices} from '../app/services-context';
+import {useRead} from '../app/use-read';
+import {resetSessionStore} from '../entries/store';
+import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
 import {Heading} from '../ui/Heading';
-import {ReadStatus} from '../app/ReadStatus';
+import {Notice} from '../ui/Notice';
 import {Screen} from '../ui/Screen';
-import {useServices} from '../app/services-context';
-import {resetSessionStore} from '../entries/store';
-import {useRead} from '../app/use-read';
+import {About} from './About';
 import {ClearAllData} from './ClearAllData';
 import {PartyRow} from './PartyRow';
+import {RenameDialog} from './RenameDialog';
+
+/** A longer list starts cut to this, so that what is under it stays within reach. */
+const FIRST_NAMES = 5;
 
 export const SettingsScreen = () => {
   const {t} = useTranslation();
-  const {data: usage, ...status} = useRead(useServices().parties.listUsage);
-  const sections = usage
-    ? PARTY_KINDS.map(key => ({key, data: usage.filter(({kind}) => kind === key)}))
-    : [];
+  const {parties} = useServices();
+  const {data: usage, ...status} = useRead(useCallback(repos => repos.parties.listUsage(), []));
+  const [shownWhole, setShownWhole] = useState<PartyKind[]>([]);
+  const [action, setAction] = useState<{rename?: string; remove?: string}>({});
+  // By id, so that a refusal goes when Clear all data takes its party.
+  const [renaming, removing] = [action.rename, action.remove].map(id =>
+    usage?.find(party => party.id === id),
+  );
 
+  const namesOf = (kind: PartyKind) => usage?.filter(party => party.kind === kind) ?? [];
+  const sections = PARTY_KINDS.map(key => {
+    const all = namesOf(key);
+    return {
+      key,
+      count: all.length,
+      data: shownWhole.includes(key) ? all : all.slice(0, FIRST_NAMES),
+    };
+  });
+
+  const close = () => setAction({});
   const onChanged = () => {
-    // The session and the filters in the store may hold the old name.
+    close();
+    // Input Results' filters may hold the old name.
     resetSessionStore();
     status.reload();
   };
 
+  const underList = ({key, count, data}: (typeof sections)[number]) => {
+    if (count === 0) {
+      return (
+        <AppText tone="muted" style={layout.gutters}>
+          {t('settings.emptyList')}
+        </AppText>
+      );
+    }
+    return count === data.length ? null : (
+      <ActionButton
+        kind="plain"
+        label={t(`settings.showAll.${key}`, {count})}
+        onPress={() => setShownWhole([...shownWhole, key])}
+      />
+    );
+  };
+
+  // In the footer it is seen wherever the row is.
+  const refusal = !!removing?.entryCount && (
+    <Notice kind="error" text={t('settings.inUse', {name: removing.name})} />
+  );
+
   return (
-    <Screen>
+    <Screen footer={refusal}>
       <SectionList
-        sections={sections}
+        sections={usage ? sections : []}
         stickySectionHeadersEnabled={false}
         initialNumToRender={30}
+        windowSize={5}
         renderSectionHeader={({section}) => <Heading title={t(`settings.lists.${section.key}`)} />}
-        renderItem={({item}) => <PartyRow party={item} onChanged={onChanged} />}
-        renderSectionFooter={({section}) =>
-          section.data.length > 0 ? null : (
-            <AppText tone="muted" style={layout.gutters}>
-              {t('settings.emptyList')}
-            </AppText>
-          )
-        }
+        renderItem={({item}) => (
+          <PartyRow
+            party={item}
+            onRename={() => setAction({rename: item.id})}
+            onRemove={() => setAction({remove: item.id})}
+          />
+        )}
+        renderSectionFooter={({section}) => underList(section)}
         ListEmptyComponent={<ReadStatus {...status} />}
         ListFooterComponent={
           <>
             <Heading title={t('settings.data')} />
-            <ClearAllData onCleared={onChanged} />
-            <Heading title={t('settings.about')} />
-            <View style={layout.block}>
-              <AppText>{t('settings.aboutBody')}</AppText>
-              <AppText size="bold">{t('settings.aboutData')}</AppText>
-              <AppText size="small" tone="muted">
-                {t('settings.aboutCredits')}
-              </AppText>
-            </View>
+            <ClearAllData />
+            <About />
           </>
         }
       />
+      {renaming && (
+        <RenameDialog
+          party={renaming}
+          others={namesOf(renaming.kind).filter(({id}) => id !== renaming.id)}
+          onRenamed={onChanged}
+          onDismiss={close}
+        />
+      )}
+      {removing?.entryCount === 0 && (
+        <ConfirmDialog
+          title={t('settings.removeTitle', {name: removing.name})}
+          body={t('settings.removeBody')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => parties.remove(removing.id).then(onChanged)}
+          onDismiss={close}
+        />
+      )}
     </Screen>
   );
 };

@@ -92,7 +92,7 @@ export const tour = async (page: Page, stop: (view: string) => Promise<void>, wo
 
   await tap(words.screens.settings);
   await tap(named(words.settings.remove, SESSION.driver));
-  await see('settings', words.writeError['party-in-use']);
+  await see('settings', named(words.settings.inUse, SESSION.driver));
   await tap(words.settings.clear);
   await see('clear-all', words.settings.clearBody);
 };

@@ -15,6 +15,7 @@ import {saveDocuments} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 import type {Exporter, ExportOutcome, OutgoingFile} from '../../models/device';
 import {filesOf} from '../../models/parcel';
+import {workbookFile} from '../workbook';
 import {unlessCancelled} from './picker-cancel';
 import {openShareSheet} from './share-sheet';
 
@@ -107,6 +108,8 @@ const clearCache = async () => {
 };
 
 export const exporter: Exporter = {
+  workbookFile,
+
   async write(parcel) {
     const files = filesOf(parcel);
     for (const file of files) {

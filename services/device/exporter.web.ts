@@ -1,5 +1,6 @@
 import type {Exporter, ExportOutcome, OutgoingFile} from '../../models/device';
 import {filesOf} from '../../models/parcel';
+import {workbookFile} from '../workbook';
 
 const REVOKE_AFTER_MS = 60_000;
 
@@ -25,6 +26,8 @@ const download = (file: File) => {
 const clear = async () => {};
 
 export const exporter: Exporter = {
+  workbookFile,
+
   async write(parcel) {
     const files = await Promise.all(filesOf(parcel).map(toFile));
     const downloadAll = async (): Promise<ExportOutcome> => {

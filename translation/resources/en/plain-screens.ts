@@ -1,11 +1,11 @@
 export const plainScreens = {
   results: {
     search: 'Search log number',
-    searchIcon: 'Search',
-    clearSearch: 'Clear search',
     clearFilters: 'Clear filters',
     note: 'Note',
     deleteEntry: 'Delete entry',
+    saved: 'The entry for {{logNumber}} was saved.',
+    deleted: 'The entry for {{logNumber}} was deleted.',
     discardTitle: 'Discard your changes?',
     discardBody: 'The entry stays as it was.',
     discard: 'Discard',
@@ -46,6 +46,20 @@ export const plainScreens = {
   settings: {
     lists: {route: 'Routes', driver: 'Drivers', captain: 'Captains', unit: 'Units'},
     emptyList: 'None yet. Add them in Load Entry.',
+    showAll: {
+      route: 'Show all {{count}} routes',
+      driver: 'Show all {{count}} drivers',
+      captain: 'Show all {{count}} captains',
+      unit: 'Show all {{count}} units',
+    },
+    joinTitle: 'Join {{name}} with {{into}}?',
+    joinBody_one:
+      '{{into}} is already in this list. {{count}} load entry moves there, and the name {{name}} is deleted. This cannot be undone.',
+    joinBody_other:
+      '{{into}} is already in this list. {{count}} load entries move there, and the name {{name}} is deleted. This cannot be undone.',
+    join: 'Join',
+    inUse:
+      '{{name}} cannot be deleted because it is used by load entries. You can rename it instead.',
     rename: 'Rename {{name}}',
     remove: 'Delete {{name}}',
     removeTitle: 'Delete {{name}}?',

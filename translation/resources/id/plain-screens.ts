@@ -1,11 +1,11 @@
 export const plainScreens = {
   results: {
     search: 'Cari nomor kayu',
-    searchIcon: 'Cari',
-    clearSearch: 'Hapus pencarian',
     clearFilters: 'Hapus filter',
     note: 'Catatan',
     deleteEntry: 'Hapus entri',
+    saved: 'Entri {{logNumber}} telah disimpan.',
+    deleted: 'Entri {{logNumber}} telah dihapus.',
     discardTitle: 'Buang perubahan?',
     discardBody: 'Entri tetap seperti semula.',
     discard: 'Buang',
@@ -46,6 +46,20 @@ export const plainScreens = {
   settings: {
     lists: {route: 'Rute', driver: 'Sopir', captain: 'Nakhoda', unit: 'Unit'},
     emptyList: 'Belum ada. Tambahkan di Input Muatan.',
+    showAll: {
+      route: 'Tampilkan semua {{count}} rute',
+      driver: 'Tampilkan semua {{count}} sopir',
+      captain: 'Tampilkan semua {{count}} nakhoda',
+      unit: 'Tampilkan semua {{count}} unit',
+    },
+    joinTitle: 'Gabungkan {{name}} dengan {{into}}?',
+    joinBody_one:
+      '{{into}} sudah ada dalam daftar ini. {{count}} entri muatan dipindahkan ke sana, dan nama {{name}} dihapus. Tidak dapat dibatalkan.',
+    joinBody_other:
+      '{{into}} sudah ada dalam daftar ini. {{count}} entri muatan dipindahkan ke sana, dan nama {{name}} dihapus. Tidak dapat dibatalkan.',
+    join: 'Gabungkan',
+    inUse:
+      '{{name}} tidak dapat dihapus karena dipakai oleh entri muatan. Anda dapat mengubah namanya.',
     rename: 'Ubah nama {{name}}',
     remove: 'Hapus {{name}}',
     removeTitle: 'Hapus {{name}}?',

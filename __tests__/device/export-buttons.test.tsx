@@ -1,0 +1,83 @@
+import {screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {today} from '../../models/day';
+import {expectHome, goBack, prepare, see, settle, startApp, tap, tapId} from '../support/app';
+import {sheetAt} from '../support/sheet-at';
+import {inspect, volumesOf} from '../support/lists';
+import {disk, picker, sharing, storage} from '../support/phone';
+
+const openRecap = async () => {
+  await prepare({A1: 10_050, B1: 30_000}, {loaded: ['A1', 'B1']});
+  await startApp();
+  await tap('Recap');
+  await see('B1');
+};
+
+test('Excel shares a workbook, and Summary a message', async () => {
+  await openRecap();
+  await tapId('export-excel');
+  const {files} = await sheetAt(0);
+  expect(files[0].name).toBe(`recap-by-unit-all-dates-exported-${today()}.xlsx`);
+  expect(volumesOf(await inspect(files[0].bytes))).toEqual({
+    A1: '1.0050',
+    B1: '3.0000',
+  });
+  await tap('Summary');
+  expect((await sheetAt(1)).message).toContain(
+    `Exported on ${today()}\n\n• BG Sinar 8: 2 logs, 4.01 m³`,
+  );
+});
+
+test('a share sheet that never answers leaves the buttons working', async () => {
+  await openRecap();
+  sharing.neverAnswers = true;
+  await tap('Export');
+  await sheetAt(0);
+  await tap('Export');
+  await sheetAt(1);
+  expect(screen.getByRole('button', {name: 'Save to device'})).toBeEnabled();
+});
+
+test('leaving stops an export, and no sheet opens over another screen', async () => {
+  await openRecap();
+  let release;
+  const busy = new Promise(resolve => (release = resolve));
+  storage.sqlite.intercept = () => busy;
+  await tap('Export');
+  await goBack();
+  release();
+  await expectHome(2, 2, '4.01');
+  await settle();
+  expect(sharing.sheets).toEqual([]);
+});
+
+test('a failed share says what to do, and Save to device then saves that very file', async () => {
+  await openRecap();
+  sharing.isBroken = true;
+  await tapId('export-excel');
+  await see('Could not share.');
+  await see(Platform.select({ios: /in the Files app/, android: 'Use Save to device instead.'}));
+  await tap('Save to device');
+  await see('Saved to the device.');
+  expect(picker.saved[0].name).toMatch(/\.xlsx$/);
+});
+
+test('only what was saved is said to be saved', async () => {
+  await openRecap();
+  picker.savesBeforeCancel = 1;
+  await tap('Save to device');
+  await see(Platform.select({ios: 'Saved to the device.', android: /\.txt was not saved/}));
+  await tap('Save to device');
+  expect(screen.queryByText(/Saved/)).toBeNull();
+});
+
+test('a full disk and a failed read each give their own cause', async () => {
+  await openRecap();
+  storage.sqlite.failNext(/json_object/);
+  await tapId('export-excel');
+  await see('Could not read the stored data.');
+  disk.isFull = true;
+  await tap('Export');
+  await see(/storage is full/);
+  expect([sharing.sheets, disk.files.size]).toEqual([[], 0]);
+});

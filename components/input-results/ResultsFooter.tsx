@@ -1,0 +1,36 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {EntryFilter} from '../../models/entities';
+import {ReadStatus} from '../app/ReadStatus';
+import {useRead} from '../app/use-read';
+import {useSessionStore} from '../entries/store';
+import {TotalsLine} from '../entries/TotalsLine';
+import {Notice} from '../ui/Notice';
+
+const styles = StyleSheet.create({outdated: {opacity: 0.3}});
+
+/** Reads by itself, since summing years of entries takes longer than listing the newest. */
+export const ResultsFooter = ({filter, isActive}: {filter: EntryFilter; isActive: boolean}) => {
+  const {t} = useTranslation();
+  const edit = useSessionStore(state => state.lastEdit);
+  const {data, ...status} = useRead(
+    useCallback(async ({logs}) => ({filter, totals: await logs.totals(filter)}), [filter]),
+    isActive,
+  );
+  const isOutdated = data?.filter !== filter;
+  return (
+    <>
+      {edit && (
+        <Notice kind="success" text={t(`results.${edit.kind}`, {logNumber: edit.logNumber})} />
+      )}
+      {data ? (
+        <View aria-busy={isOutdated} style={isOutdated && styles.outdated}>
+          <TotalsLine totals={data.totals} countID="results-count" volumeID="results-volume" />
+        </View>
+      ) : (
+        <ReadStatus {...status} />
+      )}
+    </>
+  );
+};
