@@ -64,7 +64,7 @@ module.exports = {
     {
       files: ['__tests__/**'],
       env: {jest: true},
-      globals: {sqlite3: 'readonly', setTimeZone: 'readonly', createSqliteFile: 'readonly'},
+      globals: {sqlite3: 'readonly', setTimeZone: 'readonly'},
     },
     {files: ['components/**'], rules: {'react-native/no-color-literals': 'error'}},
 

@@ -18,11 +18,6 @@ const plansOf = async work => {
 
 test.each([
   [
-    'a keystroke',
-    logs => logs.suggest('L1', 10),
-    'MasterLog_logNumber (logNumber>? AND logNumber<?)',
-  ],
-  [
     'an Add',
     (logs, session) => logs.addEntry('L2', session),
     'COVERING INDEX LoadEntry_session (unitId=? AND date=? AND routeId=?',
@@ -49,6 +44,25 @@ test.each([
   expect(steps).toContainEqual(expect.stringContaining(index));
 });
 
-test('suggestions come in order without a sort', async () => {
-  expect((await plansOf(logs => logs.suggest('L', 10))).join()).not.toContain('TEMP B-TREE');
+test('a keystroke reads four short index ranges, and no table', async () => {
+  const steps = await plansOf(logs => logs.suggest('L1', 10));
+  const range = (index, column) =>
+    `SEARCH MasterLog USING COVERING INDEX ${index} (isLoaded=? AND ${column}>? AND ${column}<?)`;
+  const [prefixes, endings] = [
+    range('MasterLog_prefix', 'logNumber'),
+    range('MasterLog_ending', 'endingKey'),
+  ];
+  expect(steps.filter(step => /^(SCAN|SEARCH) (MasterLog|m|e|unit)\b/.test(step))).toEqual([
+    'SEARCH MasterLog USING COVERING INDEX MasterLog_logNumber (logNumber=?)',
+    prefixes,
+    prefixes,
+    endings,
+    endings,
+    'SEARCH m USING PRIMARY KEY (id=?)',
+    'SEARCH e USING INDEX LoadEntry_masterLogId (masterLogId=?) LEFT-JOIN',
+    'SEARCH unit USING PRIMARY KEY (id=?) LEFT-JOIN',
+  ]);
+  // Each range is cut at its limit in the index's own order, never sorted whole.
+  const afterRanges = steps.filter((_, at) => [prefixes, endings].includes(steps[at - 1]));
+  expect(afterRanges.join()).not.toContain('TEMP B-TREE');
 });

@@ -22,7 +22,7 @@ type Props = {
 };
 
 const useStyles = themedStyles(colors => ({
-  line: {paddingHorizontal: GUTTER, paddingVertical: 4},
+  line: {paddingHorizontal: GUTTER, paddingVertical: 2},
   field: {
     // With large text, Add moves under the field instead of squeezing it.
     flexBasis: 210,
@@ -37,6 +37,8 @@ const useStyles = themedStyles(colors => ({
     minHeight: TARGET,
     paddingLeft: 12,
     paddingVertical: 4,
+    // The frame around it is its focus ring.
+    outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.text,
     fontFamily: fonts.bold,

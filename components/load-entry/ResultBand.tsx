@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {GUTTER, layout, TARGET, themedStyles} from '../../stylesheets';
-import {LogNumberText} from '../entries/LogNumberText';
+import {GUTTER, layout, themedStyles} from '../../stylesheets';
+import {isLongNumber, LogNumberText} from '../entries/LogNumberText';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
 import {wordOutcome} from './outcome';
@@ -11,7 +11,7 @@ const ICONS = {added: 'check-circle', refused: 'alert-circle', undone: 'undo'} a
 
 const useStyles = themedStyles(colors => ({
   // It keeps its height while empty, so that the field does not move under the thumb.
-  band: {minHeight: TARGET, paddingHorizontal: GUTTER, paddingVertical: 1},
+  band: {minHeight: 44, paddingHorizontal: GUTTER, paddingVertical: 0},
   added: {backgroundColor: colors.success},
   refused: {backgroundColor: colors.error},
   undone: {backgroundColor: colors.accent},
@@ -33,6 +33,7 @@ export const ResultBand = () => {
   }
 
   const {title} = wordOutcome(result);
+  const {logNumber} = result.status === 'refused' ? result : result.entry;
   return (
     <View
       accessible
@@ -41,12 +42,10 @@ export const ResultBand = () => {
       style={[layout.row, styles.band, styles[result.status]]}>
       <Icon name={ICONS[result.status]} tone="page" />
       <View style={[layout.wrap, layout.fill, styles.words]}>
-        <AppText size="band" tone="page" style={layout.shrink}>
+        <AppText size={isLongNumber(logNumber) ? 'bold' : 'band'} tone="page" style={layout.shrink}>
           {title}
         </AppText>
-        {result.status === 'refused' && !title.includes(result.logNumber) && (
-          <LogNumberText text={result.logNumber} size="body" tone="page" />
-        )}
+        {!title.includes(logNumber) && <LogNumberText text={logNumber} size="body" tone="page" />}
       </View>
     </View>
   );

@@ -43,7 +43,7 @@ export const SessionBar = ({session, isChanging, onToggle}: Props) => {
   return (
     <View style={styles.panel}>
       <View style={[layout.row, styles.bar]}>
-        <View accessible style={layout.fill}>
+        <View accessible testID="session" style={layout.fill}>
           {/* Long names must not push the field under the keyboard. Change shows them whole. */}
           <AppText size="title" tone="accent" numberOfLines={2}>
             {session.unit.name}
@@ -53,7 +53,8 @@ export const SessionBar = ({session, isChanging, onToggle}: Props) => {
           </AppText>
         </View>
         <ActionButton
-          kind={isChanging ? 'main' : 'plain'}
+          kind="plain"
+          icon={isChanging ? 'check' : undefined}
           label={t(isChanging ? 'loadEntry.done' : 'loadEntry.change')}
           onPress={onToggle}
         />

@@ -8,7 +8,7 @@ import {AppText} from '../ui/AppText';
 import {useActions, useLoadEntry} from './use-load-entry';
 
 // Holds its place while the figures are read, so that the field does not jump.
-const styles = StyleSheet.create({totals: {flex: 1, minHeight: 52, justifyContent: 'center'}});
+const styles = StyleSheet.create({totals: {flex: 1, minHeight: 50, justifyContent: 'center'}});
 
 export const SessionTotals = () => {
   const {t} = useTranslation();

@@ -38,7 +38,8 @@ export const Suggestions = ({query, onPick, onAdd}: Props) => {
         const {logNumber, unit} = match;
         const add = (
           <ActionButton
-            kind="outlined"
+            kind="plain"
+            icon="plus"
             label={t('loadEntry.add')}
             aria-label={t('loadEntry.addLog', {logNumber})}
             onPress={() => onAdd(logNumber)}

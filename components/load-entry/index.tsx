@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppState, ScrollView, View} from 'react-native';
+import {AppState, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {LoadEntry, Preferences} from '../../models/entities';
 import {completeSession} from '../../models/session';
 import {layout} from '../../stylesheets';
@@ -22,6 +22,10 @@ import {SessionPanel} from './SessionPanel';
 import {SessionTotals} from './SessionTotals';
 import {useActions, useLoadEntry} from './use-load-entry';
 
+// On a small phone, every point above the keyboard is needed for two suggestions.
+const TALL_FROM = 720;
+const styles = StyleSheet.create({roomy: {paddingVertical: 8}, above: {paddingBottom: 8}});
+
 const Recording = ({preferences}: {preferences: Preferences}) => {
   const {t} = useTranslation();
   const waiting = useLoadEntry(state => state.waiting);
@@ -30,6 +34,7 @@ const Recording = ({preferences}: {preferences: Preferences}) => {
   const [isPicking, setPicking] = useState(false);
   const [dialog, setDialog] = useState<'refusals' | LoadEntry>();
   const closeDialog = () => setDialog(undefined);
+  const isTall = useWindowDimensions().height >= TALL_FROM;
   const session = completeSession(preferences);
 
   const panel = (
@@ -51,11 +56,13 @@ const Recording = ({preferences}: {preferences: Preferences}) => {
               isChanging={isChanging}
               onToggle={() => setChanging(!isChanging)}
             />
-            <View style={[layout.row, layout.gutters]}>
+            <View style={[layout.row, layout.gutters, isTall && styles.roomy]}>
               <SessionTotals />
               <RefusalCount onPress={() => setDialog('refusals')} />
             </View>
-            <ResultBand />
+            <View style={isTall && styles.above}>
+              <ResultBand />
+            </View>
             <NumberEntry focusRule={focusRule} panel={isChanging && panel}>
               <LatestEntries onUndo={setDialog} />
             </NumberEntry>

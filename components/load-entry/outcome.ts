@@ -9,6 +9,7 @@ export type Refusal = {
   logNumber: LogNumber;
   /** The screen's own reason, or the error of the write. */
   reason: 'unclear' | 'dateUnanswered' | {error: unknown};
+  at: number;
 };
 
 /** How a submitted number, or an Undo, ended. */

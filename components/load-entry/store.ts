@@ -51,11 +51,6 @@ const CLOSED = {
   result: null,
 };
 
-const wasLoadedAlready = ({reason}: Refusal) =>
-  typeof reason === 'object' &&
-  reason.error instanceof WriteError &&
-  reason.error.fault.code === 'already-loaded';
-
 /**
  * All that Load Entry knows and does. The database answers in the order in which it is asked, so
  * scans are served in order and a later answer is never older than an earlier one.
@@ -78,10 +73,11 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
     const showFor = (session: Session, shown: Partial<State>) => isShown(session) && set(shown);
 
     const showPreferences = (preferences: Preferences | null) => {
-      const before = shownSession();
-      set({preferences});
-      if (!before || !isShown(before)) {
-        set({figures: null, readError: undefined, result: null});
+      const session = preferences && completeSession(preferences);
+      if (session && isShown(session)) {
+        set({preferences});
+      } else {
+        set({preferences, figures: null, readError: undefined, result: null});
         void get().readFigures();
       }
     };
@@ -90,7 +86,7 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
       set(({refusals}) => ({refusals: refusals.filter(refusal => !isSettled(refusal))}));
 
     const refuse = ({logNumber, settle}: Omit<BoundScan, 'session'>, reason: Refusal['reason']) => {
-      const refusal: Refusal = {status: 'refused', logNumber, reason};
+      const refusal: Refusal = {status: 'refused', logNumber, reason, at: Date.now()};
       set(({refusals}) => ({result: refusal, refusals: [refusal, ...refusals]}));
       onOutcome(refusal);
       settle(false);
@@ -127,20 +123,17 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
         const signal = (visit = {aborted: false});
         const {logs, prefs} = repos.until(signal);
         try {
-          // An edit or an import may have loaded a refused log meanwhile.
-          const unsettled = get().refusals.filter(refusal => !wasLoadedAlready(refusal));
-          const [preferences, hasLogs, entryTime, loaded] = await Promise.all([
+          const [preferences, hasLogs, entryTime, loadedAt] = await Promise.all([
             prefs.load(),
             logs.hasLogs(),
             logs.lastEntryAt(),
-            logs.loadedAmong(unsettled.map(({logNumber}) => logNumber)),
+            logs.loadedAt(get().refusals.map(({logNumber}) => logNumber)),
           ]);
           if (!signal.aborted) {
             saved = preferences;
             lastEntryAt = entryTime;
-            forgetRefusals(
-              refusal => unsettled.includes(refusal) && loaded.includes(refusal.logNumber),
-            );
+            // An edit or an import may have loaded a refused log meanwhile.
+            forgetRefusals(({logNumber, at}) => (loadedAt.get(logNumber) ?? 0) > at);
             set({hasLogs});
             showPreferences(preferences);
             get().checkDate();

@@ -15,6 +15,10 @@ export type FocusRule = 'hold' | 'share' | 'release';
 // A browser adds the modifier keys to the event.
 type Key = {key: string; shiftKey?: boolean};
 
+// A browser would scroll to the field between a tap's press and its release, and lose the tap.
+const focusOn = (input: RefObject<{focus(options: object): void} | null>) =>
+  input.current?.focus({preventScroll: true});
+
 /** The one owner of the log number field's focus. */
 export const useFieldFocus = (input: InputRef, rule: FocusRule, onTab: () => void) => {
   const navigation = useNavigation<ScreenProps<'LoadEntry'>['navigation']>();
@@ -25,12 +29,12 @@ export const useFieldFocus = (input: InputRef, rule: FocusRule, onTab: () => voi
       input.current?.blur();
       return;
     }
-    input.current?.focus();
+    focusOn(input);
     // Android may not raise the keyboard during a transition, and ignores a second focus().
     return navigation.addListener('transitionEnd', ({data}) => {
       if (!data.closing && !Keyboard.isVisible()) {
         input.current?.blur();
-        input.current?.focus();
+        focusOn(input);
       }
     });
   }, [input, rule, navigation]);
@@ -47,10 +51,10 @@ export const useFieldFocus = (input: InputRef, rule: FocusRule, onTab: () => voi
     },
     onBlur: () => {
       if (rule === 'hold' && !mayLeave.current && navigation.isFocused()) {
-        input.current?.focus();
+        focusOn(input);
       }
       mayLeave.current = false;
     },
   };
-  return {handlers, focus: () => input.current?.focus()};
+  return {handlers, focus: () => focusOn(input)};
 };

@@ -26,7 +26,7 @@ const useStyles = themedStyles(colors => ({
   beforeAction: {paddingRight: 8},
   parts: {alignItems: 'center', gap: 12, marginVertical: 0},
   content: {flex: 1, paddingLeft: 0},
-  action: {paddingRight: 8, paddingVertical: 2},
+  action: {paddingRight: 8},
 }));
 
 /** Paper's list item on a hairline, with text that wraps. */

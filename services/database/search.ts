@@ -1,5 +1,5 @@
 import type {LogMatch, Totals} from '../../models/entities';
-import {normaliseLogNumber} from '../../models/log-number';
+import {normaliseLogNumber, type LogNumber} from '../../models/log-number';
 import {endingKey} from '../../models/log-search';
 import type {SearchRepo} from '../../models/repositories';
 import {onlyRow, type Database} from './driver';
@@ -30,9 +30,9 @@ const SUGGEST = `
   LEFT JOIN Party unit ON unit.id = e.unitId
   ORDER BY m.logNumber = ?1 DESC, m.isLoaded, m.endingKey = ?2 DESC, m.naturalKey, m.logNumber`;
 
-const LOADED_AMONG = `
-  SELECT logNumber FROM MasterLog
-  WHERE isLoaded = 1 AND logNumber IN (SELECT value FROM json_each(?))`;
+const LOADED_AT = `
+  SELECT m.logNumber, e.updatedAt FROM MasterLog m CROSS JOIN LoadEntry e ON e.masterLogId = m.id
+  WHERE m.logNumber IN (SELECT value FROM json_each(?))`;
 
 // Sorted on demand: an index for this one list would slow every import.
 const LEFT = `
@@ -56,10 +56,13 @@ export const searchMethods = (db: Database): SearchRepo => ({
       return [...prefixes.slice(0, room), ...endings].slice(0, limit);
     }),
 
-  loadedAmong: logNumbers =>
-    db.read(async sql =>
-      (await sql<LogMatch>(LOADED_AMONG, [JSON.stringify(logNumbers)])).map(log => log.logNumber),
-    ),
+  loadedAt: logNumbers =>
+    db.read(async sql => {
+      const rows = await sql<{logNumber: LogNumber; updatedAt: string}>(LOADED_AT, [
+        JSON.stringify(logNumbers),
+      ]);
+      return new Map(rows.map(({logNumber, updatedAt}) => [logNumber, Date.parse(updatedAt)]));
+    }),
 
   listLeft: limit => db.read(sql => sql<LogMatch>(LEFT, [limit])),
 

@@ -6,5 +6,7 @@ export const textField: TextFieldWriter = {
     const element = input as HTMLInputElement;
     element.value = text;
     element.setSelectionRange(selectFrom, text.length);
+    // People read a long number by its ending.
+    element.scrollLeft = element.scrollWidth;
   },
 };
