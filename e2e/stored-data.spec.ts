@@ -156,6 +156,15 @@ test('a file that is cut short can be rescued, copied and replaced', async ({pag
   await expectThree(clerk);
 });
 
+test('a database whose label in the pool is wiped opens whole', async ({page, clerk}) => {
+  await loadThree(clerk);
+  await leaveApp(page);
+  const [name, file] = databaseIn(await readPool(page));
+  await writePool(page, {[name]: file.fill(0, 0, POOL_HEADER)});
+  await page.goto('/');
+  await expectThree(clerk);
+});
+
 test('Clear all data gives the space back', async ({page, clerk}) => {
   await clerk.importList(numberedList(20_000, 'B'));
   await clerk.tap('Settings');

@@ -21,17 +21,11 @@ export default defineConfig(({mode}) => ({
   oxc: {jsx: {runtime: 'automatic'}},
   resolve: {
     extensions,
-    alias: [
-      {find: /^react-native$/, replacement: 'react-native-web'},
-      {
-        find: /^@sqlite\.org\/sqlite-wasm\/sqlite3\.wasm$/,
-        replacement: '@sqlite.org/sqlite-wasm/sqlite3.wasm?url',
-      },
-    ],
+    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
   },
   optimizeDeps: {
-    // They find their worker and wasm files relative to their own.
-    exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
+    // It finds its wasm file relative to its own.
+    exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: {resolve: {extensions}},
   },
   worker: {format: 'es'},
