@@ -137,6 +137,16 @@ test('with both copies damaged, only the entries on the damaged pages are lost',
   });
 });
 
+test('a volume that damage has turned into zero is left out, not rescued as zero', async () => {
+  const content = damaged(DAMAGE.zeroed, ...pagesOf('MasterLog_batch internal'));
+  const volume = Buffer.alloc(2);
+  volume.writeUInt16BE(VOLUMES['A-200']);
+  const volumeAt = content.indexOf(Buffer.concat([Buffer.from('A-200'), volume])) + 'A-200'.length;
+  content.fill(0, volumeAt, Math.ceil(volumeAt / PAGE) * PAGE);
+  const rescued = await rescueEntries(sqliteOnFile(content));
+  expect(rescued).toContainEqual({...recorded.get('A-200'), volume: null});
+});
+
 test('a file that is cut short gives up every entry that is left in it', async () => {
   const leaves = pagesOf('LoadEntry leaf');
   for (const end of [...spread(leaves, 4), pages.length - 1]) {
