@@ -4,6 +4,7 @@ import {
   changeDatabase,
   databaseIn,
   holdFile,
+  watchRemovals,
   leaveApp,
   POOL_HEADER,
   readPool,
@@ -88,11 +89,17 @@ test.describe('while another worker holds a file', () => {
   };
 
   test('a start fails, deletes nothing, and Try again recovers', async ({page, clerk, context}) => {
+    const removals = await watchRemovals(page);
     const {files, other, release} = await startHeld(page, clerk, context);
     await expect(page.getByText('The stored data could not be opened')).toBeVisible();
     await clerk.tap('Details');
     await expect(clerk.byId('error-details')).toContainText('NoModificationAllowedError');
     expect(await readPool(other)).toEqual(files);
+    // The held file would foil a removal this time, so the attempt is what counts. The one name
+    // is the file with which sqlite-wasm tries out the browser.
+    expect(new Set(removals.map(name => name.replace(/\w+$/, '')))).toEqual(
+      new Set(['.opfs-sahpool-sync-check-']),
+    );
 
     await release();
     await clerk.tap('Try again');

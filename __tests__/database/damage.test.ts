@@ -142,7 +142,7 @@ test('a volume that damage has turned into zero is left out, not rescued as zero
   const volume = Buffer.alloc(2);
   volume.writeUInt16BE(VOLUMES['A-200']);
   const volumeAt = content.indexOf(Buffer.concat([Buffer.from('A-200'), volume])) + 'A-200'.length;
-  content.fill(0, volumeAt, Math.ceil(volumeAt / PAGE) * PAGE);
+  content.fill(0, volumeAt, volumeAt + 30);
   const rescued = await rescueEntries(sqliteOnFile(content));
   expect(rescued).toContainEqual({...recorded.get('A-200'), volume: null});
 });

@@ -88,3 +88,21 @@ export const changeDatabase = async (page, change) => {
   await writePool(page, {[name]: Buffer.concat([file.subarray(0, POOL_HEADER), content])});
   return content;
 };
+
+/** The names of the files and folders that the app's worker tries to remove, from its next start. */
+export const watchRemovals = async page => {
+  const spy = () => {
+    const {removeEntry} = FileSystemDirectoryHandle.prototype;
+    FileSystemDirectoryHandle.prototype.removeEntry = function (name, options) {
+      console.debug('removing', name);
+      return removeEntry.call(this, name, options);
+    };
+  };
+  await page.route('**/sqlite-worker*', async route => {
+    const response = await route.fetch();
+    await route.fulfill({response, body: `(${spy})();${await response.text()}`});
+  });
+  const names = [];
+  page.on('console', message => names.push(...(message.text().match(/(?<=^removing ).*/) ?? [])));
+  return names;
+};
