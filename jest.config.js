@@ -10,7 +10,6 @@ const untranspiled = [
   'entities',
   'htmlparser2',
   'hucre',
-  'saxen',
   'standard-navigation',
   'uuid',
 ];
