@@ -1,4 +1,4 @@
-import {faultOf, manyLogs, openDatabase} from '../support/database';
+import {faultOf, manyLogs, openDatabase, toLogs} from '../support/database';
 
 const populated = async () => {
   const database = await openDatabase();
@@ -13,6 +13,27 @@ const populated = async () => {
 const WRITES = {
   'add import': db => db.importLogs(manyLogs(2500, 'N')),
   'replace import': db => db.importLogs(manyLogs(2500, 'N'), 'replace'),
+  'update volumes': db =>
+    db.logs.updateVolumes(toLogs(manyLogs(2500)).map(log => ({...log, volume: 7}))),
+  'take back': db => db.logs.takeBack(db.sqlite.db.selectValue('SELECT id FROM ImportBatch')),
+  'bring entries back': db =>
+    db.logs.importLogs({
+      fileName: 'export.csv',
+      mode: 'add',
+      skipped: 1,
+      invalid: 0,
+      logs: toLogs(manyLogs(1500, 'N')),
+      entries: ['L2', ...Object.keys(manyLogs(1500, 'N'))].map(logNumber => ({
+        logNumber,
+        session: {
+          date: '2027-01-05',
+          route: 'Km 9',
+          driver: 'Budi',
+          captain: 'Eko',
+          unit: 'Rakit 3',
+        },
+      })),
+    }),
   'add entry': db => db.logs.addEntry('L2', db.session),
   'edit entry': db =>
     db.logs.editEntry(db.entry.id, {logNumber: 'L3', session: db.other, note: 'split'}),

@@ -9,12 +9,7 @@ export type * from './parties';
 export type * from './recap';
 export type * from './search';
 
-// Every write is one transaction. It rejects with a WriteError and then has changed nothing.
+// Every write is one transaction. It rejects with a WriteError or a DamageError, and then has
+// changed nothing.
 
-export type LogRepo = ImportRepo &
-  SearchRepo &
-  EntryRepo &
-  RecapRepo & {
-    /** Empties every table, parties and preferences included. */
-    clearAll(): Promise<void>;
-  };
+export type LogRepo = ImportRepo & SearchRepo & EntryRepo & RecapRepo;

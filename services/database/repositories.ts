@@ -15,12 +15,6 @@ export const createRepositories = (db: Database): Repositories => ({
     ...entryMethods(db),
     ...totalsMethods(db),
     ...recapMethods(db),
-    clearAll: () =>
-      db.write(async sql => {
-        for (const table of ['LoadEntry', 'MasterLog', 'ImportBatch', 'Preferences', 'Party']) {
-          await sql(`DELETE FROM ${table}`);
-        }
-      }),
   },
   parties: createPartyRepo(db),
   prefs: createPrefsRepo(db),
