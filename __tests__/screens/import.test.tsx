@@ -192,7 +192,8 @@ test('the top says what decides: first numbers, warnings, repeats and the list�
   await see('Agrees with the list’s own total');
   await see('1 warning · 1 repeat in the file');
   await see('Repeats row 2, so it is skipped. It has 1.6000 m³, and that row 1.5000 m³.');
-  expect(screen.getByText('Row 6').parent).toHaveTextContent('Row 6A4abc');
+  expect(screen.getByText('Row 6').parent).toHaveTextContent('Row 6A4');
+  await see(/^“abc”: The volume is not a number/);
 
   await tapId('import-run');
   await see('Invalid 1');

@@ -10,7 +10,9 @@ import {AppText} from '../ui/AppText';
 import {Notice} from '../ui/Notice';
 
 const useStyles = themedStyles(colors => ({
-  panel: {backgroundColor: colors.panel},
+  panel: {backgroundColor: colors.panel, paddingVertical: 8},
+  // A long name wraps beside the button, until large text leaves it no room.
+  name: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
 }));
 
 type Props = {name: string; list: LogList; onChoose?: () => void};
@@ -23,10 +25,12 @@ export const FileFacts = ({name, list, onChoose}: Props) => {
   return (
     <View style={[layout.block, styles.panel]}>
       <View style={layout.wrap}>
-        <View style={layout.grow}>
-          <AppText size="title">{name}</AppText>
+        <View style={styles.name}>
+          <AppText size="bold">{name}</AppText>
           {!!list.sheetName && (
-            <AppText tone="muted">{t('import.sheet', {name: list.sheetName})}</AppText>
+            <AppText size="small" tone="muted">
+              {t('import.sheet', {name: list.sheetName})}
+            </AppText>
           )}
         </View>
         <ActionButton

@@ -86,7 +86,18 @@ const SectionHeading = ({section: {key, count}, isOpen, onToggle}: HeadingProps)
           <CountPill count={count} />
         </View>
       }
-      right={canFold && <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
+      right={
+        canFold && (
+          <View style={layout.row}>
+            {!isOpen && rowsWhenFolded(key) > 0 && (
+              <AppText size="small" tone="accent">
+                {t('import.showAll')}
+              </AppText>
+            )}
+            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+          </View>
+        )
+      }
     />
   );
 };

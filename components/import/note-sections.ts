@@ -13,7 +13,7 @@ import {shorten} from './column-labels';
 export type Note = {
   row?: number;
   logNumber?: string;
-  /** Stands beside the row's number: the cell at fault, or a unit's name. */
+  /** In place of a log number: the whole row, or a unit's name. */
   text?: string;
   lines: string[];
   /** Set where the clerk may overrule the app. */
@@ -45,8 +45,11 @@ const wordReason = ({reason}: Reasoned) =>
 const faultNote = (note: Reasoned): Note => ({
   row: note.row,
   logNumber: shorten(note.logNumber),
-  text: note.text === note.logNumber ? undefined : shorten(note.text),
-  lines: [wordReason(note)],
+  lines: [
+    note.text && note.text !== note.logNumber
+      ? `“${shorten(note.text)}”: ${wordReason(note)}`
+      : wordReason(note),
+  ],
 });
 
 const otherParties = (session: NamedSession) =>

@@ -14,14 +14,17 @@ import {useServices} from '../app/services-context';
 import type {Draft, Wishes} from './draft';
 
 /** Only a wish that goes against the app's verdict counts, and that can change with the mapping. */
-const withWishes = <Checked extends CheckedRows>(checked: Checked, wishes: Wishes): Checked => {
+const withWishes = async <Checked extends CheckedRows>(
+  checked: Checked,
+  wishes: Wishes,
+): Promise<Checked> => {
   if (wishes.size === 0) {
     return checked;
   }
   const overruled = [...wishes].filter(
     ([row, isWanted]) => isWanted === hasRow(checked.notLogs, row),
   );
-  return {...checked, ...overrule(checked, new Set(overruled.map(([row]) => row)))};
+  return {...checked, ...(await overrule(checked, new Set(overruled.map(([row]) => row))))};
 };
 
 /** Keeps the checked rows, since a change of mode or of one row needs no new check. */
@@ -32,7 +35,7 @@ const planner = <Checked extends CheckedRows>(
   let checked: Checked | undefined;
   return async (wishes: Wishes, mode: ImportMode, logs: LogRepo, task: Task) => {
     checked ??= await check(task);
-    return plan(withWishes(checked, wishes), mode, logs, task);
+    return plan(await withWishes(checked, wishes), mode, logs, task);
   };
 };
 

@@ -74,15 +74,14 @@ const isAsExported = (
     : separator === ',' && FOUR_DECIMALS.test(String(volume));
 };
 
-const LOOKS_GUARDED = /^['=]/;
+const looksGuarded = (cell: Cell | undefined): cell is string =>
+  typeof cell === 'string' && cell[0] === "'";
 
-/** The app's workbook needs no guards, so text that looks like one is the clerk's own. */
-const asGuarded = (row: SheetRow): SheetRow => ({
-  ...row,
-  cells: row.cells.map(cell =>
-    typeof cell === 'string' && LOOKS_GUARDED.test(cell) ? guardFormula(cell) : cell,
-  ),
-});
+/** The app's workbook needs no guards, so an apostrophe in it is the clerk's own. */
+const asGuarded = (row: SheetRow): SheetRow =>
+  row.cells.some(looksGuarded)
+    ? {...row, cells: row.cells.map(cell => (looksGuarded(cell) ? guardFormula(cell) : cell))}
+    : row;
 
 /** Every row of an export is an entry, so none is guessed to be a total or a heading. */
 export const checkExport = async (

@@ -1,4 +1,4 @@
-import {PARTY_KINDS, type ImportMode, type Totals} from '../entities';
+import {PARTY_KINDS, type Day, type ImportMode, type Totals} from '../entities';
 import {planImport, type ImportPlan} from '../log-list/import-plan';
 import {mergeByRow} from '../log-list/row-order';
 import {forEachPaced} from '../paced';
@@ -35,8 +35,22 @@ const createSessionComparer = () => {
   return (a: NamedSession, b: NamedSession) => keyOf(a) === keyOf(b);
 };
 
-const byDate = ({session: a}: SessionTotals, {session: b}: SessionTotals) =>
-  Number(a.date > b.date) - Number(a.date < b.date);
+type Group = SessionTotals & {entries: NewEntry[]};
+
+/** Sorts only the days, of which there are few. */
+const inDateOrder = async (groups: Group[], task: Task) => {
+  const days = new Map<Day, Group[]>();
+  await forEachPaced(groups, task, group => {
+    const {date} = group.session;
+    const sameDay = days.get(date) ?? [];
+    days.set(date, sameDay);
+    sameDay.push(group);
+  });
+  const sessions = [...days.keys()].sort().flatMap(day => days.get(day) ?? []);
+  const added: NewEntry[] = [];
+  await forEachPaced(sessions, task, ({entries}) => entries.forEach(entry => added.push(entry)));
+  return {sessions, added};
+};
 
 /** An import's plan, with the load entries that the export brings back. */
 export const planExport = async (
@@ -53,7 +67,7 @@ export const planExport = async (
   await forEachPaced(plan.otherVolumes, {signal}, log => keptVolumes.set(log.row, log.keptVolume));
 
   const isSame = createSessionComparer();
-  const groups = new Map<NamedSession, SessionTotals & {entries: NewEntry[]}>();
+  const groups = new Map<NamedSession, Group>();
   const clashes: Clash[] = [];
   let alreadyHere = 0;
 
@@ -73,13 +87,13 @@ export const planExport = async (
     }
   });
 
-  const sessions = [...groups.values()].sort(byDate);
   return {
     ...plan,
     invalid: mergeByRow(plan.invalid, checked.badSessions),
     entries: {
-      ...{sessions, alreadyHere, clashes},
-      added: sessions.flatMap(({entries}) => entries),
+      ...(await inDateOrder([...groups.values()], {signal})),
+      alreadyHere,
+      clashes,
       isSavedAgain: checked.isSavedAgain,
     },
   };

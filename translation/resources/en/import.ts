@@ -58,6 +58,7 @@ export const importing = {
     repeats: 'Repeats row {{row}}, so it is skipped.',
     repeatsOtherVolume:
       'Repeats row {{row}}, so it is skipped. It has {{volume}} m³, and that row {{kept}} m³.',
+    showAll: 'Show all',
     leaveOut: 'Leave out',
     putBack: 'Put back',
     takeIn: 'Import anyway',

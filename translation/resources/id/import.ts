@@ -58,6 +58,7 @@ export const importing = {
     repeats: 'Mengulang baris {{row}}, jadi dilewati.',
     repeatsOtherVolume:
       'Mengulang baris {{row}}, jadi dilewati. Isinya {{volume}} m³, sedangkan baris itu {{kept}} m³.',
+    showAll: 'Semua',
     leaveOut: 'Keluarkan',
     putBack: 'Masukkan',
     takeIn: 'Tetap impor',
