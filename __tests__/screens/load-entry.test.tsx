@@ -268,6 +268,18 @@ test('a session that cannot be saved keeps the picker and its text', async () =>
   expect(screen.getByTestId('party-name')).toHaveDisplayValue('Rakit 3');
 });
 
+test('the fourth name stays in its picker when it cannot be saved', async () => {
+  const {prefs} = await prepare(LOGS);
+  await prefs.save({...(await prefs.load()), unit: undefined});
+  await startApp();
+  await tap('Load Entry');
+  storage.sqlite.failNext(/INTO Preferences/);
+  await pickParty('unit', 'Rakit 3');
+  await see(/Could not save/);
+  await tapId('party-save');
+  await expectSession(0, '0.00');
+});
+
 test('after a restart, the figures and latest entries are back, and each can be undone', async () => {
   const {app} = await openLoadEntry();
   await type('120\n121\n');

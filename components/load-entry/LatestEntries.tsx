@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import type {LoadEntry} from '../../models/entities';
 import {LogRow} from '../entries/LogRow';
 import {IconButton} from '../ui/IconButton';
+import {Subheading} from '../ui/Subheading';
 import {useLoadEntry} from './use-load-entry';
 
 type Props = {onUndo: (entry: LoadEntry) => void};
@@ -25,10 +26,15 @@ const EntryRow = memo(
   (before, after) => before.entry.id === after.entry.id,
 );
 
-export const LatestEntries = ({onUndo}: Props) => (
-  <View testID="latest-entries">
-    {useLoadEntry(state => state.figures)?.latest.map(entry => (
-      <EntryRow key={entry.id} entry={entry} onUndo={onUndo} />
-    ))}
-  </View>
-);
+export const LatestEntries = ({onUndo}: Props) => {
+  const {t} = useTranslation();
+  const latest = useLoadEntry(state => state.figures?.latest) ?? [];
+  return (
+    <View testID="latest-entries">
+      {latest.length > 0 && <Subheading title={t('loadEntry.latest')} />}
+      {latest.map(entry => (
+        <EntryRow key={entry.id} entry={entry} onUndo={onUndo} />
+      ))}
+    </View>
+  );
+};

@@ -17,7 +17,7 @@ type Props = {
   focusRule: FocusRule;
   /** Shown in place of the suggestions and the children. */
   panel: ReactNode;
-  /** Shown while nothing is being typed. */
+  /** Shown while nothing is being typed, and under a refused number's matches. */
   children: ReactNode;
 };
 
@@ -63,6 +63,7 @@ export const NumberEntry = ({focusRule, panel, children}: Props) => {
   const usesNumberPad = useLoadEntry(state => !!state.preferences?.usesNumberPad);
   const {changePreferences} = useActions();
   const switching = useWrite();
+  const isRefused = useLoadEntry(state => state.result?.status === 'refused');
   const isTyping = field.query !== '';
 
   const fill = (logNumber: LogNumber) => {
@@ -116,7 +117,7 @@ export const NumberEntry = ({focusRule, panel, children}: Props) => {
       {panel ||
         (isTyping && <Suggestions query={field.query} onPick={fill} onAdd={field.addSuggested} />)}
       {/* Hidden, not unmounted: it comes back after every log. */}
-      <View style={(isTyping || !!panel) && styles.hidden}>{children}</View>
+      <View style={((isTyping && !isRefused) || !!panel) && styles.hidden}>{children}</View>
     </>
   );
 };

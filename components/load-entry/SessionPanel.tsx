@@ -1,21 +1,19 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {Parties, Preferences} from '../../models/entities';
 import {completeSession, hasSameParties} from '../../models/session';
-import {GUTTER, layout} from '../../stylesheets';
+import {layout} from '../../stylesheets';
 import {useRead} from '../app/use-read';
 import {useWrite} from '../app/use-write';
 import {describeParties} from '../entries/describe-session';
 import {SessionFields} from '../entries/SessionFields';
-import {AppText} from '../ui/AppText';
 import {ErrorNotice} from '../ui/ErrorNotice';
 import {OptionRow} from '../ui/OptionRow';
+import {Subheading} from '../ui/Subheading';
 import {useActions} from './use-load-entry';
 
 const RECENT = 4;
-
-const styles = StyleSheet.create({label: {paddingHorizontal: GUTTER, paddingTop: 8}});
 
 type Props = {
   preferences: Preferences;
@@ -35,12 +33,7 @@ export const SessionPanel = ({preferences, onPickingChange, onDone}: Props) => {
     .slice(0, RECENT);
   const switchTo = (parties: Parties) => run(() => changePreferences(parties).then(onDone));
 
-  const label = (text: string) =>
-    others.length > 0 && (
-      <AppText role="heading" size="smallBold" tone="accent" style={styles.label}>
-        {text}
-      </AppText>
-    );
+  const label = (text: string) => others.length > 0 && <Subheading title={text} />;
   // Shown at once with the fields, which would otherwise move under the thumb.
   return (
     (recent.data || recent.hasFailed) && (

@@ -29,7 +29,7 @@ export type State = {
 export type Actions = {
   open(): Promise<void>;
   close(): void;
-  /** Shows the change at once. If it cannot be saved, this rejects and takes it back. */
+  /** If the change cannot be saved, this rejects and takes it back. */
   changePreferences(change: Partial<Preferences>): Promise<void>;
   /** Resolves to whether the log was recorded. */
   submit(scan: Scan): Promise<boolean>;
@@ -157,10 +157,16 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
           return;
         }
         const changed = {...preferences, ...change, ...(change.date && {dateChosenAt: Date.now()})};
-        showPreferences(changed);
+        // A scan may follow at once. Before there is a field, the picker stays until it is saved.
+        if (shownSession()) {
+          showPreferences(changed);
+        }
         try {
           await repos.prefs.save(changed);
           saved = changed;
+          if (get().preferences === preferences) {
+            showPreferences(changed);
+          }
         } catch (error) {
           if (get().preferences === changed) {
             showPreferences(saved);

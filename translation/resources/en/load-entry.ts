@@ -5,6 +5,7 @@ export const loadEntry = {
     done: 'Done',
     recent: 'Earlier loads',
     thisSession: 'This load',
+    latest: 'Latest entries',
     notToday: 'Not today: {{date}}',
     unitTotal: 'this unit: {{count}} · {{volume}} m³',
     add: 'Add',

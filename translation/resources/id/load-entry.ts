@@ -5,6 +5,7 @@ export const loadEntry = {
     done: 'Selesai',
     recent: 'Muatan sebelumnya',
     thisSession: 'Muatan ini',
+    latest: 'Entri terakhir',
     notToday: 'Bukan hari ini: {{date}}',
     unitTotal: 'unit ini: {{count}} · {{volume}} m³',
     add: 'Tambah',
