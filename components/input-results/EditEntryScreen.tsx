@@ -23,7 +23,7 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
   const {entry} = route.params;
   const {t} = useTranslation();
   const {logs} = useServices();
-  const {run, error, clearError} = useWrite();
+  const {run, isBusy, error, clearError} = useWrite();
   const [logNumber, setLogNumber] = useState<string>(entry.logNumber);
   const [note, setNote] = useState(entry.note ?? '');
   const [session, setSession] = useState<Session>(entry);
@@ -56,7 +56,7 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
   const footer = (
     <>
       <ErrorNotice error={error} />
-      <ActionButton label={t('common.save')} onPress={save} />
+      <ActionButton label={t('common.save')} disabled={isBusy} onPress={save} />
     </>
   );
   return (

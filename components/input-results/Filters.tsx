@@ -19,11 +19,6 @@ export const Filters = () => {
         onChangeText={search => changeFilter({search})}
       />
       <View style={layout.wrap}>
-        <DayFilter
-          label={t('common.date')}
-          day={filter.from}
-          onChange={day => changeFilter({from: day, to: day})}
-        />
         {PARTY_KINDS.map(kind => (
           <PartyFilter
             key={kind}
@@ -32,6 +27,13 @@ export const Filters = () => {
             onChange={party => changeFilter({[kind]: party})}
           />
         ))}
+      </View>
+      <View style={layout.wrap}>
+        <DayFilter
+          label={t('common.date')}
+          day={filter.from}
+          onChange={day => changeFilter({from: day, to: day})}
+        />
         {Object.values(filter).some(Boolean) && (
           <ActionButton
             kind="plain"

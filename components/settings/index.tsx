@@ -79,6 +79,7 @@ export const SettingsScreen = () => {
         stickySectionHeadersEnabled={false}
         initialNumToRender={30}
         windowSize={5}
+        onScrollBeginDrag={close}
         renderSectionHeader={({section}) => <Heading title={t(`settings.lists.${section.key}`)} />}
         renderItem={({item}) => (
           <PartyRow
