@@ -49,6 +49,7 @@ const installPool = async () => {
 
 const filePool = async () => {
   pool ??= await installPool();
+  await pool.unpauseVfs();
   // A first start that was cut short may have left too few files for a journal.
   await pool.reserveMinimumCapacity(POOL.initialCapacity);
   return pool;
@@ -76,6 +77,8 @@ const operations = {
     const files = await filePool();
     // In this order, a kill in between leaves no database that lacks its journal.
     [PATH, `${PATH}-journal`].forEach(path => files.unlink(path));
+    // The browser counts the space against the quota until the files are let go of.
+    files.pauseVfs();
   },
 };
 

@@ -26,7 +26,7 @@ export const failures = {
     saveFile: 'Save a copy of the file',
     fileHint: 'A technician may get more out of the file itself.',
     fresh: 'Start afresh',
-    freshHint: 'Once you have saved both, start afresh and import the list again.',
+    freshHint: 'Once you have saved what you can, start afresh and import the list again.',
     freshBody:
       'This deletes the damaged data with all its logs, load entries and names. Only what you have saved is kept. It cannot be undone.',
   },

@@ -26,7 +26,8 @@ export const failures = {
     saveFile: 'Simpan salinan file',
     fileHint: 'Teknisi mungkin dapat memulihkan lebih banyak dari file itu sendiri.',
     fresh: 'Mulai dari awal',
-    freshHint: 'Setelah keduanya tersimpan, mulai dari awal lalu impor lagi daftarnya.',
+    freshHint:
+      'Setelah menyimpan yang masih bisa disimpan, mulai dari awal lalu impor lagi daftarnya.',
     freshBody:
       'Ini menghapus data yang rusak beserta semua kayu, entri muatan, dan nama. Hanya yang sudah Anda simpan yang tersisa. Tindakan ini tidak dapat dibatalkan.',
   },
