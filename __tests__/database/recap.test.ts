@@ -46,6 +46,18 @@ test('a recap counts every entry once, with its groups in natural order', async 
   });
 });
 
+test('a write waits until the whole recap has been read', async () => {
+  const [{id, ...entry}] = await database.logs.listEntries({}, {limit: 1});
+  const move = date =>
+    database.logs.editEntry(id, {logNumber: entry.logNumber, session: {...entry, date}, note: ''});
+  const [{total}] = await Promise.all([
+    database.logs.recap('unit', {to: entry.date}),
+    move('2027-01-07'),
+  ]);
+  await move(entry.date);
+  expect(total.count).toBe(COUNT);
+});
+
 test("a group's numbers are in natural order, across its pages", async () => {
   const recap = await database.logs.recap('route', {});
   const numbers = await database.logs.recapNumbers(recap, recap.groups[0]);

@@ -12,7 +12,7 @@ export type ExportedEntry = Record<PartyKind, string> & {
   date: Day;
 };
 
-/** Each of these reads in many short turns, so that other reads and writes get theirs between. */
+/** Each of these is many short statements, so that it can be dropped at once. */
 export type RecapRepo = {
   /** The groups are in natural order. */
   recap(groupBy: PartyKind, range: DateRange): Promise<Recap>;

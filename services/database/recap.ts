@@ -1,13 +1,19 @@
-import {PARTY_KINDS, type DateRange, type PartyKind, type Totals} from '../../models/entities';
+import {
+  PARTY_KINDS,
+  type DateRange,
+  type Party,
+  type PartyKind,
+  type Totals,
+} from '../../models/entities';
 import {mergeSorted} from '../../models/merge-sorted';
+import {compareNaturally} from '../../models/natural-order';
 import type {ExportedEntry, Recap, RecapGroup, RecapRepo} from '../../models/repositories';
 import {createPacer, type Task} from '../../models/task';
 import {addTotals, NO_TOTALS} from '../../models/totals';
 import type {SqlValue} from './connection';
-import {onlyRow, type Database} from './driver';
+import {onlyRow, type Database, type Sql} from './driver';
 import {ENTRIES_WITH_LOGS, JOIN_PARTIES, whereEntries} from './entry-query';
-import {readInStretches} from './entry-stretches';
-import {createPartyRepo} from './party-repo';
+import {selectInStretches} from './entry-stretches';
 import {COUNT_AND_SUM} from './totals';
 
 type PageQuery = {size: number; select: string};
@@ -31,21 +37,22 @@ const SORTED_NUMBERS: PageQuery = {
     FROM ${ENTRIES_WITH_LOGS}`,
 };
 
-const readRecap = async (db: Database, groupBy: PartyKind, range: DateRange): Promise<Recap> => {
+const readRecap = async (sql: Sql, groupBy: PartyKind, range: DateRange): Promise<Recap> => {
   const sums = new Map<string, Totals>();
-  const rows = await readInStretches<Totals & {id: string}>(
-    db,
+  const rows = await selectInStretches<Totals & {id: string}>(
+    sql,
     range,
     // The plus keeps SQLite from walking the party's whole index to spare a sort.
     where => `SELECT e.${groupBy}Id AS id, ${COUNT_AND_SUM} FROM ${ENTRIES_WITH_LOGS} ${where}
       GROUP BY +e.${groupBy}Id`,
   );
   rows.forEach(row => sums.set(row.id, addTotals(sums.get(row.id) ?? NO_TOTALS, row)));
-  const parties = await createPartyRepo(db).list(groupBy);
+  const parties = await sql<Party>('SELECT id, name FROM Party WHERE kind = ?', [groupBy]);
   const groups = parties.flatMap(party => {
     const sum = sums.get(party.id);
     return sum ? [{party, ...sum}] : [];
   });
+  groups.sort((a, b) => compareNaturally(a.party.name, b.party.name));
   return {groupBy, range, groups, total: [...sums.values()].reduce(addTotals, NO_TOTALS)};
 };
 
@@ -116,7 +123,7 @@ async function* readEntries(db: Database, recap: Recap, task: Task) {
 }
 
 export const recapMethods = (db: Database): RecapRepo => ({
-  recap: (groupBy, range) => readRecap(db, groupBy, range),
+  recap: (groupBy, range) => db.read(sql => readRecap(sql, groupBy, range)),
   recapNumbers: (recap, group) => readNumbers(db, recap, group),
   recapEntries: (recap, task = {}) => readEntries(db, recap, task),
 });
