@@ -1,3 +1,4 @@
+import {appendFile} from '@dr.pogodin/react-native-fs';
 import {screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {today} from '../../models/day';
@@ -38,18 +39,21 @@ test('a share sheet that never answers leaves the buttons working', async () => 
   expect(screen.getByRole('button', {name: 'Save to device'})).toBeEnabled();
 });
 
-test('leaving stops an export, and no sheet opens over another screen', async () => {
-  await openRecap();
-  let release;
-  const busy = new Promise(resolve => (release = resolve));
-  storage.sqlite.intercept = () => busy;
-  await tap('Export');
-  await goBack();
-  release();
-  await expectHome(2, 2, '4.01');
-  await settle();
-  expect(sharing.sheets).toEqual([]);
-});
+test.each(['Export', 'Summary'])(
+  'leaving during %s opens no sheet over another screen',
+  async button => {
+    await openRecap();
+    let release;
+    const busy = new Promise(resolve => (release = resolve));
+    appendFile.mockImplementationOnce(() => busy);
+    await tap(button);
+    await goBack();
+    release();
+    await expectHome(2, 2, '4.01');
+    await settle();
+    expect(sharing.sheets).toEqual([]);
+  },
+);
 
 test('a failed share says what to do, and Save to device then saves that very file', async () => {
   await openRecap();
