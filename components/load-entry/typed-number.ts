@@ -35,7 +35,7 @@ export const createTypedNumber = (mayDropWrites: boolean) => {
       .filter(scan => scan.logNumber);
 
   return {
-    current: () => number,
+    current: () => normaliseLogNumber(number),
 
     /** Follows an edit, and hands over the scans that it has ended. */
     change: (text: string) => {

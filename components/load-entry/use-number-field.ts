@@ -23,7 +23,7 @@ export const useNumberField = (input: InputRef) => {
 
     const edited = () => {
       edits++;
-      setQuery(normaliseLogNumber(typed.current()));
+      setQuery(typed.current());
     };
     /** Selected, so that the next number replaces it. */
     const show = (number: string) => {
@@ -56,7 +56,7 @@ export const useNumberField = (input: InputRef) => {
           show('');
         }
         edited();
-        if (typed.current().trim() !== '') {
+        if (typed.current() !== '') {
           dismissResult();
         }
         scans.forEach(submit);

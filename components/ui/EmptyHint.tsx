@@ -15,7 +15,7 @@ export const EmptyHint = ({
   children?: ReactNode;
 }) => (
   <View style={[layout.block, styles.hint]}>
-    <AppText size="heading" tone="accent" style={layout.centredText}>
+    <AppText role="heading" size="heading" tone="accent" style={layout.centredText}>
       {title}
     </AppText>
     <AppText tone="muted" style={layout.centredText}>
