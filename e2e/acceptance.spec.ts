@@ -36,7 +36,7 @@ test('4: an invalid volume is listed, and an unreadable file deletes nothing', a
   clerk,
 }) => {
   await clerk.startImport(fixture('bad-first-volume.csv'));
-  await expect(clerk.byId('import-summary')).toContainText(/Added 2.*Invalid 1.*Row 2abc/);
+  await expect(clerk.byId('import-summary')).toContainText(/Added 2.*Invalid 1.*Row 2.*“abc”/);
   await clerk.tap('Back to Home');
 
   await clerk.tap('Import');

@@ -4,6 +4,6 @@ export const screenLock: ScreenLock = {
   stayAwake() {
     // A browser may refuse, to save its battery. The screen then sleeps as usual.
     const lock = navigator.wakeLock?.request().catch(() => {});
-    return () => void lock?.then(held => held?.release());
+    return () => lock?.then(held => held?.release());
   },
 };
