@@ -1,5 +1,5 @@
 import type {EntryFilter} from '../../models/entities';
-import {onlyRow, type Database, type Sql} from './driver';
+import {onlyRow, type Sql} from './driver';
 import {whereEntries} from './entry-query';
 
 /** So many entries take about 20 ms to sum. */
@@ -25,9 +25,3 @@ export const selectInStretches = async <Row>(
   }
   return rows;
 };
-
-export const readInStretches = <Row>(
-  db: Database,
-  filter: EntryFilter,
-  statement: (where: string) => string,
-) => db.read(sql => selectInStretches<Row>(sql, filter, statement));

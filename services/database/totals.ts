@@ -3,7 +3,7 @@ import type {LogRepo} from '../../models/repositories';
 import {addTotals, NO_TOTALS} from '../../models/totals';
 import {onlyRow, type Database, type Sql} from './driver';
 import {ENTRIES_WITH_LOGS, whereEntries} from './entry-query';
-import {readInStretches} from './entry-stretches';
+import {selectInStretches} from './entry-stretches';
 
 export const COUNT_AND_SUM =
   'COUNT(*) AS count, COALESCE(SUM(m.volumeTenThousandths), 0) AS volume';
@@ -17,13 +17,15 @@ export const readTotals = async (sql: Sql, filter: EntryFilter): Promise<Totals>
 
 type Methods = Pick<LogRepo, 'overview' | 'totals'>;
 
-export const totalsMethods = (db: Database): Methods => {
-  const totals = async (filter: EntryFilter) =>
-    (await readInStretches<Totals>(db, filter, sumOf)).reduce(addTotals, NO_TOTALS);
-  const countLogs = async (sql: Sql) =>
-    onlyRow(await sql<{count: number}>('SELECT COUNT(*) AS count FROM MasterLog')).count;
-  return {
-    totals,
-    overview: async () => ({logCount: await db.read(countLogs), loaded: await totals({})}),
-  };
-};
+const sumInStretches = async (sql: Sql, filter: EntryFilter) =>
+  (await selectInStretches<Totals>(sql, filter, sumOf)).reduce(addTotals, NO_TOTALS);
+
+export const totalsMethods = (db: Database): Methods => ({
+  totals: filter => db.read(sql => sumInStretches(sql, filter)),
+
+  overview: () =>
+    db.read(async sql => ({
+      ...onlyRow(await sql<{logCount: number}>('SELECT COUNT(*) AS logCount FROM MasterLog')),
+      loaded: await sumInStretches(sql, {}),
+    })),
+});
