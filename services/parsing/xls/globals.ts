@@ -1,10 +1,14 @@
 /* eslint-disable no-bitwise */
-import {isomorphicDecode, legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
+import {
+  isomorphicDecode,
+  legacyHookDecode,
+  normalizeEncoding,
+} from '@exodus/bytes/encoding-lite.js';
 import {FileError} from '../../../models/file-error';
 import type {Steps} from '../../../models/task';
 import {formatsByIds, type Lookups} from '../number-format';
 import {textCell} from '../sheet-builder';
-import {codePageNamed, loseLetters} from '../text';
+import {loseLetters} from '../text';
 import {readBof, RECORD, type RecordReader} from './records';
 
 const ITEMS_PER_STEP = 200;
@@ -19,6 +23,14 @@ const CODE_PAGE_NAMES: Partial<Record<number, string>> = {
   10000: 'macintosh',
   0x8000: 'macintosh',
   0x8001: 'windows-1252',
+};
+
+// The decoders for the code pages of East Asia are too large to ship.
+const SINGLE_BYTE = /^(?:windows-|ibm866|macintosh)/;
+
+const encodingOf = (codePage: number) => {
+  const encoding = normalizeEncoding(CODE_PAGE_NAMES[codePage] ?? `windows-${codePage}`) ?? '';
+  return SINGLE_BYTE.test(encoding) ? encoding : undefined;
 };
 
 export type Globals = Lookups & {
@@ -60,8 +72,7 @@ export function* readGlobals(records: RecordReader): Steps<Globals> {
     if (type === RECORD.FilePass) {
       throw new FileError({code: 'unreadable', cause: 'password'});
     } else if (type === RECORD.CodePage) {
-      const codePage = u16();
-      encoding = codePageNamed(CODE_PAGE_NAMES[codePage] ?? `windows-${codePage}`);
+      encoding = encodingOf(u16());
     } else if (type === RECORD.Date1904) {
       date1904 = u8() === 1;
     } else if (type === RECORD.Format) {
