@@ -7,7 +7,7 @@ import {checkExport, findExportColumns} from '../../models/own-export/check-expo
 import {planExport} from '../../models/own-export/plan-export';
 import {EXPORT_COLUMNS} from '../../models/recap-files';
 import {formatVolume} from '../../models/volume';
-import {seededRandom} from '../../scripts/support/invented-list';
+import {seededDice} from '../../scripts/support/invented-list';
 import {faultOf, openDatabase} from '../support/database';
 import {createLedger} from '../support/ledger';
 
@@ -36,9 +36,8 @@ const shown = ({count, volume}) => `${count} ${volume} ${formatVolume(volume)}`;
 test.each([1, 2, 3, 4])(
   '2,500 random operations agree with a BigInt ledger (seed %d)',
   async seed => {
-    const random = seededRandom(seed * 7919);
+    const {random, oneOf} = seededDice(seed);
     const below = limit => Math.floor(random() * limit);
-    const oneOf = options => options[below(options.length)];
     const someLog = () => `L-${below(60)}`;
     const {logs, parties, sqlite} = await openDatabase();
     const ledger = createLedger();

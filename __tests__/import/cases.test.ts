@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {fixture, inspect} from '../support/lists';
 
-describe.each(['lists', 'office-forms'])('%s', folder => {
+describe.each(['lists', 'office-forms', 'program-files'])('%s', folder => {
   const expected = JSON.parse(Buffer.from(fixture('expected.json', folder)).toString());
 
   test.each(Object.entries(expected))('%s', async (name, {shows: _shows, columns, ...result}) => {

@@ -1,7 +1,7 @@
 import {createLoadEntryStore} from '../../components/load-entry/store';
 import {today} from '../../models/day';
 import {PARTY_KINDS} from '../../models/entities';
-import {seededRandom} from '../../scripts/support/invented-list';
+import {seededDice} from '../../scripts/support/invented-list';
 import {manyLogs, openDatabase} from '../support/database';
 
 const HOUR = 3_600_000;
@@ -36,8 +36,7 @@ test.each([1, 2, 3, 4])(
   'every number ends as one entry under the session on screen, or one refusal (seed %d)',
   async seed => {
     const {store, sessions, outcomes, logs, sqlite} = await openStore(600);
-    const random = seededRandom(seed * 7919);
-    const oneOf = items => items[Math.floor(random() * items.length)];
+    const {random, oneOf} = seededDice(seed);
     const state = store.getState;
     const scans = [];
     const pending = [];

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {seededRandom} from '../../scripts/support/invented-list';
+import {seededDice} from '../../scripts/support/invented-list';
 import {formatDay} from '../../translation/dates';
 import {
   goBack,
@@ -35,8 +35,7 @@ test.each([1, 2])('a random day on the screen loses no scan (seed %d)', async se
   const {logs} = await prepare(manyLogs(899, ''));
   await startApp();
   await tap('Load Entry');
-  const random = seededRandom(seed * 104_729);
-  const oneOf = items => items[Math.floor(random() * items.length)];
+  const {random, oneOf} = seededDice(seed);
   const expected = [];
   let refusals = 0;
   let next = 100;

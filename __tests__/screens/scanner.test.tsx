@@ -1,7 +1,7 @@
 import {act, fireEvent, renderHook, screen} from '@testing-library/react-native';
 import {ServicesContext} from '../../components/app/services-context';
 import {useRead} from '../../components/app/use-read';
-import {seededRandom} from '../../scripts/support/invented-list';
+import {seededDice} from '../../scripts/support/invented-list';
 import {
   deliverEvents,
   expectSession,
@@ -28,7 +28,7 @@ test.each([1, 2, 3])(
   'a burst of scans is recorded in order, however the two threads interleave (seed %d)',
   async seed => {
     await openLoadEntry();
-    const random = seededRandom(seed * 104_729);
+    const {random} = seededDice(seed);
     const scans = ['1', '1', '11', '12', '3', '123', '1234', '4'];
     scans.push(...Array.from({length: 50}, () => String(Math.ceil(random() ** 3 * 1200))));
 

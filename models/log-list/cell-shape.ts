@@ -26,15 +26,26 @@ export const isNumber = (shape: CellShape | undefined) => shape === 'whole' || s
 
 export const holdsDigits = (shape: CellShape | undefined) => shape === 'code' || isNumber(shape);
 
-/**
- * What log numbers of one series share: `K-11` and `MRT-25` are both `A-9`. Words of four letters
- * or more stay, so `PAGE-1` is another form.
- */
-export const formOf = (text: string) =>
+const formOf = (text: string) =>
   text
     .toUpperCase()
     .replace(/[A-Z]+/g, letters => (letters.length < 4 ? 'A' : letters))
-    .replace(/\d+/g, digits => (digits.length < 3 ? '9' : '999'));
+    .replace(/\d+/g, '9');
+
+const digitCounts = (text: string) =>
+  (text.match(/\d+/g) ?? []).map(digits => Math.min(digits.length, 4));
+
+/**
+ * `K-99` and `MRT-100` are of one series. `PAGE-1` is not, since a word of four letters or more
+ * has to be the same, and nor is `K-1000`, which has two more digits.
+ */
+export const isSameSeries = (a: string, b: string) => {
+  if (formOf(a) !== formOf(b)) {
+    return false;
+  }
+  const others = digitCounts(b);
+  return digitCounts(a).every((count, at) => Math.abs(count - (others[at] ?? 0)) <= 1);
+};
 
 export const filledTexts = ({cells}: SheetRow) => cells.filter(isFilled).map(cellText);
 

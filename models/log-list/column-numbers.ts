@@ -1,4 +1,4 @@
-import {cellText} from './cell-text';
+import {cellText, columnLetter} from './cell-text';
 import {isFilled, type Cell, type SheetRow} from './sheet';
 
 // 3, (3) or 6=4x5. Excel turns a typed (1) into -1.
@@ -8,15 +8,14 @@ const MAX_GAPS = 3;
 
 const columnNumber = (cell: Cell | undefined) => Number(COLUMN_NUMBER.exec(cellText(cell))?.[1]);
 
-/** Forms often number their columns 1, 2, 3… in a row of their own. */
+/** Forms often number their columns in a row of their own: 1, 2, 3… or A, B, 1, 2, 3… */
 export const numbersTheColumns = ({cells}: SheetRow) => {
-  let count = 0;
-  for (const cell of cells) {
-    if (isFilled(cell) && columnNumber(cell) !== ++count) {
-      return false;
-    }
-  }
-  return count >= 3;
+  let [letters, numbers] = [0, 0];
+  const goesOn = (cell: Cell) =>
+    numbers === 0 && cellText(cell) === columnLetter(letters)
+      ? ++letters
+      : columnNumber(cell) === ++numbers;
+  return cells.every(cell => !isFilled(cell) || goesOn(cell)) && numbers >= 3;
 };
 
 /** The same row after a column was moved, removed or added. Less certain, so always reported. */

@@ -1,4 +1,4 @@
-import {formOf, isNumber, shapeOf, shapesOf} from './cell-shape';
+import {isNumber, isSameSeries, shapeOf, shapesOf} from './cell-shape';
 import {cellText} from './cell-text';
 import {numbersTheColumns} from './column-numbers';
 import {meaningsOf} from './column-words';
@@ -59,8 +59,7 @@ export const valueColumns = ({cells}: SheetRow, above: SheetRow[] = []) => {
 const sharesCode = (row: SheetRow, other: SheetRow | undefined) =>
   shapesOf(row).some(
     (shape, column) =>
-      shape === 'code' &&
-      formOf(cellText(row.cells[column])) === formOf(cellText(other?.cells[column])),
+      shape === 'code' && isSameSeries(cellText(row.cells[column]), cellText(other?.cells[column])),
   );
 
 export const holdsOnlyHeadings = (rows: SheetRow[], index: number, above: SheetRow[] = []) => {

@@ -1,4 +1,11 @@
-import {filledTexts, formOf, holdsDigits, isNumber, shapesOf, type CellShape} from './cell-shape';
+import {
+  filledTexts,
+  holdsDigits,
+  isNumber,
+  isSameSeries,
+  shapesOf,
+  type CellShape,
+} from './cell-shape';
 import {cellText} from './cell-text';
 import {headerFrom, holdsOnlyHeadings, valueColumns, type Header} from './header-rows';
 import {namesLog, readHeading, type Heading} from './headings';
@@ -68,13 +75,14 @@ const headedColumns = ({header, model}: Table) =>
   ).length;
 
 const hasSameForm = (a: ShapedRow, b: ShapedRow) => {
-  const formAt = ({source}: ShapedRow, column: number) => formOf(cellText(source.cells[column]));
+  const textAt = ({source}: ShapedRow, column: number) => cellText(source.cells[column]);
   return (
     a.layout === b.layout &&
     a.shapes.every(
       (shape, at) =>
         !holdsDigits(shape) ||
-        (shape === b.shapes[at] && (shape !== 'code' || formAt(a, at) === formAt(b, at))),
+        (shape === b.shapes[at] &&
+          (shape !== 'code' || isSameSeries(textAt(a, at), textAt(b, at)))),
     )
   );
 };

@@ -1,4 +1,4 @@
-import {formOf, holdsDigits, shapeOf} from './cell-shape';
+import {holdsDigits, isSameSeries, shapeOf} from './cell-shape';
 import {cellText} from './cell-text';
 import {labelIn, type Label} from './label-words';
 import type {Line} from './lines';
@@ -20,14 +20,6 @@ export type Entry =
 const COUNT = /^[1-9]\d{0,4}$/;
 const HAS_WORD = /[A-Z]{3}|[^ -~]|[A-Z]{2}\.? \d|\d [A-Z]{2}|\bM3\b|[:=]/;
 
-const formsOfLines = new WeakMap<Line, string>();
-
-const formOfLine = (line: Line) => {
-  const form = formsOfLines.get(line) ?? formOf(line.logNumber);
-  formsOfLines.set(line, form);
-  return form;
-};
-
 /** Whether its log number is of the same series as that of one of these logs. */
 export const isAlike = (line: Line, logs: Line[]) => {
   // A total's unit may stand in this column.
@@ -37,7 +29,8 @@ export const isAlike = (line: Line, logs: Line[]) => {
   if (line.isNumbered) {
     const label = labelIn(line.logNumber);
     return logs.some(
-      log => formOfLine(log) === formOfLine(line) && (!label || labelIn(log.logNumber) === label),
+      ({logNumber}) =>
+        isSameSeries(logNumber, line.logNumber) && (!label || labelIn(logNumber) === label),
     );
   }
   const plain = logs.filter(({isNumbered}) => !isNumbered);

@@ -3,7 +3,8 @@ import {cellText} from './cell-text';
 import {FIELDS, type Field, type SizeUnit} from './column-words';
 import {namesLog, readHeading, unitOf, type Heading, type HeadingKind} from './headings';
 import type {LogList} from './log-list';
-import {bestOf} from './ranking';
+import {bestOf, commonest} from './ranking';
+import type {SheetRow} from './sheet';
 import {isSizeField, readSize, type SizeField} from './size-cell';
 
 export type Mapping = {
@@ -38,10 +39,21 @@ export const secondBlockStart = (list: LogList) => {
     : undefined;
 };
 
-const rankAsLogNumber = ({rows}: LogList, {index, kind, namedBy}: Column) => {
-  const texts = rows
+/** The first rows that have digits in the same of these columns as most: no bands or totals. */
+const likeRows = ({rows}: LogList, columns: Column[]) => {
+  const sample = rows
     .slice(0, SAMPLE)
-    .flatMap(({cells, mayBeUnused}) => (mayBeUnused ? [] : cellText(cells[index]) || []));
+    .filter(({mayBeUnused}) => !mayBeUnused)
+    .map(row => ({
+      row,
+      layout: columns.map(({index}) => hasDigit(cellText(row.cells[index]))).join(),
+    }));
+  const usual = commonest(sample, ({layout}) => layout)?.layout;
+  return sample.flatMap(({row, layout}) => (layout === usual ? row : []));
+};
+
+const rankAsLogNumber = (rows: SheetRow[], {index, kind, namedBy}: Column) => {
+  const texts = rows.flatMap(({cells}) => cellText(cells[index]) || []);
   const numbered = texts.filter(hasDigit);
   const distinct = new Set(numbered).size;
   const steps = numbered.filter((text, at) => Number(text) === Number(numbered[at - 1]) + 1).length;
@@ -57,6 +69,11 @@ const rankAsLogNumber = ({rows}: LogList, {index, kind, namedBy}: Column) => {
     namedBy !== 'upper',
     kind === 'logNumber',
   ];
+};
+
+const chooseLogNumber = (list: LogList, columns: Column[]) => {
+  const rows = likeRows(list, columns);
+  return bestOf(columns, column => rankAsLogNumber(rows, column));
 };
 
 const netFirst = ({words, namedBy}: Column) => [
@@ -114,9 +131,8 @@ const guessUnit = (list: LogList, field: SizeField, column: number | null): Size
 export const suggestMapping = (list: LogList): Mapping => {
   const block = columnsOf(list).slice(0, secondBlockStart(list));
   const named = (...kinds: HeadingKind[]) => block.filter(({kind}) => kind && kinds.includes(kind));
-  const asLogNumber = (column: Column) => rankAsLogNumber(list, column);
   const logNumber =
-    bestOf(named('logNumber', 'bareLog'), asLogNumber) ?? bestOf(named('barcode'), asLogNumber);
+    chooseLogNumber(list, named('logNumber', 'bareLog')) ?? chooseLogNumber(list, named('barcode'));
   const columns = {
     logNumber: logNumber?.index ?? null,
     volume: chooseVolume(block)?.index ?? null,

@@ -7,13 +7,15 @@ import {rowsAbove, type LogList} from './log-list';
 import {secondBlockStart, type CompleteMapping} from './mapping';
 import {LARGE_VOLUME} from './read-log';
 import type {NotLogReason} from './row-notes';
-import {neighboursOf, NEIGHBOURS, traitsOf, type Traits} from './row-traits';
+import {traitsOf, type Traits} from './row-traits';
 import {isFilled, type SheetRow} from './sheet';
 import {createSums} from './sums';
 import {isTotal, summaryLength, type Place} from './totals';
 
 /** A `log` is meant as one, and may still be invalid. An `odd-log` is unlike the rest. */
 export type Verdict = 'log' | 'odd-log' | NotLogReason;
+
+const NEIGHBOURS = 8;
 
 // A page's title comes back with another page number.
 const withoutNumbers = (row: SheetRow) => rowText(row).replace(/\d+/g, '0');
@@ -52,9 +54,9 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
   /** Without a volume a row is invalid if it was meant as a log, and otherwise mere text. */
   const isMeantAsLog = (
     {source}: Line,
-    {entry, isLikeOthers, countsOn, isFull, isClosing}: Traits,
+    {entry, isLikeOthers, startsSeries, countsOn, isFull, isClosing}: Traits,
   ) => {
-    if (isLikeOthers || countsOn) {
+    if (isLikeOthers || startsSeries || countsOn) {
       return true;
     }
     if (isUnderTotal || filledTexts(source).length < 2) {
@@ -73,7 +75,7 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
   };
 
   const isSummary = ({logNumber}: Line, traits: Traits) => {
-    const {entry, label, labelBeside, isSparse, isFull, countsOn, isClosing} = traits;
+    const {entry, label, labelBeside, isSparse, isFull, countsOn, hasLogsBelow} = traits;
     if (countsOn || entry === 'code') {
       return false;
     }
@@ -83,7 +85,7 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
     if (label === 'average' || labelBeside === 'average') {
       return true;
     }
-    return isUnderTotal && (entry === 'words' || isSparse || (isClosing && !isFull));
+    return isUnderTotal && (entry === 'words' || isSparse || !(isFull || hasLogsBelow));
   };
 
   /** With no header to end the titles, they run on to the first row that is like the rest. */
@@ -95,17 +97,23 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
       entry !== 'count' &&
       (isSparse || volume > LARGE_VOLUME || volume % ONE_M3 === 0));
 
+  const isOdd = ({entry, isLikeOthers, isFull, isClosing}: Traits) =>
+    entry === 'words' ||
+    (entry === 'phrase'
+      ? isUnderTotal || !isFull
+      : entry !== 'empty' && !isLikeOthers && isUnderTotal && isClosing && !isFull);
+
   const lookCloser = (line: Line, index: number): Verdict => {
     const {source, volume} = line;
     if (numbersTheColumns(source) || looksLikeColumnNumbers(source, logColumn, volumeColumn)) {
       return 'column-numbers';
     }
     const above = logs.slice(-NEIGHBOURS);
-    const others = neighboursOf(lines, index, above);
     if (/\D/.test(line.logNumber) && isAlike(line, above)) {
       return 'log';
     }
-    const traits = traitsOf(line, lines[index + 1], {above, others}, otherColumns);
+    const below = lines.slice(index + 1, index + 1 + NEIGHBOURS * 2);
+    const traits = traitsOf(line, above, below, otherColumns);
     const place: Place = {line, index, lines, sums, hasTotals};
     if (!(traits.isLikeOthers && line.isNumbered) && titlesAndHeader.has(withoutNumbers(source))) {
       return 'heading-row';
@@ -123,13 +131,7 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
     if (isTitle(line, traits)) {
       return 'text-row';
     }
-    const isOdd =
-      traits.entry === 'phrase'
-        ? !traits.isFull
-        : isUnderTotal && traits.isClosing && !traits.isFull;
-    return traits.entry === 'words' || (isOdd && !traits.isLikeOthers && line.logNumber !== '')
-      ? 'odd-log'
-      : 'log';
+    return isOdd(traits) ? 'odd-log' : 'log';
   };
 
   return (line: Line, index: number): Verdict => {

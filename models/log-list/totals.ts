@@ -23,32 +23,31 @@ const isCalledTotal = ({line: {volume, logNumber}, sums}: Place, traits: Traits)
   if (!labelBeside || labelBeside === 'average' || countsOn || entry === 'code') {
     return false;
   }
-  return entry === 'count'
-    ? isLarge && (isSparse || [section, sums.all].some(span => counts(span, Number(logNumber))))
-    : isLarge || isSparse;
+  if (entry !== 'count') {
+    return isLarge || isSparse;
+  }
+  // Log 2 of Total Timber Ltd may well come third.
+  const spans = volume ? sums.summedBy(volume) : [section, sums.all];
+  return (isLarge && isSparse) || spans.some(span => counts(span, Number(logNumber)));
 };
 
-const sumsRowsAbove = ({line: {volume = 0, logNumber}, sums}: Place, traits: Traits) => {
+const sumsRowsAbove = ({line, sums}: Place, traits: Traits) => {
   const {entry, isLikeOthers, isSparse, isFull, countsOn, isClosing} = traits;
-  const mentioned = (logNumber.match(/\d+/g) ?? []).map(Number);
-  return sums.summedBy(volume).some(span => {
+  const mentioned = (line.logNumber.match(/\d+/g) ?? []).map(Number);
+  return sums.summedBy(line.volume ?? 0).some(span => {
     const givesCount = mentioned.some(number => counts(span, number));
     const isBeyondChance =
-      isSumOf(volume, span.volume, span.count) && (isSparse || span.count >= MANY);
-    switch (entry) {
-      case 'words':
-        return true;
-      case 'empty':
-        return !countsOn;
-      case 'phrase':
-        return givesCount || !countsOn;
-      case 'count':
-        return givesCount
-          ? !countsOn && (isBeyondChance || !isLikeOthers || (isClosing && !isFull))
-          : !countsOn && !isLikeOthers && isBeyondChance;
-      case 'code':
-        return !countsOn && !isLikeOthers && isBeyondChance;
+      isSumOf(line.volume ?? 0, span.volume, span.count) && (isSparse || span.count >= MANY);
+    if (entry === 'words' || (entry === 'phrase' && givesCount)) {
+      return true;
     }
+    if (countsOn) {
+      return false;
+    }
+    // Among logs numbered 1, 2, 3… a count is like the others too.
+    return isLikeOthers
+      ? givesCount && (isBeyondChance || (isClosing && !isFull))
+      : givesCount || isBeyondChance || entry === 'empty' || entry === 'phrase';
   });
 };
 

@@ -10,6 +10,8 @@ import {
   secondBlockStart,
   suggestMapping,
 } from '../../models/log-list/mapping';
+import {checkExport, findExportColumns} from '../../models/own-export/check-export';
+import {planExport} from '../../models/own-export/plan-export';
 import {formatLogVolume, formatVolume} from '../../models/volume';
 import type {Connection} from '../../services/database/connection';
 import {openRepositories} from '../../services/database';
@@ -34,9 +36,12 @@ const importAndReadBack = async (
     return {error: list.rows.length > 0 ? 'columns-not-found' : 'no-logs'};
   }
   const {logs} = await openRepositories(async () => connection);
-  const checked = await checkRows(list, mapping);
-  const plan = await planImport(checked, 'add', logs);
-  const leftOut = [...plan.invalid, ...checked.notLogs].sort((a, b) => a.row - b.row);
+  const asExport = !letters.logNumber && !letters.volume && findExportColumns(list);
+  const plan = await (asExport
+    ? planExport(await checkExport(list, asExport), 'add', logs)
+    : planImport(await checkRows(list, mapping), 'add', logs));
+  const {notLogs, ownTotal} = plan.checked;
+  const leftOut = [...plan.invalid, ...notLogs].sort((a, b) => a.row - b.row);
   if (!hasValidRows(plan)) {
     return {error: 'no-logs', invalid: leftOut};
   }
@@ -58,8 +63,15 @@ const importAndReadBack = async (
       ]),
     ),
     totalM3: formatVolume(stored.reduce((sum, {volume}) => sum + volume, 0)),
+    ownTotal: ownTotal && {
+      row: ownTotal.row,
+      totalM3: formatVolume(ownTotal.volume),
+      differenceM3:
+        (ownTotal.difference < 0 ? '-' : '') + formatVolume(Math.abs(ownTotal.difference)),
+    },
     skippedRows: rowNumbers(plan.skipped),
     invalidRows: rowNumbers(leftOut),
+    notLogRows: rowNumbers(notLogs),
     warningRows: rowNumbers(plan.warnings),
     invalid: leftOut,
     warnings: plan.warnings,

@@ -5,10 +5,14 @@ export const FORMATS = ['csv', 'xlsx', 'xls'] as const;
 export type Format = (typeof FORMATS)[number];
 export type Table = (string | number)[][];
 
-/** Repeatable numbers from 0 up to 1 (the Park–Miller generator). */
-export const seededRandom = (seed: number) => {
-  let state = (Math.abs(Math.trunc(seed)) % 2147483646) + 1;
-  return () => (state = (state * 48271) % 2147483647) / 2147483647;
+/** Repeatable choices (the Park–Miller generator). `random` is from 0 up to 1. */
+export const seededDice = (seed: number) => {
+  // Spread out, or small seeds would all start with small numbers.
+  let state = (Math.abs(Math.trunc(seed) * 7919) % 2147483646) + 1;
+  const random = () => (state = (state * 48271) % 2147483647) / 2147483647;
+  const between = (low: number, high: number) => low + Math.floor(random() * (high - low + 1));
+  const oneOf = <Option>(options: Option[]) => options[between(0, options.length - 1)] as Option;
+  return {random, between, oneOf};
 };
 
 export const inventedLogNumber = (index: number) => `LG-${String(index + 1).padStart(4, '0')}`;
@@ -20,10 +24,7 @@ const MORE_HEADER = ['Block', 'Plot', 'Tree', 'Grade', 'Felled', 'Price/m3', 'Re
 
 /** A header and `count` invented logs. */
 export const inventTable = (count: number, columns: 5 | 12, seed: number): Table => {
-  const random = seededRandom(seed);
-  const between = (low: number, high: number) => low + Math.floor(random() * (high - low + 1));
-  const oneOf = (options: string[]) => options[between(0, options.length - 1)] ?? '';
-
+  const {between, oneOf} = seededDice(seed);
   const rows = Array.from({length: count}, (_, index) => {
     const length = between(40, 160) * 10;
     const diameter = between(40, 110);

@@ -13,11 +13,14 @@ const COLUMNS = EXPORT_COLUMNS.map(header => ({
   numFmt: header === 'volumeM3' ? '0.0000' : undefined,
 }));
 
+// Excel would read `_x0041_` as A, and hucre leaves it as it is.
+const asWritten = (text: string) => text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+
 async function* rowsOf(pages: Pieces<ExportedEntry[]>) {
   const pacer = createPacer({});
   for await (const page of pages) {
     for (const entry of page) {
-      const names = PARTY_KINDS.map(kind => entry[kind]);
+      const names = PARTY_KINDS.map(kind => asWritten(entry[kind]));
       yield [entry.logNumber, entry.volume / ONE_M3, entry.date, ...names];
       if (pacer.isDue()) {
         await pacer.pause(0);

@@ -8,6 +8,9 @@ import {fromRk, RECORD, type RecordReader} from './records';
 const NOT_A_NUMBER = 0xffff;
 const RESULT = {boolean: 1, error: 2};
 const CALCULATE_ON_OPENING = 2;
+// From the end of a formula's saved result: its flags, and its first token with that one's length.
+const FORMULA = {flags: 0, token: 8, textLength: 9, text: 10};
+const TEXT_TOKEN = 0x17;
 const ERROR_VALUES: Partial<Record<number, string>> = {
   0: '#NULL!',
   7: '#DIV/0!',
@@ -59,6 +62,20 @@ export const createCellReaders = (
     put(booleanOrError(view.getUint8(at), view.getUint8(at + 1) === 1));
 
   const readLabel = () => putText(view.getUint16(startCell(2), true));
+  /** LibreOffice saves 0 as the result of `="0012"`, so the text is taken from the formula. */
+  const readZeroFormula = () => {
+    const length = Math.min(records.left(), FORMULA.text);
+    const at = take(length);
+    if (biff === 8 && length === FORMULA.text && view.getUint8(at + FORMULA.token) === TEXT_TOKEN) {
+      const literal = text(view.getUint8(at + FORMULA.textLength));
+      if (records.left() === 0) {
+        return put(textCell(literal));
+      }
+    }
+    if (isUncalculated || view.getUint8(at + FORMULA.flags) & CALCULATE_ON_OPENING) {
+      doubtfulZeros.push({row, column});
+    }
+  };
   const readFormula = () => {
     const at = (biff === 2 ? startOldCell : startCell)(8);
     const kind = view.getUint8(at);
@@ -66,8 +83,8 @@ export const createCellReaders = (
       const value = view.getFloat64(at, true);
       putNumber(value);
       hasResults ||= value !== 0;
-      if (value === 0 && (isUncalculated || u8() & CALCULATE_ON_OPENING)) {
-        doubtfulZeros.push({row, column});
+      if (value === 0) {
+        readZeroFormula();
       }
     } else if (kind === RESULT.boolean || kind === RESULT.error) {
       put(booleanOrError(view.getUint8(at + 2), kind === RESULT.error));
