@@ -1,3 +1,4 @@
+import {remembering} from '../remembering';
 import {LOST_CHARACTER} from '../text';
 
 export const FIELDS = ['logNumber', 'volume', 'species', 'length', 'diameter'] as const;
@@ -84,21 +85,9 @@ const isLegible = (word: string) => {
   return lost <= 1 || (lost <= 3 && lost * 3 <= word.length);
 };
 
-const MAX_REMEMBERED = 2000;
-// The search for the header asks about each cell many times.
-const remembered = new Map<string, Meaning[]>();
-
-/** What each word of a heading means. */
-export const meaningsOf = (heading: string): Meaning[] => {
-  if (heading.length > LONGEST_HEADING) {
-    return ['unknown'];
-  }
-  if (remembered.size > MAX_REMEMBERED) {
-    remembered.clear();
-  }
-  const meanings =
-    remembered.get(heading) ??
-    splitWords(heading).flatMap<Meaning>(word => (isLegible(word) && spell(word)) || ['unknown']);
-  remembered.set(heading, meanings);
-  return meanings;
-};
+/** What each word of a heading means. The search for the header asks about each cell many times. */
+export const meaningsOf = remembering((heading: string): Meaning[] =>
+  heading.length > LONGEST_HEADING
+    ? ['unknown']
+    : splitWords(heading).flatMap<Meaning>(word => (isLegible(word) && spell(word)) || ['unknown']),
+);

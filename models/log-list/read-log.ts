@@ -1,9 +1,10 @@
 import {z} from 'zod';
 import {MAX_LOG_NUMBER_LENGTH, type LogNumber} from '../log-number';
+import {remembering} from '../remembering';
 import {LOST_CHARACTER} from '../text';
 import {ONE_M3} from '../volume';
 import {rowText} from './cell-shape';
-import {cellText} from './cell-text';
+import {cellText, storedNumber} from './cell-text';
 import type {LogList} from './log-list';
 import {readLogNumber, wasChangedBySpreadsheet} from './log-number-cell';
 import type {CompleteMapping} from './mapping';
@@ -31,33 +32,19 @@ export const withWarning = (log: LogRow, reason: WarningReason, text: string): L
   warnings: [...log.warnings, {row: log.row, logNumber: log.logNumber, reason, text}],
 });
 
-/** A list has few species, lengths and diameters, so each is read once. */
-const remembering = <Value>(read: (cell: Cell) => Value) => {
-  const values = new Map<Cell, Value | null>();
-  return (cell: Cell | undefined) => {
-    if (cell === undefined || typeof cell === 'object') {
-      return cell ? read(cell) : null;
-    }
-    let value = values.get(cell);
-    if (value === undefined) {
-      values.set(cell, (value = read(cell)));
-    }
-    return value;
-  };
-};
-
 export type Reading = LogRow | RowNote<InvalidReason>;
 
 /** Reads a row as a log, or says why it is invalid. It makes no guess at what else the row may be. */
 export const createLogReader = (list: LogList, mapping: CompleteMapping) => {
   const {columns, units} = mapping;
   const isShifted = createShiftCheck(list, mapping);
-  const readSpecies = remembering(cell => {
+  // A list has few species, lengths and diameters.
+  const readSpecies = remembering((cell: Cell | undefined) => {
     const name = cellText(cell);
     return name && !name.includes(LOST_CHARACTER) && name !== UNCALCULATED ? name : null;
   });
   const sizeReader = (field: SizeField) =>
-    remembering(cell => readCentimetres(cell, field, units[field]));
+    remembering((cell: Cell | undefined) => readCentimetres(cell, field, units[field]));
   const readLength = sizeReader('length');
   const readDiameter = sizeReader('diameter');
 
@@ -121,8 +108,8 @@ export const createLogReader = (list: LogList, mapping: CompleteMapping) => {
       logNumber,
       volume,
       species: readSpecies(speciesCell),
-      lengthCm: readLength(lengthCell),
-      diameterCm: readDiameter(diameterCell),
+      lengthCm: readLength(typeof lengthCell === 'object' ? storedNumber(lengthCell) : lengthCell),
+      diameterCm: readDiameter(typeof diameterCell === 'object' ? storedNumber(diameterCell) : diameterCell),
       warnings: NO_WARNINGS,
     };
     if (volume === 0 || volume > LARGE_VOLUME) {

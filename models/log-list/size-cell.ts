@@ -31,7 +31,7 @@ export const readSize = (cell: Cell | undefined): Size | undefined => {
 };
 
 /** A unit written in the cell overrules the column's. */
-export const readCentimetres = (cell: Cell, field: SizeField, columnUnit: SizeUnit) => {
+export const readCentimetres = (cell: Cell | undefined, field: SizeField, columnUnit: SizeUnit) => {
   const size = readSize(cell);
   if (!size) {
     return null;

@@ -3,6 +3,7 @@ import {planImport, type ImportPlan} from '../log-list/import-plan';
 import {mergeByRow} from '../log-list/row-order';
 import {forEachPaced} from '../paced';
 import {partyNameKey} from '../party-name';
+import {remembering} from '../remembering';
 import type {LogRepo, NamedSession, NewEntry} from '../repositories';
 import type {Task} from '../task';
 import type {Volume} from '../volume';
@@ -23,17 +24,8 @@ export type EntryPlan = {
   isSavedAgain: boolean;
 };
 
-const createSessionComparer = () => {
-  const keys = new Map<NamedSession, string>();
-  const keyOf = (session: NamedSession) => {
-    const key =
-      keys.get(session) ??
-      [session.date, ...PARTY_KINDS.map(kind => partyNameKey(session[kind]))].join('\n');
-    keys.set(session, key);
-    return key;
-  };
-  return (a: NamedSession, b: NamedSession) => keyOf(a) === keyOf(b);
-};
+const sessionKey = (session: NamedSession) =>
+  [session.date, ...PARTY_KINDS.map(kind => partyNameKey(session[kind]))].join('\n');
 
 type Group = SessionTotals & {entries: NewEntry[]};
 
@@ -66,7 +58,7 @@ export const planExport = async (
   const keptVolumes = new Map<number, Volume>();
   await forEachPaced(plan.otherVolumes, {signal}, log => keptVolumes.set(log.row, log.keptVolume));
 
-  const isSame = createSessionComparer();
+  const keyOf = remembering(sessionKey);
   const groups = new Map<NamedSession, Group>();
   const clashes: Clash[] = [];
   let alreadyHere = 0;
@@ -74,7 +66,7 @@ export const planExport = async (
   await forEachPaced(checked.logs, {signal}, ({row, logNumber, volume}) => {
     const session = checked.sessions.get(row) as NamedSession;
     const storedSession = stored.get(logNumber);
-    if (storedSession && isSame(storedSession, session)) {
+    if (storedSession && keyOf(storedSession) === keyOf(session)) {
       alreadyHere++;
     } else if (storedSession) {
       clashes.push({row, logNumber, session, storedSession});

@@ -1,4 +1,5 @@
-import {ROWS_PER_STATEMENT} from './insert-logs';
+// Rows cross to SQLite as one JSON parameter, rather than as a bound parameter per cell.
+const ROWS_PER_STATEMENT = 1000;
 
 /** Hands over a statement's worth at a time, so that the screen runs while SQLite works. */
 export const inPieces = async <Item>(

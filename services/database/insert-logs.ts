@@ -3,10 +3,8 @@ import {endingKey} from '../../models/log-search';
 import {naturalKey} from '../../models/natural-order';
 import type {Task} from '../../models/task';
 import type {Sql} from './driver';
+import {inPieces} from './in-pieces';
 import {newId} from './new-id';
-
-// Rows cross to SQLite as one JSON parameter, rather than as a bound parameter per cell.
-export const ROWS_PER_STATEMENT = 1000;
 
 // The rows of one statement share a uuid, but for its last three digits, which count them.
 const INSERT_LOGS = `
@@ -17,25 +15,23 @@ const INSERT_LOGS = `
     value ->> 4, value ->> 5, value ->> 6, ?, ?
   FROM jsonb_each(?)`;
 
-export const insertLogs = async (
+const toRow = (log: NewLog) => [
+  log.logNumber,
+  endingKey(log.logNumber),
+  naturalKey(log.logNumber),
+  log.volume,
+  log.species,
+  log.lengthCm,
+  log.diameterCm,
+];
+
+export const insertLogs = (
   sql: Sql,
   batch: {id: string; at: string},
   logs: NewLog[],
   onProgress?: Task['onProgress'],
-) => {
-  for (let start = 0; start < logs.length; start += ROWS_PER_STATEMENT) {
+) =>
+  inPieces(logs, (piece, start) => {
     onProgress?.(start / logs.length);
-    const rows = logs
-      .slice(start, start + ROWS_PER_STATEMENT)
-      .map(log => [
-        log.logNumber,
-        endingKey(log.logNumber),
-        naturalKey(log.logNumber),
-        log.volume,
-        log.species,
-        log.lengthCm,
-        log.diameterCm,
-      ]);
-    await sql(INSERT_LOGS, [newId(), batch.id, batch.at, JSON.stringify(rows)]);
-  }
-};
+    return sql(INSERT_LOGS, [newId(), batch.id, batch.at, JSON.stringify(piece.map(toRow))]);
+  });

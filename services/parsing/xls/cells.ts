@@ -40,8 +40,9 @@ export const createCellReaders = (
   /** A cell record starts with its place and style. Gives the offset of the value after them. */
   const startCell = (valueBytes: number) => {
     const at = take(6 + valueBytes);
-    row = view.getUint16(at, true);
-    column = view.getUint16(at + 2, true);
+    const place = view.getInt32(at, true);
+    row = place & 0xffff;
+    column = place >>> 16;
     style = view.getUint16(at + 4, true);
     return at + 6;
   };

@@ -71,9 +71,10 @@ export const createRecordReader = (stream: Uint8Array) => {
   let end = 0;
 
   const next = () => {
-    const type = view.getUint16(end, true);
+    const typeAndLength = view.getInt32(end, true);
+    const type = typeAndLength & 0xffff;
     at = end + 4;
-    end = at + view.getUint16(end + 2, true);
+    end = at + (typeAndLength >>> 16);
     if (type > HIGHEST_TYPE || end > stream.length) {
       throw new Error('Records are out of step');
     }

@@ -6,7 +6,7 @@ import {sharedStringsVisitor} from './strings';
 import {createStylesReader} from './styles';
 import {readWorkbook} from './workbook';
 import {createWorksheetReader} from './worksheet';
-import {visitTags, xmlPieces, type TagVisitor} from './xml';
+import {ANY_TAGS, CELL_TAGS, visitTags, xmlPieces, type TagVisitor} from './xml';
 import {listZip, type ZipEntry} from './zip';
 
 const sizeOf = (entries: (ZipEntry | undefined)[]) =>
@@ -22,22 +22,22 @@ export function* readXlsx(bytes: Uint8Array): Steps<Sheet> {
 
   const total = sizeOf([workbook.styles, workbook.strings, workbook.sheet]);
   let done = 0;
-  function* walk(entry: ZipEntry | undefined, visit: TagVisitor): Steps {
+  function* walk(entry: ZipEntry | undefined, tags: RegExp, visit: TagVisitor): Steps {
     for (const {xml, size} of entry ? xmlPieces(entry) : []) {
-      visitTags(xml, visit);
+      visitTags(xml, tags, visit);
       yield (done += size) / total;
     }
   }
 
   const styles = createStylesReader();
-  yield* walk(workbook.styles, styles.visit);
+  yield* walk(workbook.styles, ANY_TAGS, styles.visit);
   const strings: string[] = [];
-  yield* walk(workbook.strings, sharedStringsVisitor(strings));
+  yield* walk(workbook.strings, CELL_TAGS, sharedStringsVisitor(strings));
 
   const sheet = createSheetBuilder();
   const lookups = {strings, formats: styles.formats(workbook.date1904)};
   const worksheet = createWorksheetReader(sheet, lookups, workbook.calculatesOnOpening);
-  yield* walk(workbook.sheet, worksheet.visit);
+  yield* walk(workbook.sheet, CELL_TAGS, worksheet.visit);
   worksheet.endRow();
   return sheet.finish({name: workbook.sheetName, otherSheets: workbook.otherSheets});
 }

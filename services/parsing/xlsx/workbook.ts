@@ -1,7 +1,7 @@
 import {FileError} from '../../../models/file-error';
 import type {Steps} from '../../../models/task';
 import {chooseSheet} from '../sheet-builder';
-import {attribute, decodeText, isTrue, visitTags, xmlPieces} from './xml';
+import {ANY_TAGS, attribute, decodeText, isTrue, visitTags, xmlPieces} from './xml';
 import type {ZipEntry} from './zip';
 
 type Entries = Map<string, ZipEntry>;
@@ -17,7 +17,7 @@ const resolve = (from: string, target: string) =>
 function* readTags(entry: ZipEntry | undefined, ...names: string[]) {
   const tags: {name: string; attributes: string}[] = [];
   for (const {xml} of entry ? xmlPieces(entry) : []) {
-    visitTags(xml, (name, attributes) => names.includes(name) && tags.push({name, attributes}));
+    visitTags(xml, ANY_TAGS, (name, attributes) => names.includes(name) && tags.push({name, attributes}));
     yield 0;
   }
   return (name: string) =>

@@ -1,5 +1,6 @@
 import {columnIndex} from '../../../models/log-list/cell-text';
 import {MAX_COLUMNS, UNCALCULATED, type Cell, type SheetRow} from '../../../models/log-list/sheet';
+import {remembering} from '../../../models/remembering';
 import {booleanCell, isoDateCell, writtenNumberCell, type Lookups} from '../number-format';
 import {textCell, type SheetBuilder} from '../sheet-builder';
 import {refuseTooManyCells, runVisitor} from './strings';
@@ -14,19 +15,22 @@ const rangeOf = attribute('ref');
 // A table keeps its filter in a part of its own.
 const FILTERS = new Set(['autoFilter', 'tablePart']);
 
-const toCell = (raw: string, attributes: string, {strings, formats}: Lookups): Cell => {
+/** How the value of a cell with these attributes is read. */
+const valueReader = (attributes: string, {strings, formats}: Lookups): ((raw: string) => Cell) => {
   switch (typeOf(attributes)) {
     case 's':
-      return strings[+raw] ?? '#REF!';
+      return raw => strings[+raw] ?? '#REF!';
     case 'n':
-    case undefined:
-      return writtenNumberCell(decodeText(raw), formats[+(styleOf(attributes) ?? 0)]);
+    case undefined: {
+      const format = formats[+(styleOf(attributes) ?? 0)];
+      return raw => writtenNumberCell(decodeText(raw), format);
+    }
     case 'b':
-      return booleanCell(isTrue(raw));
+      return raw => booleanCell(isTrue(raw));
     case 'd':
-      return isoDateCell(raw);
+      return isoDateCell;
     default:
-      return textCell(decodeText(raw));
+      return raw => textCell(decodeText(raw));
   }
 };
 
@@ -56,6 +60,10 @@ export const createWorksheetReader = (
   let keptCells = 0;
   let cellsInRow = 0;
 
+  const columnOf = remembering(columnIndex);
+  const readerOf = remembering((attributes: string) => valueReader(attributes, lookups));
+  const isHidden = remembering((attributes: string) => isTrue(hiddenOf(attributes)));
+
   const put = (cell: Cell) => {
     if (column >= 0 && column < MAX_COLUMNS) {
       cellsInRow += row.cells[column] === undefined ? 1 : 0;
@@ -63,7 +71,7 @@ export const createWorksheetReader = (
     }
   };
   const endRow = () => {
-    if (cellsInRow > 0 && sheet.addRow(row, isTrue(hiddenOf(rowAttributes)))) {
+    if (cellsInRow > 0 && sheet.addRow(row, isHidden(rowAttributes))) {
       refuseTooManyCells((keptCells += cellsInRow));
     }
     cellsInRow = 0;
@@ -73,20 +81,20 @@ export const createWorksheetReader = (
     raw === '' ? typeOf(cellAttributes) === 'str' : !(calculatesOnOpening && +raw === 0);
   const visitRun = runVisitor(raw => put((inlineText = textCell(inlineText + decodeText(raw)))));
 
-  const visit: TagVisitor = (name, attributes, text) => {
+  const visit: TagVisitor = (name, attributes, text, letters, digits) => {
     if (name === 'c') {
-      const reference = referenceOf(attributes);
-      column = reference ? columnIndex(reference) : column + 1;
+      const reference = letters ?? referenceOf(attributes);
+      column = reference ? columnOf(reference) : column + 1;
       cellAttributes = attributes;
       isFormula = false;
       inlineText = '';
     } else if (name === 'v') {
       if (isFormula ? isResult(text) : text !== '') {
-        put(toCell(text, cellAttributes, lookups));
+        put(readerOf(cellAttributes)(text));
       }
     } else if (name === 'row') {
       endRow();
-      row = {number: Number(referenceOf(attributes)) || row.number + 1, cells: []};
+      row = {number: Number(digits ?? referenceOf(attributes)) || row.number + 1, cells: []};
       rowAttributes = attributes;
       column = -1;
     } else if (name === 'f') {

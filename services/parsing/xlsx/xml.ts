@@ -5,11 +5,24 @@ import {unpack, type ZipEntry} from './zip';
 /**
  * Gets each start tag: its name without the namespace prefix, its attributes as written, and the
  * text up to the next tag, with entities still encoded. A workbook needs no end tags to be read.
+ * A leading address such as r="B12" comes apart from the attributes, which then repeat.
  */
-export type TagVisitor = (name: string, attributes: string, text: string) => void;
+export type TagVisitor = (
+  name: string,
+  attributes: string,
+  text: string,
+  letters?: string,
+  digits?: string,
+) => void;
 
 // A phone runs an XML library's loop over each character several times slower than this.
-const START_TAG = /<(?:[\w.-]+:)?(\w+)\b([^<>"']*(?:(?:"[^<"]*"|'[^<']*')[^<>"']*)*)>([^<]*)/g;
+const startTags = ({source: attributes}: RegExp) =>
+  new RegExp(`<(?:[\\w.-]+:)?(\\w+)\\b(?: r="([A-Z]*)(\\d+)")?(${attributes})>([^<]*)`, 'g');
+
+export const ANY_TAGS = startTags(/[^<>"']*(?:(?:"[^<"]*"|'[^<']*')[^<>"']*)*/);
+/** Twice as fast, for the parts in which no attribute that is read can hold a ">". */
+export const CELL_TAGS = startTags(/[^<>]*/);
+
 const ASIDE = /<!\[CDATA\[([^]*?)\]\]>|<!--[^]*?-->|<!DOCTYPE[^>]*>/g;
 const ROOT = /<([\w.:-]+)/;
 // No real cell is this long, and what is held back is searched again with each piece.
@@ -17,12 +30,13 @@ const MAX_ELEMENT_LENGTH = 1024 * 1024;
 
 const asPlainText = (_: string, data = '') => data.replace(/&/g, '&amp;').replace(/</g, '&lt;');
 
-export const visitTags = (xml: string, visit: TagVisitor) => {
-  START_TAG.lastIndex = 0;
-  for (let tag = START_TAG.exec(xml); tag; tag = START_TAG.exec(xml)) {
-    const attributes = tag[2] ?? '';
-    const text = tag[3] ?? '';
-    visit(tag[1] ?? '', attributes, text !== '' && attributes.endsWith('/') ? '' : text);
+export const visitTags = (xml: string, tags: RegExp, visit: TagVisitor) => {
+  tags.lastIndex = 0;
+  for (let tag = tags.exec(xml); tag; tag = tags.exec(xml)) {
+    const attributes = tag[4] ?? '';
+    const text = tag[5] ?? '';
+    const isEmpty = text !== '' && attributes !== '' && attributes.endsWith('/');
+    visit(tag[1] ?? '', attributes, isEmpty ? '' : text, tag[2], tag[3]);
   }
 };
 
