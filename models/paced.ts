@@ -1,17 +1,27 @@
 import {createPacer, runPaced, type Steps, type Task} from './task';
 
-const ITEMS_PER_STEP = 200;
+const ITEMS_PER_STEP = 50;
 
-function* visitAll<Item>(items: readonly Item[], visit: (item: Item) => void): Steps {
-  for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
-    items.slice(start, start + ITEMS_PER_STEP).forEach(visit);
-    yield start / items.length;
+type Visit<Item> = (item: Item, index: number) => unknown;
+
+function* visitAll<Item>(items: readonly Item[], visit: Visit<Item>): Steps {
+  for (let index = 0; index < items.length; index++) {
+    visit(items[index] as Item, index);
+    if (index % ITEMS_PER_STEP === 0) {
+      yield index / items.length;
+    }
   }
 }
 
-/** A `forEach` that lets the screen run. */
-export const forEachPaced = <Item>(
+/** A `forEach` that lets the screen run. A long one does not add to the slice of the work before. */
+export const forEachPaced = async <Item>(
   items: readonly Item[],
   task: Task,
-  visit: (item: Item) => void,
-) => runPaced(visitAll(items, visit), createPacer(task));
+  visit: Visit<Item>,
+) => {
+  const pacer = createPacer(task);
+  if (items.length > ITEMS_PER_STEP) {
+    await pacer.pause(0);
+  }
+  await runPaced(visitAll(items, visit), pacer);
+};

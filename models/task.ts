@@ -9,6 +9,12 @@ export type Task = {
   onProgress?: (fraction: number) => void;
 };
 
+/** The stretch of a task's progress that one of its steps takes. */
+export const partOf = ({signal, onProgress}: Task, from: number, to: number): Task => ({
+  signal,
+  onProgress: fraction => onProgress?.(from + (to - from) * fraction),
+});
+
 const SLICE_MS = 25;
 
 /** Shares the only thread with the screen: `if (pacer.isDue()) await pacer.pause(fraction)`. */
@@ -27,7 +33,7 @@ export const createPacer = ({signal, onProgress}: Task) => {
   };
 };
 
-export type Pacer = ReturnType<typeof createPacer>;
+type Pacer = ReturnType<typeof createPacer>;
 
 /** Long work that yields its progress, from 0 to 1, wherever it can wait. */
 export type Steps<Result = void> = Generator<number, Result, undefined>;

@@ -1,9 +1,7 @@
 import type {ImportMode} from '../../models/entities';
+import type {Wishes} from '../../models/log-list/checked-rows';
 import type {LogList} from '../../models/log-list/log-list';
 import {suggestMapping, type Mapping} from '../../models/log-list/mapping';
-
-/** By row number: whether a row that the app is unsure of is to be imported. */
-export type Wishes = ReadonlyMap<number, boolean>;
 
 /** A file that has been read, and all that the clerk has chosen for it. */
 export type Draft = {

@@ -1,6 +1,7 @@
-import {createPacer, type Task} from '../task';
+import {forEachPaced} from '../paced';
+import {partOf, type Task} from '../task';
 import {rowText} from './cell-shape';
-import {createRowCollector, type Verdicts} from './checked-rows';
+import {createRowCollector, noVerdicts} from './checked-rows';
 import {createLineReader, type Line} from './lines';
 import type {LogList} from './log-list';
 import type {CompleteMapping} from './mapping';
@@ -9,46 +10,22 @@ import {withWarning} from './read-log';
 import {createRowJudge} from './row-judge';
 import {isUnusedRow} from './unused-rows';
 
-const ROWS_PER_CLOCK_CHECK = 50;
 /** Reading takes about this share of the time, and judging the rest. */
 const READING = 0.7;
 
 /** Reads each row under the header as a log, then judges it beside the rows around it. */
 export const checkRows = async (list: LogList, mapping: CompleteMapping, task: Task = {}) => {
   const {logNumber: logColumn, volume: volumeColumn} = mapping.columns;
-  const pacer = createPacer(task);
-  const visitAll = async <Item>(
-    items: Item[],
-    visit: (item: Item, index: number) => void,
-    from: number,
-    to: number,
-  ) => {
-    for (let index = 0; index < items.length; index++) {
-      visit(items[index] as Item, index);
-      if (index % ROWS_PER_CLOCK_CHECK === 0 && pacer.isDue()) {
-        await pacer.pause(from + ((to - from) * index) / items.length);
-      }
-    }
-  };
-
   const readLine = createLineReader(list, mapping);
   const lines: Line[] = [];
-  await visitAll(
+  await forEachPaced(
     list.rows,
+    partOf(task, 0, READING),
     row => isUnusedRow(row, logColumn, volumeColumn) || lines.push(readLine(row)),
-    0,
-    READING,
   );
 
   const judge = createRowJudge(list, mapping, lines);
-  const verdicts: Verdicts = {
-    valid: [],
-    invalid: [],
-    notLogs: [],
-    warnings: [],
-    totals: [],
-    filteredOut: new Set(),
-  };
+  const verdicts = noVerdicts();
   const rows = createRowCollector(verdicts);
   const totals: TotalLine[] = [];
   const logCount = () => verdicts.valid.length + verdicts.invalid.length;
@@ -78,7 +55,7 @@ export const checkRows = async (list: LogList, mapping: CompleteMapping, task: T
       rows.add(log);
     }
   };
-  await visitAll(lines, fileLine, READING, 1);
+  await forEachPaced(lines, partOf(task, READING, 1), fileLine);
 
   verdicts.totals = printedTotals(totals, logCount(), volumeColumn);
   return rows.finish();

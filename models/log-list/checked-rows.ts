@@ -1,11 +1,14 @@
+import {forEachPaced} from '../paced';
+import type {Task} from '../task';
 import {roundToHundredths, type Volume} from '../volume';
 import type {InvalidReason, LogRow, NotLog, Repeat, RowNote, WarningReason} from './row-notes';
+import {hasRow, mergeByRow} from './row-order';
 
 /** A figure that the list may mean as the sum of all its logs. */
 export type PrintedTotal = {row: number; volume: Volume};
 
 /** What the app makes of each row, before the clerk has a say. Each list is in row order. */
-export type Verdicts = {
+type Verdicts = {
   /** Repeats included. */
   valid: LogRow[];
   invalid: RowNote<InvalidReason>[];
@@ -16,6 +19,15 @@ export type Verdicts = {
   /** The numbers of the rows that a filter hides. */
   filteredOut: Set<number>;
 };
+
+export const noVerdicts = (): Verdicts => ({
+  valid: [],
+  invalid: [],
+  notLogs: [],
+  warnings: [],
+  totals: [],
+  filteredOut: new Set(),
+});
 
 export type OwnTotal = PrintedTotal & {
   /** The valid rows, repeats included, less the total. 0 if they agree to 2 decimals. */
@@ -80,32 +92,25 @@ export const createRowCollector = (verdicts: Verdicts) => {
   };
 };
 
-/**
- * The clerk's last word. Of the rows numbered in `overruled`, one that was taken for no log is
- * imported, and a valid one is left out. Earlier overrules in `checked` are forgotten.
- */
-export const overrule = ({verdicts}: CheckedRows, overruled: ReadonlySet<number>): CheckedRows => {
-  const takenIn = verdicts.notLogs.flatMap(({row, log}) =>
-    log && overruled.has(row) ? [log] : [],
-  );
+/** By row number: whether a row that the app is unsure of is to be imported. */
+export type Wishes = ReadonlyMap<number, boolean>;
+
+/** The clerk's last word: rows that were taken for no log come in, and valid ones are left out. */
+export const overrule = async (
+  verdicts: Verdicts,
+  wishes: Wishes,
+  task: Task,
+): Promise<CheckedRows> => {
+  const takenIn = verdicts.notLogs.flatMap(({row, log}) => (log && wishes.get(row) ? [log] : []));
+  const isStillNoLog = ({row}: {row: number}) => !wishes.get(row) || !hasRow(takenIn, row);
   const rows = createRowCollector(verdicts);
   const leftOut: LogRow[] = [];
-  const waiting = [...takenIn];
-  for (const log of verdicts.valid) {
-    while (waiting[0] && waiting[0].row < log.row) {
-      rows.add(waiting[0]);
-      waiting.shift();
-    }
-    if (overruled.has(log.row)) {
-      leftOut.push(log);
-    } else {
-      rows.add(log);
-    }
-  }
-  waiting.forEach(rows.add);
+  await forEachPaced(mergeByRow(verdicts.valid, takenIn), task, log =>
+    wishes.get(log.row) === false ? leftOut.push(log) : rows.add(log),
+  );
   return {
-    ...rows.finish(verdicts.totals.filter(({row}) => !overruled.has(row))),
-    notLogs: verdicts.notLogs.filter(({row, log}) => !log || !overruled.has(row)),
+    ...rows.finish(verdicts.totals.filter(isStillNoLog)),
+    notLogs: verdicts.notLogs.filter(isStillNoLog),
     leftOut,
   };
 };

@@ -1,5 +1,5 @@
 import {guardFormula} from '../formula-guard';
-import {createRowCollector, type CheckedRows, type Verdicts} from '../log-list/checked-rows';
+import {createRowCollector, noVerdicts, type CheckedRows} from '../log-list/checked-rows';
 import type {LogList} from '../log-list/log-list';
 import type {CompleteMapping} from '../log-list/mapping';
 import {createLogReader} from '../log-list/read-log';
@@ -91,10 +91,7 @@ export const checkExport = async (
 ): Promise<CheckedExport> => {
   const readLog = createLogReader(list, columns.mapping);
   const sessionOf = await createSessionReader(list.rows, columns, task);
-  const verdicts: Verdicts = {
-    ...{valid: [], invalid: [], notLogs: [], warnings: [], totals: []},
-    filteredOut: new Set(),
-  };
+  const verdicts = noVerdicts();
   const rows = createRowCollector(verdicts);
   const sessions: CheckedExport['sessions'] = new Map();
   const badSessions: CheckedExport['badSessions'] = [];

@@ -10,7 +10,7 @@ import type {Volume} from '../volume';
 import type {CheckedExport} from './check-export';
 
 /** A log that the file and this phone each have in another session: it was counted twice. */
-export type Clash = NewEntry & {row: number; storedSession: NamedSession};
+type Clash = NewEntry & {row: number; storedSession: NamedSession};
 
 export type SessionTotals = Totals & {session: NamedSession};
 

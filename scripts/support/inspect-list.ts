@@ -1,17 +1,11 @@
 import type {FileParser} from '../../models/app-services';
 import type {NewLog} from '../../models/entities';
 import {FileError} from '../../models/file-error';
+import {createPlanner} from '../../models/import-planner';
 import {columnIndex, columnLetter} from '../../models/log-list/cell-text';
-import {checkRows} from '../../models/log-list/check-rows';
-import {hasValidRows, planImport, toBatch} from '../../models/log-list/import-plan';
-import {
-  assignColumn,
-  isComplete,
-  secondBlockStart,
-  suggestMapping,
-} from '../../models/log-list/mapping';
-import {checkExport, findExportColumns} from '../../models/own-export/check-export';
-import {planExport} from '../../models/own-export/plan-export';
+import {hasValidRows, toBatch} from '../../models/log-list/import-plan';
+import {assignColumn, secondBlockStart, suggestMapping} from '../../models/log-list/mapping';
+import {findExportColumns} from '../../models/own-export/check-export';
 import {formatLogVolume, formatVolume} from '../../models/volume';
 import type {Connection} from '../../services/database/connection';
 import {openRepositories} from '../../services/database';
@@ -32,14 +26,13 @@ const importAndReadBack = async (
     const letter = letters[field];
     mapping = letter ? assignColumn(list, mapping, field, columnIndex(letter)) : mapping;
   }
-  if (!isComplete(mapping)) {
+  const isByHand = !!(letters.logNumber ?? letters.volume);
+  const makePlan = createPlanner(list, mapping, isByHand ? undefined : findExportColumns(list));
+  if (!makePlan) {
     return {error: list.rows.length > 0 ? 'columns-not-found' : 'no-logs'};
   }
   const {logs} = await openRepositories(async () => connection);
-  const asExport = !letters.logNumber && !letters.volume && findExportColumns(list);
-  const plan = await (asExport
-    ? planExport(await checkExport(list, asExport), 'add', logs)
-    : planImport(await checkRows(list, mapping), 'add', logs));
+  const plan = await makePlan('add', logs);
   const {notLogs, ownTotal} = plan.checked;
   const leftOut = [...plan.invalid, ...notLogs].sort((a, b) => a.row - b.row);
   if (!hasValidRows(plan)) {
