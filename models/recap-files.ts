@@ -44,7 +44,7 @@ export const shownVolumesAddUp = ({groups, total}: Recap) =>
   groups.reduce((sum, group) => sum + roundToHundredths(group.volume), 0) ===
   roundToHundredths(total.volume);
 
-export type SummaryWords = {
+type SummaryWords = {
   title: string;
   range: string;
   exported: string;

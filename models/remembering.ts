@@ -5,12 +5,12 @@ export const remembering = <Key, Value>(workOut: (key: Key) => Value) => {
   const values = new Map<Key, Value>();
   return (key: Key) => {
     let value = values.get(key);
-    if (value === undefined) {
+    if (value === undefined && !values.has(key)) {
       if (values.size === MAX_REMEMBERED) {
         values.clear();
       }
       values.set(key, (value = workOut(key)));
     }
-    return value;
+    return value as Value;
   };
 };

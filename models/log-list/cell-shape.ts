@@ -1,3 +1,4 @@
+import {remembering} from '../remembering';
 import {cellText} from './cell-text';
 import {isFilled, type Cell, type SheetRow} from './sheet';
 
@@ -26,25 +27,25 @@ export const isNumber = (shape: CellShape | undefined) => shape === 'whole' || s
 
 export const holdsDigits = (shape: CellShape | undefined) => shape === 'code' || isNumber(shape);
 
-const formOf = (text: string) =>
-  text
+const seriesOf = remembering((text: string) => ({
+  form: text
     .toUpperCase()
     .replace(/[A-Z]+/g, letters => (letters.length < 4 ? 'A' : letters))
-    .replace(/\d+/g, '9');
-
-const digitCounts = (text: string) =>
-  (text.match(/\d+/g) ?? []).map(digits => Math.min(digits.length, 4));
+    .replace(/\d+/g, '9'),
+  digitCounts: (text.match(/\d+/g) ?? []).map(digits => Math.min(digits.length, 4)),
+}));
 
 /**
  * `K-99` and `MRT-100` are of one series. `PAGE-1` is not, since a word of four letters or more
  * has to be the same, and nor is `K-1000`, which has two more digits.
  */
 export const isSameSeries = (a: string, b: string) => {
-  if (formOf(a) !== formOf(b)) {
-    return false;
-  }
-  const others = digitCounts(b);
-  return digitCounts(a).every((count, at) => Math.abs(count - (others[at] ?? 0)) <= 1);
+  const one = seriesOf(a);
+  const other = seriesOf(b);
+  return (
+    one.form === other.form &&
+    one.digitCounts.every((count, at) => Math.abs(count - (other.digitCounts[at] ?? 0)) <= 1)
+  );
 };
 
 export const filledTexts = ({cells}: SheetRow) => cells.filter(isFilled).map(cellText);

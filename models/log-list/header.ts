@@ -170,18 +170,21 @@ const findTable = (allRows: SheetRow[], allMerges: MergedRange[]) => {
   const merges = mergesAtTop(allRows, allMerges);
   const rows = sources.map(shapeRow);
   const seen = new Set<string>();
-  const tables = rows.slice(0, HEADER_SEARCH_ROWS).flatMap(({source, index, shapes}) => {
-    const text = filledTexts(source).join('\n');
-    const isRepeat = seen.has(text);
-    seen.add(text);
-    const words = shapes.filter(shape => shape === 'word' || shape === 'code').length;
-    if (isRepeat || words === 0) {
-      return [];
-    }
-    const table = tableUnder(headerFrom(sources, merges, index), rows);
-    const isPossible = isKnown(table) || isBorneOut(table, rows);
-    return isPossible && !startsWrongly(table, rows, merges) ? [table] : [];
-  });
+  const tables = rows
+    .slice(0, HEADER_SEARCH_ROWS)
+    .flatMap(({source, index, shapes, isRecord, layout}) => {
+      const text = filledTexts(source).join('\n');
+      const isRepeat = seen.has(text);
+      seen.add(text);
+      const words = shapes.filter(shape => shape === 'word' || shape === 'code').length;
+      const isInBody = isRecord && [index - 1, index + 1].every(at => rows[at]?.layout === layout);
+      if (isRepeat || isInBody || words === 0) {
+        return [];
+      }
+      const table = tableUnder(headerFrom(sources, merges, index), rows);
+      const isPossible = isKnown(table) || isBorneOut(table, rows);
+      return isPossible && !startsWrongly(table, rows, merges) ? [table] : [];
+    });
   return bestOf(tables, table => rank(table, rows, merges));
 };
 

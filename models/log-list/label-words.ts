@@ -1,3 +1,4 @@
+import {remembering} from '../remembering';
 import {splitWords} from './column-words';
 
 /** What a row calls itself. `carried` is a sum brought forward from another page. */
@@ -29,7 +30,7 @@ const LABELS = Object.entries(WORDS).map(([label, words]) => ({
 
 const LONGEST_LABEL = 80;
 
-export const labelIn = (text: string) => {
+export const labelIn = remembering((text: string) => {
   const found = splitWords(text.slice(0, LONGEST_LABEL));
   const joined = found.join('');
   return LABELS.find(
@@ -39,4 +40,4 @@ export const labelIn = (text: string) => {
       found.some(word => words.has(word)) ||
       signs.some(sign => joined.includes(sign)),
   )?.label;
-};
+});

@@ -22,6 +22,9 @@ const HAS_WORD = /[A-Z]{3}|[^ -~]|[A-Z]{2}\.? \d|\d [A-Z]{2}|\bM3\b|[:=]/;
 
 /** Whether its log number is of the same series as that of one of these logs. */
 export const isAlike = (line: Line, logs: Line[]) => {
+  if (line.logNumber === '') {
+    return false;
+  }
   // A total's unit may stand in this column.
   if (line.logNumber === 'M3') {
     return logs.some(({logNumber}) => /^M\d/.test(logNumber));
@@ -35,7 +38,6 @@ export const isAlike = (line: Line, logs: Line[]) => {
   }
   const plain = logs.filter(({isNumbered}) => !isNumbered);
   return (
-    line.logNumber !== '' &&
     plain.length * 2 > logs.length &&
     plain.some(({logNumber}) => logNumber.length + 3 > line.logNumber.length) &&
     !labelIn(line.logNumber)

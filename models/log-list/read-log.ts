@@ -109,7 +109,9 @@ export const createLogReader = (list: LogList, mapping: CompleteMapping) => {
       volume,
       species: readSpecies(speciesCell),
       lengthCm: readLength(typeof lengthCell === 'object' ? storedNumber(lengthCell) : lengthCell),
-      diameterCm: readDiameter(typeof diameterCell === 'object' ? storedNumber(diameterCell) : diameterCell),
+      diameterCm: readDiameter(
+        typeof diameterCell === 'object' ? storedNumber(diameterCell) : diameterCell,
+      ),
       warnings: NO_WARNINGS,
     };
     if (volume === 0 || volume > LARGE_VOLUME) {

@@ -13,7 +13,7 @@ import {createSums} from './sums';
 import {isTotal, summaryLength, type Place} from './totals';
 
 /** A `log` is meant as one, and may still be invalid. An `odd-log` is unlike the rest. */
-export type Verdict = 'log' | 'odd-log' | NotLogReason;
+type Verdict = 'log' | 'odd-log' | NotLogReason;
 
 const NEIGHBOURS = 8;
 
@@ -31,18 +31,19 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
 
   const sums = createSums();
   const logs: Line[] = [];
-  /** Since the last row that was no plain log. */
-  let largest = -1;
+  /** The logs since the last row that was none. */
+  let run = {largest: 0, sum: 0};
   let hasTotals = false;
   let isUnderTotal = false;
   let summaryEnd = 0;
 
-  /** Most rows are settled by this alone: a total would be larger than the logs above it. */
+  /** Most rows are settled by this alone: a total would be as large as the run above it. */
   const isPlainLog = ({logNumber, isNumbered, volume = 0}: Line) => {
     const last = logs[logs.length - 1];
     return (
       volume > 0 &&
-      volume < largest &&
+      volume <= run.largest &&
+      volume < run.sum &&
       logNumber !== '' &&
       isNumbered === last?.isNumbered &&
       (logNumber.length === last.logNumber.length || !logNumber.includes(' ')) &&
@@ -85,7 +86,7 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
     if (label === 'average' || labelBeside === 'average') {
       return true;
     }
-    return isUnderTotal && (entry === 'words' || isSparse || !(isFull || hasLogsBelow));
+    return isUnderTotal && (entry === 'words' || isSparse || !(isFull || hasLogsBelow()));
   };
 
   /** With no header to end the titles, they run on to the first row that is like the rest. */
@@ -144,7 +145,9 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
       isUnderTotal = false;
     }
     if (verdict === 'log') {
-      largest = Math.max(largest, line.volume ?? -1);
+      const {volume = 0} = line;
+      run.largest = Math.max(run.largest, volume);
+      run.sum += volume;
       if (line.logNumber !== '') {
         logs.push(line);
       }
@@ -152,10 +155,10 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
       sums.markTotal();
       hasTotals = true;
       isUnderTotal = logs.length > 0;
-      largest = -1;
+      run = {largest: 0, sum: 0};
     } else {
       sums.markBreak();
-      largest = -1;
+      run = {largest: 0, sum: 0};
     }
     return verdict;
   };

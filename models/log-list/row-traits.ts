@@ -20,8 +20,8 @@ export type Traits = {
   labelBeside: Label | undefined;
   /** The next row is no log. */
   isClosing: boolean;
-  /** One of the next few rows is like the logs above. */
-  hasLogsBelow: boolean;
+  /** Whether one of the next few rows is like the logs above. */
+  hasLogsBelow: () => boolean;
   /** Of the logs around it. */
   largest: Volume;
 };
@@ -69,7 +69,7 @@ export const traitsOf = (line: Line, above: Line[], below: Line[], columns: numb
     label: isLikeOthers ? undefined : label,
     labelBeside: labelBeside(line.source, others, columns),
     isClosing: !next || !(mayBeLog(next) || isAlike(next, others)),
-    hasLogsBelow: below.some(row => isAlike(row, above)),
+    hasLogsBelow: () => below.some(row => isAlike(row, above)),
     largest: Math.max(0, ...others.map(({volume = 0}) => volume)),
   };
 };

@@ -8,6 +8,8 @@ import {counts, isNear, isSumOf, type Sums} from './sums';
 export type Place = {line: Line; index: number; lines: Line[]; sums: Sums; hasTotals: boolean};
 
 const MAX_GROUP = 1000;
+/** Totals and bands that may stand between a total and its first log. */
+const MAX_LEVELS = 5;
 const MAX_SUMMARY = 40;
 /** From this many rows on, no log equals their sum by chance. */
 const MANY = 5;
@@ -72,7 +74,7 @@ const sumsRowsBelow = (
     if (next?.volume !== undefined && next.isNumbered && next.volume <= volume) {
       sum += next.volume;
       count++;
-    } else if (next?.volume !== undefined && count > 0) {
+    } else if (count > 0 ? next?.volume !== undefined : at > index + MAX_LEVELS) {
       break;
     }
   }
@@ -116,7 +118,7 @@ export const summaryLength = ({index, lines, sums}: Place, logs: Line[], columns
       !labelIn(line.logNumber) &&
       (isAlike(line, logs) || mayBeLogNumber
         ? cells === 'sparse'
-        : cells !== 'full' || !line.isNumbered)
+        : cells !== 'full' || (!line.isNumbered && line.logNumber !== ''))
     );
   };
   const run = lines.slice(index, index + Math.min(MAX_SUMMARY, sums.all.count) + 1);
