@@ -5,7 +5,7 @@ import {Screens} from './components';
 import {AppFrame} from './components/ui/AppFrame';
 import {Icon, type IconName} from './components/ui/Icon';
 import {ServicesGate} from './components/app/ServicesGate';
-import {resetSessionStore} from './components/entries/store';
+import {resetResultsStore} from './components/entries/results-store';
 import {device} from './services';
 import {useScheme} from './stylesheets';
 import {libraryThemes} from './stylesheets/library-themes';
@@ -23,7 +23,7 @@ const App = () => {
     <SafeAreaProvider>
       <AppFrame>
         <PaperProvider theme={themes.paper} settings={paperSettings}>
-          <ServicesGate device={device} onCleared={resetSessionStore}>
+          <ServicesGate device={device} onCleared={resetResultsStore}>
             <NavigationContainer theme={themes.navigation}>
               <Screens />
             </NavigationContainer>

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
-import {useSessionStore} from '../../components/entries/store';
+import {useResultsStore} from '../../components/entries/results-store';
 import {
   expectHome,
   fill,
@@ -94,7 +94,7 @@ describe('damaged data', () => {
   test('that shows during loading stops the loading, and the fresh start forgets the session', async () => {
     await prepare({A1: 12_340, A2: 21_000, A3: 50});
     await startApp();
-    useSessionStore.setState({filter: {search: 'A1'}});
+    useResultsStore.setState({filter: {search: 'A1'}});
     await tap('Load Entry');
     await type('A1\n');
     storage.sqlite.failNext(/INSERT INTO LoadEntry/, 'database disk image is malformed');
@@ -109,7 +109,7 @@ describe('damaged data', () => {
     await tap('Load Entry');
     expect(await screen.findByTestId('pick-route')).toBeOnTheScreen();
     expect(screen.queryByText(/BG Sinar 8/)).toBeNull();
-    expect(useSessionStore.getState().filter).toEqual({});
+    expect(useResultsStore.getState().filter).toEqual({});
   });
 });
 

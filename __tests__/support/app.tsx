@@ -8,7 +8,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import App from '../../App';
-import {resetSessionStore} from '../../components/entries/store';
+import {resetResultsStore} from '../../components/entries/results-store';
 import {today} from '../../models/day';
 import {openDatabase} from './database';
 import {fixture, toBytes} from './lists';
@@ -21,7 +21,7 @@ export const settle = () => act(() => new Promise(resolve => setTimeout(resolve,
 
 /** Starts the real app on the stand-in phone. Starting it again is a restart. */
 export const startApp = async () => {
-  resetSessionStore();
+  resetResultsStore();
   nativeInput.reset();
   const app = await render(<App />);
   await settle();

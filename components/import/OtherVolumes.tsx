@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Repositories} from '../../models/app-services';
 import type {ImportPlan} from '../../models/log-list/import-plan';
+import type {UnitChange} from '../../models/repositories';
 import {formatLogVolume, formatVolume} from '../../models/volume';
 import {layout} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
@@ -15,13 +16,13 @@ import {AppDialog, inPortal} from '../ui/AppDialog';
 import {AppText} from '../ui/AppText';
 import {ListRow} from '../ui/ListRow';
 import {Notice} from '../ui/Notice';
+import {Subheading} from '../ui/Subheading';
 import {Finding} from './Findings';
 
 type Logs = ImportPlan['otherVolumes'];
 
 const styles = StyleSheet.create({
   change: {justifyContent: 'space-between', rowGap: 0},
-  label: {paddingTop: 12},
 });
 
 const Change = ({of, from, to}: {of: ReactNode; from: string; to: string}) => {
@@ -40,11 +41,31 @@ const Change = ({of, from, to}: {of: ReactNode; from: string; to: string}) => {
   );
 };
 
-const Label = ({text}: {text: string}) => (
-  <AppText size="smallBold" tone="accent" style={[layout.gutters, styles.label]}>
-    {text}
-  </AppText>
-);
+/** A label, a unit or a log. There may be thousands of either. */
+type Item = string | UnitChange | Logs[number];
+
+const renderItem = (item: Item) => {
+  if (typeof item === 'string') {
+    return <Subheading title={item} />;
+  }
+  return 'unit' in item ? (
+    <Change
+      of={
+        <AppText size="bold" style={layout.shrink}>
+          {item.unit.name}
+        </AppText>
+      }
+      from={formatVolume(item.before)}
+      to={formatVolume(item.after)}
+    />
+  ) : (
+    <Change
+      of={<LogNumberText text={item.logNumber} size="bold" />}
+      from={formatLogVolume(item.keptVolume)}
+      to={formatLogVolume(item.volume)}
+    />
+  );
+};
 
 type DialogProps = {logs: Logs; onUpdated: () => void; onDismiss: () => void};
 
@@ -55,6 +76,8 @@ const UpdateDialog = inPortal(({logs, onUpdated, onDismiss}: DialogProps) => {
   const {data: units, ...status} = useRead(
     useCallback((repos: Repositories) => repos.logs.unitChanges(logs), [logs]),
   );
+  const unitItems: Item[] = units?.length ? [t('volumes.units'), ...units] : [];
+  const items = unitItems.concat(t('volumes.logs'), logs);
   return (
     <AppDialog
       {...{isBusy, error, onDismiss}}
@@ -67,34 +90,11 @@ const UpdateDialog = inPortal(({logs, onUpdated, onDismiss}: DialogProps) => {
           onPress={() => run(() => services.logs.updateVolumes(logs).then(onUpdated))}
         />
       }
-      list={{
-        items: logs,
-        renderItem: ({logNumber, keptVolume, volume}) => (
-          <Change
-            of={<LogNumberText text={logNumber} size="bold" />}
-            from={formatLogVolume(keptVolume)}
-            to={formatLogVolume(volume)}
-          />
-        ),
-      }}>
+      list={{items, renderItem}}>
       <AppText style={layout.gutters}>
         {t(units?.length === 0 ? 'volumes.noneLoaded' : 'volumes.body')}
       </AppText>
       {!units && <ReadStatus {...status} />}
-      {!!units?.length && <Label text={t('volumes.units')} />}
-      {units?.map(({unit, before, after}) => (
-        <Change
-          key={unit.id}
-          of={
-            <AppText size="bold" style={layout.shrink}>
-              {unit.name}
-            </AppText>
-          }
-          from={formatVolume(before)}
-          to={formatVolume(after)}
-        />
-      ))}
-      <Label text={t('volumes.logs')} />
     </AppDialog>
   );
 });

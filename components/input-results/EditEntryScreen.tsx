@@ -9,7 +9,7 @@ import {ActionButton} from '../ui/ActionButton';
 import {ConfirmDialog} from '../app/ConfirmDialog';
 import {DeleteEntryDialog} from '../entries/DeleteEntryDialog';
 import {SessionFields} from '../entries/SessionFields';
-import {setLastEdit, type LastEdit} from '../entries/store';
+import {setLastEdit, type LastEdit} from '../entries/results-store';
 import {ErrorNotice} from '../ui/ErrorNotice';
 import type {ScreenProps} from '../app/routes';
 import {Screen} from '../ui/Screen';

@@ -5,12 +5,12 @@ import {layout} from '../../stylesheets';
 import {ActionButton} from '../ui/ActionButton';
 import {SearchField} from '../ui/SearchField';
 import {DayFilter} from '../entries/DayFilter';
-import {changeFilter, resetSessionStore, useSessionStore} from '../entries/store';
+import {changeFilter, resetResultsStore, useResultsStore} from '../entries/results-store';
 import {PartyFilter} from './PartyFilter';
 
 export const Filters = () => {
   const {t} = useTranslation();
-  const filter = useSessionStore(state => state.filter);
+  const filter = useResultsStore(state => state.filter);
   return (
     <View style={layout.block}>
       <SearchField
@@ -38,7 +38,7 @@ export const Filters = () => {
           <ActionButton
             kind="plain"
             label={t('results.clearFilters')}
-            onPress={resetSessionStore}
+            onPress={resetResultsStore}
           />
         )}
       </View>

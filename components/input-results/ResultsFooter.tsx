@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {EntryFilter} from '../../models/entities';
 import {ReadStatus} from '../app/ReadStatus';
 import {useRead} from '../app/use-read';
-import {useSessionStore} from '../entries/store';
+import {useResultsStore} from '../entries/results-store';
 import {TotalsLine} from '../entries/TotalsLine';
 import {Notice} from '../ui/Notice';
 
@@ -13,7 +13,7 @@ const styles = StyleSheet.create({outdated: {opacity: 0.3}});
 /** Reads by itself, since summing years of entries takes longer than listing the newest. */
 export const ResultsFooter = ({filter, isActive}: {filter: EntryFilter; isActive: boolean}) => {
   const {t} = useTranslation();
-  const edit = useSessionStore(state => state.lastEdit);
+  const edit = useResultsStore(state => state.lastEdit);
   const {data, ...status} = useRead(
     useCallback(async ({logs}) => ({filter, totals: await logs.totals(filter)}), [filter]),
     isActive,

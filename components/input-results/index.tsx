@@ -9,7 +9,7 @@ import {LogRow} from '../entries/LogRow';
 import {ReadStatus} from '../app/ReadStatus';
 import type {ScreenProps} from '../app/routes';
 import {Screen} from '../ui/Screen';
-import {changeFilter, setLastEdit, useSessionStore} from '../entries/store';
+import {changeFilter, setLastEdit, useResultsStore} from '../entries/results-store';
 import {Filters} from './Filters';
 import {ResultsFooter} from './ResultsFooter';
 import {useEntries} from './use-entries';
@@ -27,7 +27,7 @@ const EntryRow = memo(({entry, onOpen}: {entry: LoadEntry; onOpen: (entry: LoadE
 
 export const InputResultsScreen = ({navigation}: ScreenProps<'InputResults'>) => {
   const {t} = useTranslation();
-  const filter = useSessionStore(state => state.filter);
+  const filter = useResultsStore(state => state.filter);
   const isFocused = useIsFocused();
   const {entries, loadMore, ...status} = useEntries(filter, isFocused);
   const open = useCallback(

@@ -7,7 +7,7 @@ import {ConfirmDialog} from '../app/ConfirmDialog';
 import {ReadStatus} from '../app/ReadStatus';
 import {useServices} from '../app/services-context';
 import {useRead} from '../app/use-read';
-import {resetSessionStore} from '../entries/store';
+import {resetResultsStore} from '../entries/results-store';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
 import {Heading} from '../ui/Heading';
@@ -46,7 +46,7 @@ export const SettingsScreen = () => {
   const onChanged = () => {
     close();
     // Input Results' filters may hold the old name.
-    resetSessionStore();
+    resetResultsStore();
     status.reload();
   };
 

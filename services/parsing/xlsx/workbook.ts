@@ -17,7 +17,11 @@ const resolve = (from: string, target: string) =>
 function* readTags(entry: ZipEntry | undefined, ...names: string[]) {
   const tags: {name: string; attributes: string}[] = [];
   for (const {xml} of entry ? xmlPieces(entry) : []) {
-    visitTags(xml, ANY_TAGS, (name, attributes) => names.includes(name) && tags.push({name, attributes}));
+    visitTags(
+      xml,
+      ANY_TAGS,
+      (name, attributes) => names.includes(name) && tags.push({name, attributes}),
+    );
     yield 0;
   }
   return (name: string) =>
