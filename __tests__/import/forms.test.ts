@@ -71,6 +71,12 @@ test.each([
   expect(await inspect(csv)).toMatchObject({invalidRows: [], warningRows: []});
 });
 
+test('a series that comes back after many rows is still one of logs', async () => {
+  const others = Array.from({length: 9}, (_, at) => `MRT 1${at},3`).join('\n');
+  const csv = `Tag,Vol\nMRT 9,3\nULIN 275,2\n${others}\nTruck 2\nMRT 20,1\nMRT 21,2\nULIN 276,3`;
+  expect(logsOf(await inspect(csv))).toContain('ULIN 276=3');
+});
+
 test('log 2 of a supplier named Total may come third', async () => {
   const csv = 'Supplier,Log No,Volume\nAcme,1,2.8\nAcme,3,2.5\nTotal Timber Ltd,2,3.95';
   expect(logsOf(await inspect(csv))).toEqual(['1=2.8', '3=2.5', '2=3.95']);

@@ -16,6 +16,7 @@ import {isTotal, summaryLength, type Place} from './totals';
 type Verdict = 'log' | 'odd-log' | NotLogReason;
 
 const NEIGHBOURS = 8;
+const MAX_SERIES = 30;
 
 // A page's title comes back with another page number.
 const withoutNumbers = (row: SheetRow) => rowText(row).replace(/\d+/g, '0');
@@ -30,9 +31,10 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
   const titlesAndHeader = new Set(rowsAbove(list).map(withoutNumbers));
 
   const sums = createSums();
+  const {run} = sums;
   const logs: Line[] = [];
-  /** The logs since the last row that was none. */
-  let run = {largest: 0, sum: 0};
+  /** The first log of each series, which may come back long after. */
+  const series: Line[] = [];
   let hasTotals = false;
   let isUnderTotal = false;
   let summaryEnd = 0;
@@ -110,7 +112,7 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
       return 'column-numbers';
     }
     const above = logs.slice(-NEIGHBOURS);
-    if (/\D/.test(line.logNumber) && isAlike(line, above)) {
+    if (/\D/.test(line.logNumber) && isAlike(line, above.concat(series.slice(-MAX_SERIES)))) {
       return 'log';
     }
     const below = lines.slice(index + 1, index + 1 + NEIGHBOURS * 2);
@@ -132,6 +134,10 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
     if (isTitle(line, traits)) {
       return 'text-row';
     }
+    // Whatever is smaller than a log of its run is no total that went unnoticed.
+    if (!traits.isLikeOthers && line.isNumbered && volume < run.largest) {
+      series.push(line);
+    }
     return isOdd(traits) ? 'odd-log' : 'log';
   };
 
@@ -140,25 +146,18 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
     if (index >= summaryEnd) {
       verdict = isPlainLog(line) ? 'log' : lookCloser(line, index);
     }
-    if (verdict === 'log' || verdict === 'odd-log') {
-      sums.add(line);
-      isUnderTotal = false;
+    if (verdict === 'log' && line.logNumber !== '') {
+      logs.push(line);
     }
-    if (verdict === 'log') {
-      const {volume = 0} = line;
-      run.largest = Math.max(run.largest, volume);
-      run.sum += volume;
-      if (line.logNumber !== '') {
-        logs.push(line);
-      }
+    if (verdict === 'log' || verdict === 'odd-log') {
+      sums.add(line, verdict === 'log');
+      isUnderTotal = false;
     } else if (verdict === 'total-row') {
       sums.markTotal();
       hasTotals = true;
       isUnderTotal = logs.length > 0;
-      run = {largest: 0, sum: 0};
     } else {
       sums.markBreak();
-      run = {largest: 0, sum: 0};
     }
     return verdict;
   };

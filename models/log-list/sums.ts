@@ -22,6 +22,7 @@ export const createSums = () => {
   const all: Span = {count: 0, volume: 0, validCount: 0, validVolume: 0};
   let atLastTotal = {...all};
   let breaks: Span[] = [];
+  const run = {largest: 0, sum: 0};
 
   const since = (earlier: Span): Span => ({
     count: all.count - earlier.count,
@@ -30,6 +31,7 @@ export const createSums = () => {
     validVolume: all.validVolume - earlier.validVolume,
   });
   const markBreak = () => {
+    run.largest = run.sum = 0;
     if (breaks.at(-1)?.count !== all.count) {
       breaks = [...breaks.slice(-MAX_BREAKS), {...all}];
     }
@@ -37,8 +39,14 @@ export const createSums = () => {
 
   return {
     all: all as Readonly<Span>,
+    /** Of the sure logs since the last row that was no log. */
+    run: run as Readonly<typeof run>,
     sinceLastTotal: () => since(atLastTotal),
-    add: ({reading, volume = 0}: Line) => {
+    add: ({reading, volume = 0}: Line, isSure: boolean) => {
+      if (isSure) {
+        run.largest = Math.max(run.largest, volume);
+        run.sum += volume;
+      }
       all.count++;
       all.volume += volume;
       if ('volume' in reading) {

@@ -66,6 +66,9 @@ const sumsRowsBelow = (
   {line: {volume = 0}, index, lines, sums, hasTotals}: Place,
   traits: Traits,
 ) => {
+  if (sums.all.count > 0 && !hasTotals) {
+    return false;
+  }
   const end = Math.min(lines.length, sums.all.count === 0 ? Infinity : index + MAX_GROUP);
   let sum = 0;
   let count = 0;
@@ -121,20 +124,18 @@ export const summaryLength = ({index, lines, sums}: Place, logs: Line[], columns
         : cells !== 'full' || (!line.isNumbered && line.logNumber !== ''))
     );
   };
-  const run = lines.slice(index, index + Math.min(MAX_SUMMARY, sums.all.count) + 1);
+  const run = lines.slice(index, index + Math.min(MAX_SUMMARY, sums.all.count));
   let sum = 0;
-  for (const [length, line] of [...run, undefined].entries()) {
-    if (
-      length > 1 &&
-      isSumOf(sum, sums.all.volume, length) &&
-      !(line?.isNumbered && isSummaryRow(line))
-    ) {
-      return length;
-    }
-    if (!line || !isSummaryRow(line)) {
+  for (const [at, line] of run.entries()) {
+    if (!isSummaryRow(line)) {
       break;
     }
     sum += line.volume ?? 0;
+    const next = lines[index + at + 1];
+    const isLast = !next?.isNumbered || !(isSummaryRow(next) || isAlike(next, logs));
+    if (at > 0 && isLast && isSumOf(sum, sums.all.volume, at + 1)) {
+      return at + 1;
+    }
   }
   return 0;
 };
