@@ -30,10 +30,10 @@ export const guardFormula = (text: string) => {
   return wouldChange(text) ? `="${text}"` : text;
 };
 
-/** Undoes `guardFormula`, so that an export imports back, and the `="007"` of other programs. */
-export const unguardFormula = (cell: string) => {
-  if (cell[0] === "'") {
-    return STARTS_FORMULA.test(cell) ? cell.slice(1) : cell;
-  }
-  return (cell[0] === '=' ? AS_TEXT.exec(cell)?.[1]?.replaceAll('""', '"') : undefined) ?? cell;
-};
+/** Programs write `="007"` to keep a spreadsheet from making a number of it. */
+export const unwrapText = (cell: string) =>
+  (cell[0] === '=' ? AS_TEXT.exec(cell.trim())?.[1]?.replaceAll('""', '"') : undefined) ?? cell;
+
+/** Undoes `guardFormula`, so that an export imports back. */
+export const unguardFormula = (cell: string) =>
+  cell[0] === "'" && STARTS_FORMULA.test(cell) ? cell.slice(1) : unwrapText(cell);

@@ -185,25 +185,25 @@ test.each(['half zeroed', 'overwritten with noise'])(
 );
 
 describe('an index that disagrees with its table, on pages that pass the check', () => {
-  /** Opens the file with the last letter of `text` changed, in this table or index only. */
-  const openChanged = (owner, text) => {
+  /** Opens the file with `text` overwritten, in this table or index only. */
+  const openChanged = (owner, text, changed) => {
     const content = Buffer.from(whole);
     const page = pages
       .flatMap((name, at) => (name === `${owner} leaf` ? [pageOf(content, at)] : []))
       .find(bytes => bytes.includes(text));
-    page.write('x', page.indexOf(text) + text.length - 1);
+    page.write(changed, page.indexOf(text));
     return openRepositories(async () => sqliteOnFile(content));
   };
   const idOf = logNumber =>
     sqliteOnFile(whole).db.selectValue('SELECT id FROM MasterLog WHERE logNumber = ?', logNumber);
 
   test('confirms no other number than the one asked for', async () => {
-    const {logs} = await openChanged('MasterLog', `${idOf('A-100')}A-100`);
+    const {logs} = await openChanged('MasterLog_logNumber', idOf('A-100'), idOf('A-1'));
     await expect(logs.addEntry('A-100', session)).rejects.toThrow(DamageError);
   });
 
   test('lets no log be loaded twice', async () => {
-    const {logs} = await openChanged('LoadEntry_masterLogId', idOf('A-101'));
+    const {logs} = await openChanged('LoadEntry_masterLogId', idOf('A-101'), idOf('A-100'));
     await expect(logs.addEntry('A-101', session)).rejects.toThrow(DamageError);
   });
 });

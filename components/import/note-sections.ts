@@ -61,7 +61,9 @@ const otherParties = (session: NamedSession) =>
 const wholeSession = (session: NamedSession) => `${session.unit} · ${otherParties(session)}`;
 
 const leftOutNote = ({row, logNumber, warnings}: LogRow): Note => ({
-  ...{row, logNumber, isImported: false},
+  row,
+  logNumber,
+  isImported: false,
   lines: [[t('import.isLeftOut'), ...warnings.map(wordReason)].join(' ')],
 });
 
@@ -70,7 +72,8 @@ export const noteSections = (plan: ImportPlan): NoteSection[] => {
   const {checked, entries} = plan;
   const sections = [
     section('clashes', entries?.clashes ?? [], ({row, logNumber, session, storedSession}) => ({
-      ...{row, logNumber},
+      row,
+      logNumber,
       lines: [
         t('ownExport.here', {session: wholeSession(storedSession)}),
         t('ownExport.inFile', {session: wholeSession(session)}),
@@ -89,7 +92,8 @@ export const noteSections = (plan: ImportPlan): NoteSection[] => {
       lines: [otherParties(session), `${t('common.logs', {count})} · ${formatVolume(volume)} m³`],
     })),
     section('repeats', checked.repeats, ({row, logNumber, keptRow, volume, keptVolume}) => ({
-      ...{row, logNumber},
+      row,
+      logNumber,
       lines: [
         t(volume === keptVolume ? 'import.repeats' : 'import.repeatsOtherVolume', {
           row: keptRow,
@@ -99,7 +103,8 @@ export const noteSections = (plan: ImportPlan): NoteSection[] => {
       ],
     })),
     section('otherVolumes', plan.otherVolumes, ({row, logNumber, volume, keptVolume}) => ({
-      ...{row, logNumber},
+      row,
+      logNumber,
       lines: [
         t('import.otherVolumeReason', {
           volume: formatLogVolume(volume),

@@ -50,7 +50,12 @@ export const useDraft = () => {
   );
 
   return {
-    ...{draft: drafts.draft, reading, error, choose, change, cancelReading},
+    draft: drafts.draft,
+    reading,
+    error,
+    choose,
+    change,
+    cancelReading,
     cancelDraft: () => setDrafts(({earlier}) => ({draft: earlier})),
     forget: () => setDrafts({}),
   };

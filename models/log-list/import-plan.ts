@@ -59,7 +59,11 @@ export const planImport = async (
     }
   });
   return {
-    ...{mode, checked, added, addedVolume, otherVolumes},
+    mode,
+    checked,
+    added,
+    addedVolume,
+    otherVolumes,
     skipped: mergeByRow(known, checked.repeats),
     invalid: checked.invalid,
     warnings: mergeByRow(checked.warnings, warnings),

@@ -1,4 +1,5 @@
 import {FileError} from '../../models/file-error';
+import {unwrapText} from '../../models/formula-guard';
 import {
   isFilled,
   MAX_CELL_LENGTH,
@@ -9,13 +10,8 @@ import {
   type SheetRow,
 } from '../../models/log-list/sheet';
 
-const WRAPPED = /^="((?:[^"]|"")*)"$/;
-
-/** Programs write `="007"` to keep a spreadsheet from making a number of it. */
-export const textCell = (text: string) => {
-  const kept = text.length > MAX_CELL_LENGTH ? text.slice(0, MAX_CELL_LENGTH) : text;
-  return kept[0] === '=' ? (WRAPPED.exec(kept.trim())?.[1]?.replace(/""/g, '"') ?? kept) : kept;
-};
+export const textCell = (text: string) =>
+  unwrapText(text.length > MAX_CELL_LENGTH ? text.slice(0, MAX_CELL_LENGTH) : text);
 
 // The group is a whole number. The rest is a zero, as text or as a dash, or an error value.
 const LEFT_BY_FORMULA = /^\s*(?:-|0*[.,]?0+|(\d+)\.?|#[A-Z/0]+[!?]|#N\/A)\s*$/;

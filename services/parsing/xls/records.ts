@@ -137,7 +137,14 @@ export const createRecordReader = (stream: Uint8Array) => {
   };
 
   return {
-    ...{view, next, hasMore, take, u8, u16, u32, unicodeText},
+    view,
+    next,
+    hasMore,
+    take,
+    u8,
+    u16,
+    u32,
+    unicodeText,
     bytes: (length: number) => stream.subarray(take(length), at),
     left: () => end - at,
     progress: () => at / stream.length,
