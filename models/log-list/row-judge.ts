@@ -1,16 +1,16 @@
 import {ONE_M3} from '../volume';
-import {filledTexts, isNumber, rowText, shapeOf} from './cell-shape';
+import {rowText} from './cell-shape';
 import {looksLikeColumnNumbers, numbersTheColumns} from './column-numbers';
 import {isAlike} from './likeness';
 import type {Line} from './lines';
 import {rowsAbove, type LogList} from './log-list';
 import {secondBlockStart, type CompleteMapping} from './mapping';
-import {LARGE_VOLUME} from './read-log';
 import type {NotLogReason} from './row-notes';
-import {traitsOf, type Traits} from './row-traits';
-import {isFilled, type SheetRow} from './sheet';
+import {traitsOf, type Place} from './row-traits';
+import type {SheetRow} from './sheet';
 import {createSums} from './sums';
-import {isTotal, summaryLength, type Place} from './totals';
+import {isTotal, summaryLength} from './totals';
+import {isMeantAsLog, isOdd, isSummary, isTitle} from './unlike-rows';
 
 /** A `log` is meant as one, and may still be invalid. An `odd-log` is unlike the rest. */
 type Verdict = 'log' | 'odd-log' | NotLogReason;
@@ -23,7 +23,7 @@ const withoutNumbers = (row: SheetRow) => rowText(row).replace(/\d+/g, '0');
 
 /** Tells a table's logs from its other rows. Ask it about each line, in order. */
 export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: Line[]) => {
-  const {logNumber: logColumn, volume: volumeColumn, length, diameter} = mapping.columns;
+  const {logNumber: logColumn, volume: volumeColumn} = mapping.columns;
   const nextBlock = secondBlockStart(list) ?? 0;
   const otherColumns = [
     ...Array(logColumn < nextBlock ? nextBlock : list.columnCount).keys(),
@@ -54,58 +54,6 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
     );
   };
 
-  /** Without a volume a row is invalid if it was meant as a log, and otherwise mere text. */
-  const isMeantAsLog = (
-    {source}: Line,
-    {entry, isLikeOthers, startsSeries, countsOn, isFull, isClosing}: Traits,
-  ) => {
-    if (isLikeOthers || startsSeries || countsOn) {
-      return true;
-    }
-    if (isUnderTotal || filledTexts(source).length < 2) {
-      return entry === 'code' && !isClosing && isFilled(source.cells[volumeColumn]);
-    }
-    const hasSizes = [length, diameter].some(
-      at => at !== null && isNumber(shapeOf(source.cells[at])),
-    );
-    const hasBadVolume = isFilled(source.cells[volumeColumn]) && !isClosing;
-    return (
-      entry === 'code' ||
-      entry === 'count' ||
-      hasSizes ||
-      (hasBadVolume && (isFull || entry === 'empty'))
-    );
-  };
-
-  const isSummary = ({logNumber}: Line, traits: Traits) => {
-    const {entry, label, labelBeside, isSparse, isFull, countsOn, hasLogsBelow} = traits;
-    if (countsOn || entry === 'code') {
-      return false;
-    }
-    if (entry === 'count') {
-      return isUnderTotal && isSparse && Number(logNumber) <= sums.all.count;
-    }
-    if (label === 'average' || labelBeside === 'average') {
-      return true;
-    }
-    return isUnderTotal && (entry === 'words' || isSparse || !(isFull || hasLogsBelow()));
-  };
-
-  /** With no header to end the titles, they run on to the first row that is like the rest. */
-  const isTitle = ({volume = 0, logNumber}: Line, {entry, isSparse}: Traits) =>
-    logNumber.endsWith(':') ||
-    (list.headerRow === null &&
-      logs.length === 0 &&
-      entry !== 'code' &&
-      entry !== 'count' &&
-      (isSparse || volume > LARGE_VOLUME || volume % ONE_M3 === 0));
-
-  const isOdd = ({entry, isLikeOthers, isFull, isClosing}: Traits) =>
-    entry === 'words' ||
-    (entry === 'phrase'
-      ? isUnderTotal || !isFull
-      : entry !== 'empty' && !isLikeOthers && isUnderTotal && isClosing && !isFull);
-
   const lookCloser = (line: Line, index: number): Verdict => {
     const {source, volume} = line;
     if (numbersTheColumns(source) || looksLikeColumnNumbers(source, logColumn, volumeColumn)) {
@@ -117,7 +65,7 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
     }
     const below = lines.slice(index + 1, index + 1 + NEIGHBOURS * 2);
     const traits = traitsOf(line, above, below, otherColumns);
-    const place: Place = {line, index, lines, sums, hasTotals};
+    const place: Place = {line, index, lines, sums, hasTotals, isUnderTotal};
     if (!(traits.isLikeOthers && line.isNumbered) && titlesAndHeader.has(withoutNumbers(source))) {
       return 'heading-row';
     }
@@ -125,20 +73,20 @@ export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: L
       return 'total-row';
     }
     if (volume === undefined) {
-      return isMeantAsLog(line, traits) ? 'log' : 'text-row';
+      return isMeantAsLog(place, traits, mapping) ? 'log' : 'text-row';
     }
     summaryEnd = traits.countsOn ? 0 : index + summaryLength(place, above, otherColumns);
-    if (index < summaryEnd || isSummary(line, traits)) {
+    if (index < summaryEnd || isSummary(place, traits)) {
       return 'summary-row';
     }
-    if (isTitle(line, traits)) {
+    if (line.logNumber.endsWith(':') || (list.headerRow === null && isTitle(place, traits))) {
       return 'text-row';
     }
     // Whatever is smaller than a log of its run is no total that went unnoticed.
     if (!traits.isLikeOthers && line.isNumbered && volume < run.largest) {
       series.push(line);
     }
-    return isOdd(traits) ? 'odd-log' : 'log';
+    return isOdd(place, traits) ? 'odd-log' : 'log';
   };
 
   return (line: Line, index: number): Verdict => {

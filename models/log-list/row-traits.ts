@@ -2,6 +2,18 @@ import type {Volume} from '../volume';
 import {labelIn, type Label} from './label-words';
 import {compareCells, countsOn, entryOf, isAlike, labelBeside, type Entry} from './likeness';
 import type {Line} from './lines';
+import type {Sums} from './sums';
+
+/** A row in its place: among all the lines, and under the logs that `sums` has seen. */
+export type Place = {
+  line: Line;
+  index: number;
+  lines: Line[];
+  sums: Sums;
+  hasTotals: boolean;
+  /** No log has come since the last total. */
+  isUnderTotal: boolean;
+};
 
 /** How a row stands out from the logs around it. */
 export type Traits = {

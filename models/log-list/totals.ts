@@ -1,11 +1,8 @@
 import {labelIn} from './label-words';
 import {compareCells, isAlike} from './likeness';
 import type {Line} from './lines';
-import type {Traits} from './row-traits';
-import {counts, isNear, isSumOf, type Sums} from './sums';
-
-/** A row in its place: among all the lines, and under the logs that `sums` has seen. */
-export type Place = {line: Line; index: number; lines: Line[]; sums: Sums; hasTotals: boolean};
+import type {Place, Traits} from './row-traits';
+import {counts, isNear, isSumOf} from './sums';
 
 const MAX_GROUP = 1000;
 /** Totals and bands that may stand between a total and its first log. */
