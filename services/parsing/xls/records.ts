@@ -123,11 +123,14 @@ export const createRecordReader = (stream: Uint8Array) => {
       (flags & STRING_FLAGS.rich ? 4 * u16() : 0) + (flags & STRING_FLAGS.phonetic ? u32() : 0);
     let text = '';
     while (text.length < length) {
+      const isWide = (flags & STRING_FLAGS.wide) !== 0;
       if (at === end) {
         // Each Continue record says again how wide its characters are, even if it has none.
         flags = u8();
+      } else if (isWide && at === end - 1 && stream[at] === 0) {
+        // Padding, too short for a character.
+        at++;
       } else {
-        const isWide = (flags & STRING_FLAGS.wide) !== 0;
         const fitting = isWide ? Math.ceil((end - at) / 2) : end - at;
         text += characters(Math.min(length - text.length, fitting), isWide);
       }
