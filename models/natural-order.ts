@@ -1,8 +1,13 @@
+const DIGITS = /\d+/g;
+
 // A run of digits is led by its length, so that a longer number sorts after a shorter one.
-const byLength = (_run: string, digits: string) => String.fromCharCode(48 + digits.length) + digits;
+const byLength = (run: string) => {
+  const digits = run[0] === '0' ? run.replace(/^0+(?=\d)/, '') : run;
+  return String.fromCharCode(48 + digits.length) + digits;
+};
 
 /** Sorts as people count, Truck 2 before Truck 10. It is stored, so a change needs a migration. */
-export const naturalKey = (text: string) => text.replace(/0*(\d+)/g, byLength);
+export const naturalKey = (text: string) => text.replace(DIGITS, byLength);
 
 /** Without regard to case, and with an accented letter beside its plain one. */
 export const compareNaturally = (a: string, b: string) => {

@@ -15,7 +15,7 @@ export const partOf = ({signal, onProgress}: Task, from: number, to: number): Ta
   onProgress: fraction => onProgress?.(from + (to - from) * fraction),
 });
 
-const SLICE_MS = 25;
+const SLICE_MS = 35;
 
 /** Shares the only thread with the screen: `if (pacer.isDue()) await pacer.pause(fraction)`. */
 export const createPacer = ({signal, onProgress}: Task) => {

@@ -67,8 +67,6 @@ export const createRowCollector = (verdicts: Verdicts) => {
   const firstRows = new Map<string, LogRow>();
   const logs: LogRow[] = [];
   const repeats: Repeat[] = [];
-  const {filteredOut} = verdicts;
-  let filteredOutCount = 0;
   let sum = 0;
   return {
     add: (log: LogRow) => {
@@ -81,10 +79,11 @@ export const createRowCollector = (verdicts: Verdicts) => {
       }
       firstRows.set(logNumber, log);
       logs.push(log);
-      filteredOutCount += Number(filteredOut.has(row));
     },
     finish: (totals = verdicts.totals): CheckedRows => {
-      const {invalid, notLogs, warnings} = verdicts;
+      const {invalid, notLogs, warnings, filteredOut} = verdicts;
+      const filteredOutCount =
+        filteredOut.size && logs.filter(({row}) => filteredOut.has(row)).length;
       const ownTotal = nearestTotal(totals, sum);
       const counted = {logs, repeats, leftOut: [], ownTotal, filteredOutCount};
       return {...counted, invalid, notLogs, warnings, verdicts};

@@ -16,8 +16,9 @@ export type TagVisitor = (
 ) => void;
 
 // A phone runs an XML library's loop over each character several times slower than this.
+// Half of all tags are a <v> straight after another, and one match takes in both.
 const startTags = ({source: attributes}: RegExp) =>
-  new RegExp(`<(?:[\\w.-]+:)?(\\w+)\\b(?: r="([A-Z]*)(\\d+)")?(${attributes})>([^<]*)`, 'g');
+  new RegExp(`<(?:[\\w.-]+:)?(\\w+)\\b(?: r="([A-Z]*)(\\d+)")?(${attributes})>(<v>)?([^<]*)`, 'g');
 
 export const ANY_TAGS = startTags(/[^<>"']*(?:(?:"[^<"]*"|'[^<']*')[^<>"']*)*/);
 /** Twice as fast, for the parts in which no attribute that is read can hold a ">". */
@@ -34,9 +35,13 @@ export const visitTags = (xml: string, tags: RegExp, visit: TagVisitor) => {
   tags.lastIndex = 0;
   for (let tag = tags.exec(xml); tag; tag = tags.exec(xml)) {
     const attributes = tag[4] ?? '';
-    const text = tag[5] ?? '';
-    const isEmpty = text !== '' && attributes !== '' && attributes.endsWith('/');
+    const hasValue = tag[5] !== undefined;
+    const text = tag[6] ?? '';
+    const isEmpty = hasValue || (text !== '' && attributes !== '' && attributes.endsWith('/'));
     visit(tag[1] ?? '', attributes, isEmpty ? '' : text, tag[2], tag[3]);
+    if (hasValue) {
+      visit('v', '', text);
+    }
   }
 };
 

@@ -26,7 +26,7 @@ const STORED = 0;
 const SEE_ZIP64 = 0xffffffff;
 const MAX_COMMENT_LENGTH = 0xffff;
 // Small, since it can unpack to a thousand times its size.
-const PACKED_CHUNK = 256;
+const MAX_PACKED_CHUNK = 2048;
 const PIECE_BYTES = 32_768;
 
 /**
@@ -88,7 +88,8 @@ export function* unpack({packed, isDeflated, size, checksum}: ZipEntry) {
   const pieces: Uint8Array[] = [];
   const inflate = new Inflate({raw: true, chunkSize: PIECE_BYTES});
   inflate.onData = piece => pieces.push(piece);
-  const chunkBytes = isDeflated ? PACKED_CHUNK : PIECE_BYTES;
+  const packedPiece = Math.ceil((PIECE_BYTES * packed.length) / size);
+  const chunkBytes = isDeflated ? Math.min(packedPiece, MAX_PACKED_CHUNK) : PIECE_BYTES;
   let unpackedSize = 0;
   let unpackedChecksum = 0;
   for (let at = 0; at < packed.length && unpackedSize <= size && !inflate.err; at += chunkBytes) {
