@@ -131,7 +131,7 @@ export const createRecordReader = (stream: Uint8Array) => {
         // Padding, too short for a character.
         at++;
       } else {
-        const fitting = isWide ? Math.ceil((end - at) / 2) : end - at;
+        const fitting = isWide ? Math.max(1, (end - at) >> 1) : end - at;
         text += characters(Math.min(length - text.length, fitting), isWide);
       }
     }
