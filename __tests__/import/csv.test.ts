@@ -93,3 +93,8 @@ test('one byte that is not UTF-8, however late, loses every letter outside ASCII
   expect(await firstCell(text)).toBe('é1');
   expect(await firstCell(Uint8Array.from([...text, 0xe9]))).toBe('\uFFFD1');
 });
+
+test('a file marked as UTF-8 keeps its letters beside one that was lost earlier', async () => {
+  const {rows} = await readSheet(toBytes('\uFEFFé1,Ip\uFFFD'));
+  expect(rows[0].cells).toEqual(['é1', 'Ip\uFFFD']);
+});

@@ -1,4 +1,4 @@
-import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
+import {getBOMEncoding, legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import {FileError} from '../../models/file-error';
 import type {Steps} from '../../models/task';
 import {LOST_CHARACTER} from '../../models/text';
@@ -45,5 +45,6 @@ export function* readText(bytes: Uint8Array): Steps<string> {
   if (text.includes('\0') || text.includes('\x1A')) {
     text = yield* changeInPieces(text, dropPadding);
   }
-  return text.includes(LOST_CHARACTER) ? yield* changeInPieces(text, loseLetters) : text;
+  const isOtherCodePage = !getBOMEncoding(bytes) && text.includes(LOST_CHARACTER);
+  return isOtherCodePage ? yield* changeInPieces(text, loseLetters) : text;
 }
