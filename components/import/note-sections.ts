@@ -1,12 +1,10 @@
 import {t} from 'i18next';
-import {PARTY_KINDS} from '../../models/entities';
 import type {ImportPlan} from '../../models/log-list/import-plan';
 import type {LogRow} from '../../models/log-list/row-notes';
 import {hasRow, mergeByRow} from '../../models/log-list/row-order';
-import {SESSION_FAULTS, type SessionFault} from '../../models/own-export/read-session';
 import type {NamedSession} from '../../models/repositories';
 import {formatLogVolume, formatVolume} from '../../models/volume';
-import {formatDay} from '../../translation/dates';
+import {describeSession} from '../entries/describe-session';
 import {shorten} from './column-labels';
 
 /** One row of a section, in words. */
@@ -36,11 +34,7 @@ const section = <Item>(key: NoteSection['key'], items: Item[], toNote: (item: It
 type Reasoned =
   ImportPlan['invalid' | 'warnings'][number] | ImportPlan['checked']['notLogs'][number];
 
-const isSessionFault = (reason: string): reason is SessionFault =>
-  SESSION_FAULTS.some(fault => fault === reason);
-
-const wordReason = ({reason}: Reasoned) =>
-  isSessionFault(reason) ? t(`sessionFault.${reason}`) : t(`rowNote.${reason}`);
+const wordReason = ({reason}: Reasoned) => t(`rowNote.${reason}`);
 
 const faultNote = (note: Reasoned): Note => ({
   row: note.row,
@@ -52,13 +46,7 @@ const faultNote = (note: Reasoned): Note => ({
   ],
 });
 
-const otherParties = (session: NamedSession) =>
-  [
-    formatDay(session.date),
-    ...PARTY_KINDS.flatMap(kind => (kind === 'unit' ? [] : session[kind])),
-  ].join(' · ');
-
-const wholeSession = (session: NamedSession) => `${session.unit} · ${otherParties(session)}`;
+const wholeSession = (session: NamedSession) => `${session.unit} · ${describeSession(session)}`;
 
 const leftOutNote = ({row, logNumber, warnings}: LogRow): Note => ({
   row,
@@ -89,7 +77,10 @@ export const noteSections = (plan: ImportPlan): NoteSection[] => {
     }),
     section('sessions', entries?.sessions ?? [], ({session, count, volume}) => ({
       text: session.unit,
-      lines: [otherParties(session), `${t('common.logs', {count})} · ${formatVolume(volume)} m³`],
+      lines: [
+        describeSession(session),
+        `${t('common.logs', {count})} · ${formatVolume(volume)} m³`,
+      ],
     })),
     section('repeats', checked.repeats, ({row, logNumber, keptRow, volume, keptVolume}) => ({
       row,

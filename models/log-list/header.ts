@@ -69,10 +69,11 @@ const isKnown = ({headings, model}: Table) => {
   );
 };
 
+const fills = (row: ShapedRow | undefined, column: number) =>
+  (row?.shapes[column] ?? 'empty') !== 'empty';
+
 const headedColumns = ({header, model}: Table) =>
-  header.columns.filter(
-    (cells, at) => cells.length > 0 && (model?.shapes[at] ?? 'empty') !== 'empty',
-  ).length;
+  header.columns.filter((cells, at) => cells.length > 0 && fills(model, at)).length;
 
 const hasSameForm = (a: ShapedRow, b: ShapedRow) => {
   const textAt = ({source}: ShapedRow, column: number) => cellText(source.cells[column]);
@@ -97,7 +98,7 @@ const startsWrongly = (
   if (!first) {
     return true;
   }
-  const isInTable = (column: number) => (model?.shapes[column] ?? 'empty') !== 'empty';
+  const isInTable = (column: number) => fills(model, column);
   if (first.filled === 1) {
     // One heading over a group of columns stands to the right of the first column.
     const column = first.shapes.findIndex(shape => shape !== 'empty');
@@ -145,11 +146,12 @@ const rank = (table: Table, rows: ShapedRow[], merges: MergedRange[]) => {
     .filter(row => model && hasSameForm(model, row));
   const size = own + further.length;
   const merged = merges.filter(({top}) => top === rows[header.start]?.source.number);
+  const known = isKnown(table);
   return [
-    isKnown(table),
+    known,
     // Of two known tables the first is the list, unless it is a title's one line of figures.
-    isKnown(table) ? Math.min(size, 2) : 0,
-    isKnown(table) ? -(records[0]?.index ?? 0) * Number(size > 1) : 0,
+    known ? Math.min(size, 2) : 0,
+    known ? -(records[0]?.index ?? 0) * Number(size > 1) : 0,
     // A log has a number and a volume.
     (model?.shapes.filter(holdsDigits).length ?? 0) > 1,
     records.some(({shapes}) => shapes.includes('decimal')),

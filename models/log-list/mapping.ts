@@ -72,6 +72,9 @@ const rankAsLogNumber = (rows: SheetRow[], {index, kind, namedBy}: Column) => {
 };
 
 const chooseLogNumber = (list: LogList, columns: Column[]) => {
+  if (columns.length < 2) {
+    return columns[0];
+  }
   const rows = likeRows(list, columns);
   return bestOf(columns, column => rankAsLogNumber(rows, column));
 };

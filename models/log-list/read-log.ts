@@ -43,8 +43,13 @@ export const createLogReader = (list: LogList, mapping: CompleteMapping) => {
     const name = cellText(cell);
     return name && !name.includes(LOST_CHARACTER) && name !== UNCALCULATED ? name : null;
   });
-  const sizeReader = (field: SizeField) =>
-    remembering((cell: Cell | undefined) => readCentimetres(cell, field, units[field]));
+  const sizeReader = (field: SizeField) => {
+    const read = remembering((cell: Cell | undefined) =>
+      readCentimetres(cell, field, units[field]),
+    );
+    // Each formatted number is an object of its own, so it is remembered by its value.
+    return (cell: Cell | undefined) => read(typeof cell === 'object' ? storedNumber(cell) : cell);
+  };
   const readLength = sizeReader('length');
   const readDiameter = sizeReader('diameter');
 
@@ -108,10 +113,8 @@ export const createLogReader = (list: LogList, mapping: CompleteMapping) => {
       logNumber,
       volume,
       species: readSpecies(speciesCell),
-      lengthCm: readLength(typeof lengthCell === 'object' ? storedNumber(lengthCell) : lengthCell),
-      diameterCm: readDiameter(
-        typeof diameterCell === 'object' ? storedNumber(diameterCell) : diameterCell,
-      ),
+      lengthCm: readLength(lengthCell),
+      diameterCm: readDiameter(diameterCell),
       warnings: NO_WARNINGS,
     };
     if (volume === 0 || volume > LARGE_VOLUME) {

@@ -6,16 +6,14 @@ import {parsePartyName} from '../party-name';
 import type {NamedSession} from '../repositories';
 import {LOST_CHARACTER} from '../text';
 
-export const SESSION_FAULTS = [
-  'date-missing',
-  'date-unreadable',
-  'date-ambiguous',
-  'name-missing',
-  'name-too-long',
-  'name-garbled',
-  'name-changed',
-] as const;
-export type SessionFault = (typeof SESSION_FAULTS)[number];
+export type SessionFault =
+  | 'date-missing'
+  | 'date-unreadable'
+  | 'date-ambiguous'
+  | 'name-missing'
+  | 'name-too-long'
+  | 'name-garbled'
+  | 'name-changed';
 
 type Refusal = {reason: SessionFault; text: string};
 

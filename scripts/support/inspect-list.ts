@@ -5,6 +5,7 @@ import {createPlanner} from '../../models/import-planner';
 import {columnIndex, columnLetter} from '../../models/log-list/cell-text';
 import {hasValidRows, toBatch} from '../../models/log-list/import-plan';
 import {assignColumn, secondBlockStart, suggestMapping} from '../../models/log-list/mapping';
+import {mergeByRow} from '../../models/log-list/row-order';
 import {findExportColumns} from '../../models/own-export/check-export';
 import {formatLogVolume, formatVolume} from '../../models/volume';
 import type {Connection} from '../../services/database/connection';
@@ -34,7 +35,7 @@ const importAndReadBack = async (
   const {logs} = await openRepositories(async () => connection);
   const plan = await makePlan('add', logs);
   const {notLogs, ownTotal} = plan.checked;
-  const leftOut = [...plan.invalid, ...notLogs].sort((a, b) => a.row - b.row);
+  const leftOut = mergeByRow(plan.invalid, notLogs);
   if (!hasValidRows(plan)) {
     return {error: 'no-logs', invalid: leftOut};
   }

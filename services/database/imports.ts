@@ -1,6 +1,7 @@
 import {WriteError} from '../../models/errors';
 import type {LogNumber} from '../../models/log-number';
 import type {ImportRepo} from '../../models/repositories';
+import {partOf} from '../../models/task';
 import type {Volume} from '../../models/volume';
 import {correctionMethods} from './corrections';
 import {onlyRow, type Database, type Sql} from './driver';
@@ -47,8 +48,9 @@ export const importMethods = (db: Database): ImportRepo => ({
         throw new WriteError({code: 'no-logs'});
       }
       const dropping = mode === 'replace' ? (await countRows(sql)) / DROPS_PER_INSERT : 0;
-      const step = (before: number, size: number) => (fraction: number) =>
-        onProgress?.((before + size * fraction) / (dropping + logs.length + entries.length));
+      const work = dropping + logs.length + entries.length;
+      const step = (before: number, size: number) =>
+        partOf({onProgress}, before / work, (before + size) / work).onProgress;
 
       if (mode === 'replace') {
         await emptyList(sql, step(0, dropping));

@@ -20,6 +20,9 @@ const LAST_USED = {
 
 const byName = (a: Party, b: Party) => compareNaturally(a.name, b.name);
 
+export const listParties = async (sql: Sql, kind: PartyKind) =>
+  (await sql<Party>('SELECT id, name FROM Party WHERE kind = ?', [kind])).sort(byName);
+
 export const findOrCreateParty = async (sql: Sql, kind: PartyKind, typed: string) => {
   const name = parsePartyName(typed);
   const key = partyNameKey(name);
@@ -33,10 +36,7 @@ export const findOrCreateParty = async (sql: Sql, kind: PartyKind, typed: string
 };
 
 export const createPartyRepo = (db: Database): PartyRepo => ({
-  list: kind =>
-    db.read(async sql =>
-      (await sql<Party>('SELECT id, name FROM Party WHERE kind = ?', [kind])).sort(byName),
-    ),
+  list: kind => db.read(sql => listParties(sql, kind)),
 
   listUsage: () =>
     db.read(async sql =>

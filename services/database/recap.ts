@@ -1,12 +1,5 @@
-import {
-  PARTY_KINDS,
-  type DateRange,
-  type Party,
-  type PartyKind,
-  type Totals,
-} from '../../models/entities';
+import {PARTY_KINDS, type DateRange, type PartyKind, type Totals} from '../../models/entities';
 import {mergeSorted} from '../../models/merge-sorted';
-import {compareNaturally} from '../../models/natural-order';
 import type {ExportedEntry, Recap, RecapGroup, RecapRepo} from '../../models/repositories';
 import {createPacer, type Task} from '../../models/task';
 import {addTotals, NO_TOTALS} from '../../models/totals';
@@ -14,6 +7,7 @@ import type {SqlValue} from './connection';
 import {onlyRow, type Database, type Sql} from './driver';
 import {ENTRIES_WITH_LOGS, JOIN_PARTIES, whereEntries} from './entry-query';
 import {selectInStretches} from './entry-stretches';
+import {listParties} from './party-repo';
 import {COUNT_AND_SUM} from './totals';
 
 type PageQuery = {size: number; select: string};
@@ -47,12 +41,11 @@ const readRecap = async (sql: Sql, groupBy: PartyKind, range: DateRange): Promis
       GROUP BY +e.${groupBy}Id`,
   );
   rows.forEach(row => sums.set(row.id, addTotals(sums.get(row.id) ?? NO_TOTALS, row)));
-  const parties = await sql<Party>('SELECT id, name FROM Party WHERE kind = ?', [groupBy]);
+  const parties = await listParties(sql, groupBy);
   const groups = parties.flatMap(party => {
     const sum = sums.get(party.id);
     return sum ? [{party, ...sum}] : [];
   });
-  groups.sort((a, b) => compareNaturally(a.party.name, b.party.name));
   return {groupBy, range, groups, total: [...sums.values()].reduce(addTotals, NO_TOTALS)};
 };
 

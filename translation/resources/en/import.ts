@@ -124,16 +124,6 @@ export const importing = {
     savedAgainHint:
       'It may have changed volumes, or 0012 to 12. Use the original file if you have it.',
   },
-  sessionFault: {
-    'date-missing': 'No date in this row.',
-    'date-unreadable': 'The date cannot be read. Write it as year-month-day, such as 2027-01-31.',
-    'date-ambiguous':
-      'A spreadsheet has rewritten the date, so day and month cannot be told apart. Use the original export.',
-    'name-missing': 'This name is missing. An entry needs a route, driver, captain and unit.',
-    'name-too-long': 'A name is over 60 characters.',
-    'name-garbled': 'A name has an unreadable character. Save the file as CSV UTF-8 or XLSX.',
-    'name-changed': 'A spreadsheet has turned a name into a date. Use the original export.',
-  },
   field: {
     logNumber: 'Log number',
     volume: 'Volume',

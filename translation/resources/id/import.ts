@@ -122,18 +122,6 @@ export const importing = {
     savedAgain: 'Ekspor ini telah disimpan ulang oleh spreadsheet',
     savedAgainHint: 'Volume mungkin berubah, atau 0012 menjadi 12. Gunakan file aslinya jika ada.',
   },
-  sessionFault: {
-    'date-missing': 'Tidak ada tanggal di baris ini.',
-    'date-unreadable':
-      'Tanggal tidak terbaca. Tulis sebagai tahun-bulan-hari, misalnya 2027-01-31.',
-    'date-ambiguous':
-      'Spreadsheet mengubah tulisan tanggal, sehingga hari dan bulan tidak dapat dibedakan. Gunakan ekspor aslinya.',
-    'name-missing': 'Nama ini kosong. Entri memerlukan rute, sopir, nakhoda, dan unit.',
-    'name-too-long': 'Ada nama yang lebih dari 60 karakter.',
-    'name-garbled':
-      'Ada nama dengan karakter yang tidak terbaca. Simpan file sebagai CSV UTF-8 atau XLSX.',
-    'name-changed': 'Spreadsheet mengubah sebuah nama menjadi tanggal. Gunakan ekspor aslinya.',
-  },
   field: {
     logNumber: 'Nomor kayu',
     volume: 'Volume',

@@ -18,6 +18,16 @@ export const rowNotes = {
     'volume-missing': 'Tidak ada volume di baris ini.',
     'volume-unreadable': 'Volume bukan angka 0 atau lebih, seperti 1.25 atau 1,25.',
     'volume-too-large': 'Volume lebih dari 1.000.000 m³.',
+    'date-missing': 'Tidak ada tanggal di baris ini.',
+    'date-unreadable':
+      'Tanggal tidak terbaca. Tulis sebagai tahun-bulan-hari, misalnya 2027-01-31.',
+    'date-ambiguous':
+      'Spreadsheet mengubah tulisan tanggal, sehingga hari dan bulan tidak dapat dibedakan. Gunakan ekspor aslinya.',
+    'name-missing': 'Nama ini kosong. Entri memerlukan rute, sopir, nakhoda, dan unit.',
+    'name-too-long': 'Ada nama yang lebih dari 60 karakter.',
+    'name-garbled':
+      'Ada nama dengan karakter yang tidak terbaca. Simpan file sebagai CSV UTF-8 atau XLSX.',
+    'name-changed': 'Spreadsheet mengubah sebuah nama menjadi tanggal. Gunakan ekspor aslinya.',
     'volume-zero': 'Volumenya 0.',
     'volume-large': 'Volume lebih dari 100 m³. Periksa tanda desimalnya.',
     'log-without-digit':
