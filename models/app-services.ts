@@ -4,7 +4,7 @@ import type {LogList} from './log-list/log-list';
 import type {CsvEntry} from './recap-files';
 import type {LogRepo, PartyRepo, PrefsRepo} from './repositories';
 import type {ScreenLock} from './screen-lock';
-import type {Signal, Task} from './task';
+import type {Task} from './task';
 
 export type FileParser = {
   /** Reads the first visible sheet. Rejects with a FileError or a CancelledError. */
@@ -16,7 +16,7 @@ export type Repositories = {
   parties: PartyRepo;
   prefs: PrefsRepo;
   /** The same repositories, whose reads are dropped once nobody waits for them. */
-  until(signal: Signal): Repositories;
+  until(signal: AbortSignal): Repositories;
 };
 
 /** The database's file. Each method first shuts out the repositories that were opened before. */

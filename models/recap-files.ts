@@ -1,7 +1,7 @@
 import type {Pieces, Summary} from './device';
 import {PARTY_KINDS, type DateRange, type Day, type Totals} from './entities';
 import {guardFormula} from './formula-guard';
-import {remembering} from './remembering';
+import {memoize} from './memoize';
 import type {ExportedEntry, Recap} from './repositories';
 import {formatLogVolume, formatVolume, roundToHundredths, type Volume} from './volume';
 
@@ -23,7 +23,7 @@ const csvText = (text: string) => {
 async function* csvPieces(pages: Pieces<CsvEntry[]>) {
   yield `${BYTE_ORDER_MARK}${EXPORT_COLUMNS.join(',')}\r\n`;
   // The same few names come on every line.
-  const nameCell = remembering(csvText);
+  const nameCell = memoize(csvText);
   const line = (entry: CsvEntry) =>
     `${csvText(entry.logNumber)},${entry.volume === null ? '' : formatLogVolume(entry.volume)},` +
     `${entry.date},${PARTY_KINDS.map(kind => nameCell(entry[kind])).join(',')}\r\n`;

@@ -1,10 +1,8 @@
 import {CancelledError} from './errors';
 
-export type Signal = {readonly aborted: boolean};
-
 /** How the caller follows, and stops, a long piece of work. */
 export type Task = {
-  signal?: Signal;
+  signal?: AbortSignal;
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void;
 };

@@ -78,10 +78,13 @@ test.each([
   ['export', ({logs}, recap) => all(logs.recapEntries(recap))],
 ])('a %s that nobody waits for stops after the statement it is in', async (_, read) => {
   const recap = await database.logs.recap('route', {});
-  const signal = {aborted: false};
+  const controller = new AbortController();
+  const {signal} = controller;
   let statements = 0;
   database.sqlite.intercept = () => {
-    signal.aborted = ++statements >= 2;
+    if (++statements >= 2) {
+      controller.abort();
+    }
   };
   await expect(read(database.until(signal), recap)).rejects.toThrow(CancelledError);
   expect(statements).toBe(2);

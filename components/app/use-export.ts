@@ -15,13 +15,8 @@ export type ExportState = {
 /** Writes a parcel and hands it over. Leaving the screen stops the writing, and opens nothing. */
 export const useExport = (exporter: Exporter) => {
   const [state, setState] = useState<ExportState>({});
-  const latest = useRef({aborted: false});
-  useEffect(
-    () => () => {
-      latest.current.aborted = true;
-    },
-    [],
-  );
+  const latest = useRef<AbortController>(null);
+  useEffect(() => () => latest.current?.abort(), []);
   const isWriting = useRef(false);
 
   const handOver = (how: keyof Delivery) => async (makeParcel: MakeParcel) => {
@@ -29,8 +24,8 @@ export const useExport = (exporter: Exporter) => {
       return;
     }
     // An earlier sheet's late answer is not about this export.
-    latest.current.aborted = true;
-    const signal = (latest.current = {aborted: false});
+    latest.current?.abort();
+    const {signal} = (latest.current = new AbortController());
     const show = (next: ExportState) => signal.aborted || setState(next);
     const write = async () =>
       exporter.write(

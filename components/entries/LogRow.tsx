@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Span} from '../../models/log-search';
-import {formatLogVolume, type Volume} from '../../models/volume';
+import type {Volume} from '../../models/volume';
+import {showLogVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {AppText, type Tone} from '../ui/AppText';
 import {ListRow} from '../ui/ListRow';
@@ -36,7 +37,7 @@ export const LogRow = ({
   isCompact,
   ...row
 }: Props) => {
-  const shownVolume = volume === undefined ? undefined : formatLogVolume(volume);
+  const shownVolume = volume === undefined ? undefined : showLogVolume(volume);
   const figure = !!shownVolume && <AppText>{shownVolume}</AppText>;
   const isLong = isLongNumber(logNumber);
   return (

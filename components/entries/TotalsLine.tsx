@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Totals} from '../../models/entities';
-import {formatVolume} from '../../models/volume';
+import {showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {AppText} from '../ui/AppText';
 
@@ -15,7 +15,7 @@ export const TotalsLine = ({totals: {count, volume}, countID, volumeID}: Props) 
       </AppText>
       {`\u00A0${t('common.logsUnit', {count})}    `}
       <AppText size="heading" tone="accent" testID={volumeID}>
-        {formatVolume(volume)}
+        {showVolume(volume)}
       </AppText>
       {'\u00A0m³'}
     </AppText>

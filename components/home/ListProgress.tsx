@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Overview} from '../../models/entities';
-import {formatVolume} from '../../models/volume';
+import {showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {ActionButton} from '../ui/ActionButton';
 import {Figures} from '../ui/Figures';
@@ -23,7 +23,7 @@ export const ListProgress = ({overview: {logCount, loaded}, onOpenLeft}: Props) 
             value: logCount,
           },
           {testID: 'home-loaded-count', label: t('home.loaded'), value: loaded.count},
-          {testID: 'home-loaded-volume', label: 'm³', value: formatVolume(loaded.volume)},
+          {testID: 'home-loaded-volume', label: 'm³', value: showVolume(loaded.volume)},
         ]}
       />
       {logCount > 0 && (

@@ -5,7 +5,7 @@ import type {Repositories} from '../../models/app-services';
 import {toDay} from '../../models/day';
 import type {Totals} from '../../models/entities';
 import type {EarlierImport} from '../../models/repositories';
-import {formatVolume} from '../../models/volume';
+import {showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {formatDay} from '../../translation/dates';
 import {ConfirmDialog} from '../app/ConfirmDialog';
@@ -35,9 +35,7 @@ const TakeBackDialog = ({earlier, onDone, onDismiss}: DialogProps) => {
     <ConfirmDialog
       title={t('takeBack.title', {file: earlier.fileName})}
       body={
-        count > 0
-          ? t('takeBack.body', {count, volume: formatVolume(volume)})
-          : t('takeBack.nothing')
+        count > 0 ? t('takeBack.body', {count, volume: showVolume(volume)}) : t('takeBack.nothing')
       }
       confirmLabel={t('takeBack.action')}
       canConfirm={count > 0}
@@ -102,7 +100,7 @@ export const EarlierImports = ({isShown, children}: {isShown: boolean; children:
                 {[
                   formatDay(toDay(new Date(item.at))),
                   t('common.logs', {count: item.logs.count}),
-                  `${formatVolume(item.logs.volume)}\u00A0m³`,
+                  `${showVolume(item.logs.volume)}\u00A0m³`,
                 ].join(' · ')}
               </AppText>
             }

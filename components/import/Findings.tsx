@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {OwnTotal} from '../../models/log-list/checked-rows';
 import type {ImportPlan} from '../../models/log-list/import-plan';
 import type {EntryPlan} from '../../models/own-export/plan-export';
-import {formatVolume} from '../../models/volume';
+import {showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {ActionButton} from '../ui/ActionButton';
 import {Notice} from '../ui/Notice';
@@ -30,7 +30,7 @@ export const Finding = ({
 
 const OwnTotalNotice = ({volume, difference}: OwnTotal) => {
   const {t} = useTranslation();
-  const figures = {total: formatVolume(volume), difference: formatVolume(Math.abs(difference))};
+  const figures = {total: showVolume(volume), difference: showVolume(Math.abs(difference))};
   return difference === 0 ? (
     <Notice kind="success" text={t('import.totalAgrees')} />
   ) : (

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ImportPlan} from '../../models/log-list/import-plan';
-import {formatVolume} from '../../models/volume';
+import {showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
@@ -36,7 +36,7 @@ export const ImportSummary = ({fileName, plan: written, onDone}: Props) => {
             </AppText>
           </View>
           <AppText>
-            {t('import.addedVolume', {volume: formatVolume(addedVolume), file: fileName})}
+            {t('import.addedVolume', {volume: showVolume(addedVolume), file: fileName})}
           </AppText>
           <View>
             <AppText size="title">{t('import.skipped', {count: skipped.length})}</AppText>

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Repositories} from '../../models/app-services';
 import type {ImportPlan} from '../../models/log-list/import-plan';
 import type {UnitChange} from '../../models/repositories';
-import {formatLogVolume, formatVolume} from '../../models/volume';
+import {showLogVolume, showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
 import {useServices} from '../app/services-context';
@@ -55,14 +55,14 @@ const renderItem = (item: Item) => {
           {item.unit.name}
         </AppText>
       }
-      from={formatVolume(item.before)}
-      to={formatVolume(item.after)}
+      from={showVolume(item.before)}
+      to={showVolume(item.after)}
     />
   ) : (
     <Change
       of={<LogNumberText text={item.logNumber} size="bold" />}
-      from={formatLogVolume(item.keptVolume)}
-      to={formatLogVolume(item.volume)}
+      from={showLogVolume(item.keptVolume)}
+      to={showLogVolume(item.volume)}
     />
   );
 };

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ImportPlan} from '../../models/log-list/import-plan';
 import type {LogRow} from '../../models/log-list/row-notes';
-import {formatVolume} from '../../models/volume';
+import {showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {isLongNumber, LogNumberText} from '../entries/LogNumberText';
 import {AppText} from '../ui/AppText';
@@ -41,7 +41,7 @@ export const PlanFigures = ({plan, firstLogs}: Props) => {
           {
             testID: 'plan-volume',
             label: 'm³',
-            value: plan ? formatVolume(plan.addedVolume) : PENDING,
+            value: plan ? showVolume(plan.addedVolume) : PENDING,
           },
           {
             testID: 'plan-skipped',

@@ -3,7 +3,7 @@ import type {ImportPlan} from '../../models/log-list/import-plan';
 import type {LogRow} from '../../models/log-list/row-notes';
 import {hasRow, mergeByRow} from '../../models/log-list/row-order';
 import type {NamedSession} from '../../models/repositories';
-import {formatLogVolume, formatVolume} from '../../models/volume';
+import {showLogVolume, showVolume} from '../../translation/figures';
 import {describeSession} from '../entries/describe-session';
 import {shorten} from './column-labels';
 
@@ -77,10 +77,7 @@ export const noteSections = (plan: ImportPlan): NoteSection[] => {
     }),
     section('sessions', entries?.sessions ?? [], ({session, count, volume}) => ({
       text: session.unit,
-      lines: [
-        describeSession(session),
-        `${t('common.logs', {count})} · ${formatVolume(volume)} m³`,
-      ],
+      lines: [describeSession(session), `${t('common.logs', {count})} · ${showVolume(volume)} m³`],
     })),
     section('repeats', checked.repeats, ({row, logNumber, keptRow, volume, keptVolume}) => ({
       row,
@@ -88,8 +85,8 @@ export const noteSections = (plan: ImportPlan): NoteSection[] => {
       lines: [
         t(volume === keptVolume ? 'import.repeats' : 'import.repeatsOtherVolume', {
           row: keptRow,
-          volume: formatLogVolume(volume),
-          kept: formatLogVolume(keptVolume),
+          volume: showLogVolume(volume),
+          kept: showLogVolume(keptVolume),
         }),
       ],
     })),
@@ -98,8 +95,8 @@ export const noteSections = (plan: ImportPlan): NoteSection[] => {
       logNumber,
       lines: [
         t('import.otherVolumeReason', {
-          volume: formatLogVolume(volume),
-          kept: formatLogVolume(keptVolume),
+          volume: showLogVolume(volume),
+          kept: showLogVolume(keptVolume),
         }),
       ],
     })),

@@ -18,7 +18,8 @@ export const useImportPlan = ({list, mapping, mode, wishes}: Draft, asExport?: E
   const [fraction, setFraction] = useState(0);
 
   useEffect(() => {
-    const signal = {aborted: false};
+    const controller = new AbortController();
+    const {signal} = controller;
     setFraction(0);
     request
       .makePlan?.(request.mode, until(signal).logs, request.wishes, {
@@ -30,7 +31,7 @@ export const useImportPlan = ({list, mapping, mode, wishes}: Draft, asExport?: E
         (error: unknown) => signal.aborted || setAnswer({request, error}),
       );
     return () => {
-      signal.aborted = true;
+      controller.abort();
     };
   }, [request, until]);
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatVolume} from '../../models/volume';
+import {showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
 import {TotalsLine} from '../entries/TotalsLine';
@@ -24,7 +24,7 @@ export const SessionTotals = () => {
           <AppText size="small" tone="muted" style={layout.centredText}>
             {t('loadEntry.unitTotal', {
               count: figures.unit.count,
-              volume: formatVolume(figures.unit.volume),
+              volume: showVolume(figures.unit.volume),
             })}
           </AppText>
         </>

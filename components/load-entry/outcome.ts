@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import type {LoadEntry} from '../../models/entities';
 import type {LogNumber} from '../../models/log-number';
-import {formatLogVolume} from '../../models/volume';
+import {showLogVolume} from '../../translation/figures';
 import {wordError} from '../../translation/errors';
 
 export type Refusal = {
@@ -18,7 +18,7 @@ export type Outcome = {status: 'added' | 'undone'; entry: LoadEntry} | Refusal;
 export const wordOutcome = (outcome: Outcome): ReturnType<typeof wordError> => {
   if (outcome.status !== 'refused') {
     const {logNumber, volume} = outcome.entry;
-    return {title: t(`loadEntry.${outcome.status}`, {logNumber, volume: formatLogVolume(volume)})};
+    return {title: t(`loadEntry.${outcome.status}`, {logNumber, volume: showLogVolume(volume)})};
   }
   const {reason} = outcome;
   return typeof reason === 'string' ? {title: t(`loadEntry.${reason}`)} : wordError(reason.error);

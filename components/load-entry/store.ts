@@ -57,7 +57,7 @@ const CLOSED = {
  */
 export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: Outcome) => void) =>
   createStore<State & Actions>((set, get) => {
-    let visit = {aborted: true};
+    let visit: AbortController | undefined;
     let saved: Preferences | null = null;
     let lastEntryAt: number | null = null;
 
@@ -120,7 +120,7 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
 
       async open() {
         get().close();
-        const signal = (visit = {aborted: false});
+        const {signal} = (visit = new AbortController());
         const {logs, prefs} = repos.until(signal);
         try {
           const [preferences, hasLogs, entryTime, loadedAt] = await Promise.all([
@@ -146,7 +146,7 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
       },
 
       close() {
-        visit.aborted = true;
+        visit?.abort();
         endDateQuestion(null);
         set(CLOSED);
       },

@@ -1,7 +1,7 @@
 import {useCallback, useEffect, type ReactElement} from 'react';
 import {FlatList, View} from 'react-native';
 import type {Recap, RecapGroup} from '../../models/repositories';
-import {formatVolume} from '../../models/volume';
+import {showVolume} from '../../translation/figures';
 import {GUTTER, layout, themedStyles} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
 import {useRead} from '../app/use-read';
@@ -59,7 +59,7 @@ export const RecapBlocks = ({recap, header, footer}: Props) => {
                 </AppText>
                 <CountPill count={group.count} />
                 <AppText size="title" tone="accent" style={styles.volume}>
-                  {formatVolume(group.volume)} m³
+                  {showVolume(group.volume)} m³
                 </AppText>
               </View>
             }

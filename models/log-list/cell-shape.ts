@@ -1,4 +1,4 @@
-import {remembering} from '../remembering';
+import {memoize} from '../memoize';
 import {cellText} from './cell-text';
 import {isFilled, type Cell, type SheetRow} from './sheet';
 
@@ -27,7 +27,7 @@ export const isNumber = (shape: CellShape | undefined) => shape === 'whole' || s
 
 export const holdsDigits = (shape: CellShape | undefined) => shape === 'code' || isNumber(shape);
 
-const seriesOf = remembering((text: string) => ({
+const seriesOf = memoize((text: string) => ({
   form: text
     .toUpperCase()
     .replace(/[A-Z]+/g, letters => (letters.length < 4 ? 'A' : letters))

@@ -1,4 +1,4 @@
-import {remembering} from '../remembering';
+import {memoize} from '../memoize';
 import {LOST_CHARACTER} from '../text';
 
 export const FIELDS = ['logNumber', 'volume', 'species', 'length', 'diameter'] as const;
@@ -86,7 +86,7 @@ const isLegible = (word: string) => {
 };
 
 /** What each word of a heading means. The search for the header asks about each cell many times. */
-export const meaningsOf = remembering((heading: string): Meaning[] =>
+export const meaningsOf = memoize((heading: string): Meaning[] =>
   heading.length > LONGEST_HEADING
     ? ['unknown']
     : splitWords(heading).flatMap<Meaning>(word => (isLegible(word) && spell(word)) || ['unknown']),

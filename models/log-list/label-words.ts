@@ -1,4 +1,4 @@
-import {remembering} from '../remembering';
+import {memoize} from '../memoize';
 import {splitWords} from './column-words';
 
 /** What a row calls itself. `carried` is a sum brought forward from another page. */
@@ -30,7 +30,7 @@ const LABELS = Object.entries(WORDS).map(([label, words]) => ({
 
 const LONGEST_LABEL = 80;
 
-export const labelIn = remembering((text: string) => {
+export const labelIn = memoize((text: string) => {
   const found = splitWords(text.slice(0, LONGEST_LABEL));
   const joined = found.join('');
   return LABELS.find(

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {MAX_LOG_NUMBER_LENGTH, type LogNumber} from '../log-number';
-import {remembering} from '../remembering';
+import {memoize} from '../memoize';
 import {LOST_CHARACTER} from '../text';
 import {ONE_M3} from '../volume';
 import {rowText} from './cell-shape';
@@ -39,14 +39,12 @@ export const createLogReader = (list: LogList, mapping: CompleteMapping) => {
   const {columns, units} = mapping;
   const isShifted = createShiftCheck(list, mapping);
   // A list has few species, lengths and diameters.
-  const readSpecies = remembering((cell: Cell | undefined) => {
+  const readSpecies = memoize((cell: Cell | undefined) => {
     const name = cellText(cell);
     return name && !name.includes(LOST_CHARACTER) && name !== UNCALCULATED ? name : null;
   });
   const sizeReader = (field: SizeField) => {
-    const read = remembering((cell: Cell | undefined) =>
-      readCentimetres(cell, field, units[field]),
-    );
+    const read = memoize((cell: Cell | undefined) => readCentimetres(cell, field, units[field]));
     // Each formatted number is an object of its own, so it is remembered by its value.
     return (cell: Cell | undefined) => read(typeof cell === 'object' ? storedNumber(cell) : cell);
   };

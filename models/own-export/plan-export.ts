@@ -3,7 +3,7 @@ import {planImport, type ImportPlan} from '../log-list/import-plan';
 import {mergeByRow} from '../log-list/row-order';
 import {forEachPaced} from '../paced';
 import {partyNameKey} from '../party-name';
-import {remembering} from '../remembering';
+import {memoize} from '../memoize';
 import type {LogRepo, NamedSession, NewEntry} from '../repositories';
 import type {Task} from '../task';
 import type {Volume} from '../volume';
@@ -58,7 +58,7 @@ export const planExport = async (
   const keptVolumes = new Map<number, Volume>();
   await forEachPaced(plan.otherVolumes, {signal}, log => keptVolumes.set(log.row, log.keptVolume));
 
-  const keyOf = remembering(sessionKey);
+  const keyOf = memoize(sessionKey);
   const groups = new Map<NamedSession, Group>();
   const clashes: Clash[] = [];
   let alreadyHere = 0;

@@ -5,7 +5,6 @@ import {
   ReadError,
   WriteError,
 } from '../../models/errors';
-import type {Signal} from '../../models/task';
 import type {Connection, SqlValue} from './connection';
 import {checkEveryPage} from './page-check';
 import {isDamage, isOutsideTransaction} from './sqlite-errors';
@@ -109,7 +108,7 @@ export const createDatabase = (
 };
 
 /** Once the signal is aborted, a read gives up its turn, at its next statement if it has begun. */
-export const readingUntil = (db: Database, signal: Signal): Database => ({
+export const readingUntil = (db: Database, signal: AbortSignal): Database => ({
   ...db,
   read: work =>
     db.read(sql =>

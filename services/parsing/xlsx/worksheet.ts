@@ -1,6 +1,6 @@
 import {columnIndex} from '../../../models/log-list/cell-text';
 import {MAX_COLUMNS, UNCALCULATED, type Cell, type SheetRow} from '../../../models/log-list/sheet';
-import {remembering} from '../../../models/remembering';
+import {memoize} from '../../../models/memoize';
 import {booleanCell, isoDateCell, writtenNumberCell, type Lookups} from '../number-format';
 import {textCell, type SheetBuilder} from '../sheet-builder';
 import {refuseTooManyCells, runVisitor} from './strings';
@@ -60,9 +60,9 @@ export const createWorksheetReader = (
   let keptCells = 0;
   let cellsInRow = 0;
 
-  const columnOf = remembering(columnIndex);
-  const readerOf = remembering((attributes: string) => valueReader(attributes, lookups));
-  const isHidden = remembering((attributes: string) => isTrue(hiddenOf(attributes)));
+  const columnOf = memoize(columnIndex);
+  const readerOf = memoize((attributes: string) => valueReader(attributes, lookups));
+  const isHidden = memoize((attributes: string) => isTrue(hiddenOf(attributes)));
 
   const put = (cell: Cell) => {
     if (column >= 0 && column < MAX_COLUMNS) {

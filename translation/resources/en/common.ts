@@ -10,6 +10,7 @@ export const common = {
     settings: 'Settings',
   },
   common: {
+    decimalMark: '.',
     cancel: 'Cancel',
     close: 'Close',
     save: 'Save',

@@ -10,6 +10,7 @@ export const common = {
     settings: 'Pengaturan',
   },
   common: {
+    decimalMark: ',',
     cancel: 'Batal',
     close: 'Tutup',
     save: 'Simpan',

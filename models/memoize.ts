@@ -1,7 +1,7 @@
 const MAX_REMEMBERED = 5000;
 
 /** Works out the value of each key once, for as long as the keys are few. */
-export const remembering = <Key, Value>(workOut: (key: Key) => Value) => {
+export const memoize = <Key, Value>(workOut: (key: Key) => Value) => {
   const values = new Map<Key, Value>();
   return (key: Key) => {
     let value = values.get(key);
