@@ -9,7 +9,6 @@ const untranspiled = [
   'dom(elementtype|handler|utils|-serializer)',
   'entities',
   'htmlparser2',
-  'hucre',
   'standard-navigation',
   'uuid',
 ];

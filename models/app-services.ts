@@ -19,12 +19,14 @@ export type Repositories = {
   until(signal: AbortSignal): Repositories;
 };
 
+/** Every entry that can still be read, in the order of recording, and how many there should be. */
+export type Rescued = {entries: CsvEntry[]; count?: number};
+
 /** The database's file. Each method first shuts out the repositories that were opened before. */
 export type StoredData = {
   /** Rejects with an OpenError or a DamageError. Damage that shows later goes to `onDamage`. */
   open(onDamage: (damage: DamageError) => void): Promise<Repositories>;
-  /** Every entry that can still be read, in the order of recording. A lost name is empty. */
-  rescueEntries(): Promise<CsvEntry[]>;
+  rescueEntries(): Promise<Rescued>;
   /** The file as it is. */
   copy(): Promise<OutgoingFile>;
   erase(): Promise<void>;

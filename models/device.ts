@@ -1,4 +1,5 @@
-import type {ExportedEntry} from './repositories';
+import type {RecapWords} from './recap-files';
+import type {ExportedEntry, Recap} from './repositories';
 
 export type PickedFile = {name: string; path: string};
 
@@ -12,16 +13,14 @@ export type FileAccess = {
   discard(path: string): Promise<void>;
 };
 
-export type Pieces<Piece> = Iterable<Piece> | AsyncIterable<Piece>;
-
-/** A piece at a time, with text as UTF-8, or as a copy of a file on the phone. */
-export type FileContent = {pieces: Pieces<string | Uint8Array>} | {copyOf: string};
+/** In pieces, with text as UTF-8, or as a copy of a file on the phone. */
+export type FileContent = {pieces: (string | Uint8Array)[]} | {copyOf: string};
 export type OutgoingFile = FileContent & {name: string; mimeType: string};
 
-export type Summary = {name: string; text: string};
+export type TextFile = OutgoingFile & {pieces: string[]};
 
-/** What leaves the app in one go. */
-export type Parcel = {file: OutgoingFile; summary?: Summary} | {file?: never; summary: Summary};
+/** What leaves the app in one go. The summary is shared as a message, and saved as a file. */
+export type Parcel = {files: OutgoingFile[]; summary?: TextFile};
 
 export type ExportOutcome =
   /** The share sheet opened or the clerk cancelled. No platform tells whether anything was sent. */
@@ -33,18 +32,23 @@ export type ExportOutcome =
 
 /** A written parcel. */
 export type Delivery = {
-  /** Never settles when the clerk chooses an app and then backs out of it. */
+  /** Never settles when the clerk chooses an app and then backs out. Several files are saved instead. */
   share(): Promise<ExportOutcome>;
   /** Lets the clerk choose where on the device the files go. */
   save(): Promise<ExportOutcome>;
 };
 
 export type Exporter = {
-  /** The entries as an XLSX. `name` is without the extension. */
-  workbookFile(name: string, pages: Pieces<ExportedEntry[]>): OutgoingFile;
+  /** `name` is without the extension, and `entries` are each group's. */
+  workbookFile(
+    name: string,
+    recap: Recap,
+    entries: ExportedEntry[][],
+    words: RecapWords,
+  ): Promise<OutgoingFile>;
   /** Rejects with the error of the disk, or of the file's pieces. */
   write(parcel: Parcel): Promise<Delivery>;
-  /** Deletes the exports and the copies of picked files that earlier runs left in the cache. */
+  /** Deletes exports that are some days old, and the copies of picked files. */
   clearCache(): Promise<void>;
   /** Also deletes the exports that were kept because they could not be shared. */
   clear(): Promise<void>;

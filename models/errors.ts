@@ -44,8 +44,18 @@ export class CancelledError extends Error {}
 
 /** The error, its cause, that one's cause and so on, a line each. */
 export const describeError = (error: unknown): string => {
-  const {message = String(error), name, code, cause} = Object(error) as Record<string, unknown>;
-  const line = [name === 'Error' ? undefined : name, code, message].filter(Boolean).join(': ');
+  const {
+    message = String(error),
+    name,
+    code,
+    cause,
+    userInfo,
+  } = Object(error) as Record<string, unknown>;
+  // On iOS, that is where a native exception says what went wrong.
+  const reason: unknown = Object(userInfo).ExceptionReason;
+  const line = [name === 'Error' ? undefined : name, code, message, reason]
+    .filter(Boolean)
+    .join(': ');
   return cause === undefined ? line : `${line}\n${describeError(cause)}`;
 };
 

@@ -3,7 +3,8 @@ export type FileFault =
   | {code: 'unreadable'; cause: 'password' | 'web-page' | 'damaged' | 'not-a-list' | 'no-access'}
   | {code: 'unreadable'; cause: 'open-quote'; row: number}
   | {code: 'too-large'; cause: 'size' | 'unpacked'}
-  | {code: 'too-many-rows'; cause: 'rows'};
+  | {code: 'too-many-rows'; cause: 'rows'}
+  | {code: 'too-many-entries'; cause: 'range'};
 
 export class FileError extends Error {
   constructor(

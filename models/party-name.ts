@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {WriteError} from './errors';
 import {tidyText} from './text';
 
-const MAX_PARTY_NAME_LENGTH = 60;
+export const MAX_PARTY_NAME_LENGTH = 60;
 
 const partyName = z.string().overwrite(tidyText).min(1).max(MAX_PARTY_NAME_LENGTH);
 

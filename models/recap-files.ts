@@ -1,14 +1,26 @@
-import type {Pieces, Summary} from './device';
-import {PARTY_KINDS, type DateRange, type Day, type Totals} from './entities';
+import type {TextFile} from './device';
+import {PARTY_KINDS, type DateRange, type Day, type PartyKind, type Totals} from './entities';
 import {guardFormula} from './formula-guard';
+import {MAX_FILE_BYTES, MAX_ROWS} from './log-list/sheet';
 import {memoize} from './memoize';
-import type {ExportedEntry, Recap} from './repositories';
-import {formatLogVolume, formatVolume, roundToHundredths, type Volume} from './volume';
+import {forEachPaced} from './paced';
+import type {ExportedEntry, NamedSession, Recap, RecapRepo} from './repositories';
+import {createPacer, type Task} from './task';
+import {formatLogVolume, roundToHundredths, type Volume} from './volume';
 
 export const EXPORT_COLUMNS = ['logNumber', 'volumeM3', 'date', ...PARTY_KINDS] as const;
 
 /** An entry rescued from damaged data may have lost its volume. */
-export type CsvEntry = Omit<ExportedEntry, 'volume'> & {volume: Volume | null};
+export type CsvEntry = NamedSession & {
+  logNumber: string;
+  volume: Volume | null;
+  note: string | null;
+};
+/** Stands for a name that it has lost, since Import takes no entry without one. */
+export const LOST_NAME = '?';
+
+/** A workbook is written in one block, which holds up the screen. */
+export const MAX_WORKBOOK_ENTRIES = 10_000;
 
 const BYTE_ORDER_MARK = '\uFEFF';
 // A semicolon is quoted too, because Excel splits on it in many countries.
@@ -20,42 +32,91 @@ const csvText = (text: string) => {
   return SPLITS_CELL.test(text) || text.includes('"') ? `"${cell.replaceAll('"', '""')}"` : cell;
 };
 
-async function* csvPieces(pages: Pieces<CsvEntry[]>) {
-  yield `${BYTE_ORDER_MARK}${EXPORT_COLUMNS.join(',')}\r\n`;
+/** Each group's entries. */
+export const readEntries = async (logs: RecapRepo, recap: Recap, task: Task = {}) => {
+  const pacer = createPacer(task);
+  const entries: ExportedEntry[][] = [];
+  for (const group of recap.groups) {
+    const fraction = entries.push(await logs.recapEntries(recap, group)) / recap.groups.length;
+    if (pacer.isDue() || fraction === 1) {
+      await pacer.pause(fraction);
+    }
+  }
+  return entries;
+};
+
+const csvLines = async (entries: CsvEntry[], hasNotes: boolean, task: Task) => {
   // The same few names come on every line.
   const nameCell = memoize(csvText);
-  const line = (entry: CsvEntry) =>
-    `${csvText(entry.logNumber)},${entry.volume === null ? '' : formatLogVolume(entry.volume)},` +
-    `${entry.date},${PARTY_KINDS.map(kind => nameCell(entry[kind])).join(',')}\r\n`;
-  for await (const page of pages) {
-    yield page.map(line).join('');
-  }
-}
+  const lines: string[] = [];
+  await forEachPaced(
+    entries,
+    task,
+    ({logNumber, volume, date, route, driver, captain, unit, note}) =>
+      lines.push(
+        `${csvText(logNumber)},${volume === null ? '' : formatLogVolume(volume)},${date},` +
+          `${[route, driver, captain, unit].map(nameCell).join()}${hasNotes ? `,${csvText(note ?? '')}` : ''}\r\n`,
+      ),
+  );
+  return lines;
+};
 
-/** `name` is without the extension. Each page becomes one piece. */
-export const csvFile = (name: string, pages: Pieces<CsvEntry[]>) => ({
+const LINES_PER_PIECE = 500;
+
+const toCsv = (name: string, columns: readonly string[], lines: string[]): TextFile => ({
   name: `${name}.csv`,
   mimeType: 'text/csv',
-  pieces: csvPieces(pages),
+  pieces: [
+    `${BYTE_ORDER_MARK}${columns.join()}\r\n`,
+    ...Array.from({length: Math.ceil(lines.length / LINES_PER_PIECE)}, (_, at) =>
+      lines.slice(at * LINES_PER_PIECE, (at + 1) * LINES_PER_PIECE).join(''),
+    ),
+  ],
 });
+
+/** `name` is without the extension. */
+export const csvFile = async (name: string, entries: CsvEntry[], task: Task = {}) =>
+  toCsv(name, EXPORT_COLUMNS, await csvLines(entries, false, task));
+
+/** Entries that are about to be erased: with their notes, in files that Import does not refuse. */
+export const savedEntryFiles = async (name: string, entries: CsvEntry[], task: Task = {}) => {
+  const parts: string[][] = [];
+  let length = Infinity;
+  for (const line of await csvLines(entries, true, task)) {
+    // No character takes more than three bytes, and most take one.
+    if (parts.at(-1)?.length === MAX_ROWS || (length += line.length) * 3 > MAX_FILE_BYTES) {
+      parts.push([]);
+      length = line.length;
+    }
+    parts.at(-1)?.push(line);
+  }
+  return parts.map((lines, at) =>
+    toCsv(
+      parts.length > 1 ? `${name}-${at + 1}-of-${parts.length}` : name,
+      [...EXPORT_COLUMNS, 'note'],
+      lines,
+    ),
+  );
+};
 
 /** Two groups of 1.005 show 1.01 each and a total of 2.01, which needs a word of explanation. */
 export const shownVolumesAddUp = ({groups, total}: Recap) =>
   groups.reduce((sum, group) => sum + roundToHundredths(group.volume), 0) ===
   roundToHundredths(total.volume);
 
-type SummaryWords = {
-  title: string;
-  range: string;
-  exported: string;
-  grandTotal: string;
-  roundingNote: string;
-  logs: (count: number) => string;
-};
+export type RecapWords = Record<
+  'title' | 'range' | 'exported' | 'grandTotal' | 'roundingNote',
+  string
+> &
+  Record<'rowsSheet' | 'recapSheet' | 'count' | 'groupTotal' | 'clerk' | 'receiver', string> & {
+    labels: Record<PartyKind | 'date', string>;
+    columns: string[];
+    totals: (totals: Totals) => string;
+    day: (day: Day) => string;
+  };
 
-export const summaryFile = (name: string, recap: Recap, words: SummaryWords): Summary => {
-  const line = (label: string, {count, volume}: Totals) =>
-    `${label}: ${words.logs(count)}, ${formatVolume(volume)} m³`;
+export const summaryFile = (name: string, recap: Recap, words: RecapWords): TextFile => {
+  const line = (label: string, totals: Totals) => `${label}: ${words.totals(totals)}`;
   const lines = [
     words.title,
     words.range,
@@ -67,11 +128,11 @@ export const summaryFile = (name: string, recap: Recap, words: SummaryWords): Su
     ...(shownVolumesAddUp(recap) ? [] : [words.roundingNote]),
     '',
   ];
-  return {name: `${name}.txt`, text: lines.join('\n')};
+  return {name: `${name}.txt`, mimeType: 'text/plain', pieces: [lines.join('\n')]};
 };
 
 const rangeInName = ({from, to}: DateRange) =>
   [from && `from-${from}`, to && `to-${to}`].filter(Boolean).join('-') || 'all-dates';
 
-export const exportName = ({groupBy, range}: Recap, day: Day) =>
-  `recap-by-${groupBy}-${rangeInName(range)}-exported-${day}`;
+export const exportName = ({groupBy, range}: Recap, day: Day, group?: string) =>
+  `recap-${group ? `${groupBy}-${group}`.replace(/\W+/g, '-') : `by-${groupBy}`}-${rangeInName(range)}-exported-${day}`;

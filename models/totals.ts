@@ -1,4 +1,5 @@
 import type {Totals} from './entities';
+import type {Volume} from './volume';
 
 export const NO_TOTALS: Totals = {count: 0, volume: 0};
 
@@ -6,4 +7,9 @@ export const NO_TOTALS: Totals = {count: 0, volume: 0};
 export const addTotals = (a: Totals, b: Totals): Totals => ({
   count: a.count + b.count,
   volume: a.volume + b.volume,
+});
+
+export const totalsOf = (logs: {volume: Volume | undefined}[]): Totals => ({
+  count: logs.length,
+  volume: logs.reduce((sum, {volume}) => sum + (volume ?? 0), 0),
 });

@@ -2,16 +2,16 @@ import {execFileSync} from 'node:child_process';
 import {mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
-import {join} from 'node:path';
+import {extname, join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {read, utils, type CellObject} from '@e965/xlsx';
 import {PARTY_KINDS, type Session} from '../models/entities';
 import {normaliseLogNumber} from '../models/log-number';
-import {csvFile, EXPORT_COLUMNS} from '../models/recap-files';
-import type {ExportedEntry} from '../models/repositories';
+import {EXPORT_COLUMNS, readEntries} from '../models/recap-files';
+import type {Recap} from '../models/repositories';
 import {formatLogVolume, formatVolume, ONE_M3} from '../models/volume';
 import {openRepositories} from '../services/database';
-import {workbookFile} from '../services/workbook';
+import {exportRecap} from './support/export-recap';
 import {memoryConnection} from './support/memory-connection';
 
 const USAGE = `Opens both exports in headless LibreOffice Calc, with English and with Indonesian settings,
@@ -44,17 +44,22 @@ const recordEntries = async () => {
       diameterCm: null,
     })),
   });
-  for (const text of TEXTS) {
+  for (const [index, text] of TEXTS.entries()) {
     const session = {date: '2027-01-06'} as Session;
     for (const kind of PARTY_KINDS) {
-      session[kind] = await parties.findOrCreate(kind, kind === 'driver' ? text : `${kind} 8`);
+      session[kind] = await parties.findOrCreate(
+        kind,
+        kind === 'driver' ? text : `${kind} ${index < 45 ? 8 : 9}`,
+      );
     }
     await logs.addEntry(text, session);
   }
   return logs;
 };
 
-/** The cells as Calc holds them, by having it save the file as a workbook of its own. */
+type Rows = (CellObject | undefined)[][];
+
+/** Each sheet's cells as Calc holds them, by having it save the file as a workbook of its own. */
 const openInCalc = (file: string, folder: string, locale: keyof typeof SETTINGS) => {
   const profile = join(folder, locale);
   mkdirSync(join(profile, 'user'), {recursive: true});
@@ -79,29 +84,39 @@ const openInCalc = (file: string, folder: string, locale: keyof typeof SETTINGS)
     {stdio: 'pipe'},
   );
   const saved = join(profile, 'recap.xlsx');
-  const [sheet] = Object.values(read(readFileSync(saved), {dense: true}).Sheets);
+  const sheets = Object.values(read(readFileSync(saved), {dense: true}).Sheets);
   rmSync(saved);
-  return (sheet?.['!data'] ?? []) as (CellObject | undefined)[][];
+  return sheets.map(sheet => (sheet['!data'] ?? []) as Rows);
+};
+
+/** The printed sheet has each group's figures, the grand total, and each group's again, as numbers. */
+const checkTotals = (rows: Rows, {groups, total}: Recap) => {
+  const found = rows
+    .filter(cells => cells[0]?.t === 's' && cells[5]?.t === 'n')
+    .map(cells => `${cells[4]?.v} ${cells[5]?.v}`)
+    .join(', ');
+  const expected = [...groups, total, ...groups]
+    .map(({count, volume}) => `${count} ${Number(formatVolume(volume))}`)
+    .join(', ');
+  return found === expected ? [] : [`The printed totals are ${found}, not ${expected}`];
 };
 
 const main = async (folder: string) => {
   const logs = await recordEntries();
   const recap = await logs.recap('unit', {});
-  const entries: ExportedEntry[] = [];
-  for await (const page of logs.recapEntries(recap)) {
-    entries.push(...page);
-  }
+  const entries = (await readEntries(logs, recap)).flat();
 
-  for (const toFile of [csvFile, workbookFile]) {
-    const {name, pieces} = toFile('recap', logs.recapEntries(recap));
-    await writeFile(join(folder, name), pieces);
-    const isCsv = toFile === csvFile;
+  for (const format of ['csv', 'workbook'] as const) {
+    const isCsv = format === 'csv';
     // In a CSV, a text that starts like a formula keeps its guarding apostrophe in view.
     const shown = (text: string) =>
       isCsv && /^'?[=@]|^[+-](?!\d+$)/.test(text) ? `'${text}` : text;
 
     for (const locale of ['en-US', 'id-ID'] as const) {
-      const rows = openInCalc(name, folder, locale);
+      const {name: ownName, pieces} = await exportRecap(logs, recap, format, locale.slice(0, 2));
+      const name = `recap${extname(ownName)}`;
+      await writeFile(join(folder, name), pieces);
+      const [rows = [], printed = []] = openInCalc(name, folder, locale);
       const expected = [
         [...EXPORT_COLUMNS],
         ...entries.map(entry => [
@@ -129,6 +144,7 @@ const main = async (folder: string) => {
       if (mustSum && sum !== formatVolume(recap.total.volume)) {
         faults.push(`The volumes sum to ${sum}, not ${formatVolume(recap.total.volume)}`);
       }
+      faults.push(...(isCsv ? [] : checkTotals(printed, recap)));
       console.log(
         `${name}, ${locale}: ${rows.length - 1} rows, ${volumes.length} volumes are numbers ` +
           `(${sum} m³), ${faults.length} faults`,

@@ -4,14 +4,17 @@ import {diskParser} from './support/disk-parser';
 import {inspectList} from './support/inspect-list';
 import {memoryConnection} from './support/memory-connection';
 
-const USAGE = 'Usage: npm run -s inspect -- [--log-column F --volume-column E] FILE...';
+const USAGE = 'Usage: npm run -s inspect -- [--log-column F|A+B --volume-column E] FILE...';
 
 const main = async () => {
   const {values, positionals: files} = parseArgs({
     allowPositionals: true,
     options: {'log-column': {type: 'string'}, 'volume-column': {type: 'string'}},
   });
-  if (files.length === 0 || !Object.values(values).every(letter => /^[a-z]{1,2}$/i.test(letter))) {
+  if (
+    files.length === 0 ||
+    !Object.values(values).every(letter => /^[a-z]{1,2}(\+[a-z]{1,2})?$/i.test(letter))
+  ) {
     throw new Error('Name at least one file, and columns by their letters.');
   }
   const letters = {logNumber: values['log-column'], volume: values['volume-column']};

@@ -27,6 +27,7 @@ export const layout = StyleSheet.create({
   wrap: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
   stack: {gap: 12},
   block: {paddingHorizontal: GUTTER, paddingVertical: 12, gap: 12},
+  tight: {paddingVertical: 8, gap: 8},
   gutters: {paddingHorizontal: GUTTER},
   centredText: {textAlign: 'center'},
   untouchable: {pointerEvents: 'none'},

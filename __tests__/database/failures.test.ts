@@ -10,11 +10,16 @@ const populated = async () => {
   return {...database, session: session, other, entry};
 };
 
+const STEP = {fileName: 'revision.csv', mode: 'add', skipped: 0, invalid: 0};
 const WRITES = {
   'add import': db => db.importLogs(manyLogs(2500, 'N')),
   'replace import': db => db.importLogs(manyLogs(2500, 'N'), 'replace'),
   'update volumes': db =>
-    db.logs.updateVolumes(toLogs(manyLogs(2500)).map(log => ({...log, volume: 7}))),
+    db.logs.importLogs({
+      ...STEP,
+      updated: toLogs(manyLogs(2500)).map(log => ({...log, volume: 7})),
+    }),
+  'remove logs': db => db.logs.importLogs({...STEP, removed: toLogs({L2: 1, L3: 1})}),
   'take back': db => db.logs.takeBack(db.sqlite.db.selectValue('SELECT id FROM ImportBatch')),
   'bring entries back': db =>
     db.logs.importLogs({
@@ -137,5 +142,5 @@ test('a read during an import sees the old list or the new, never half', async (
   const seen = (await Promise.all(reads)).map(
     ({logCount, loaded}) => `${logCount}/${loaded.count}`,
   );
-  expect(seen).toEqual(['50/1', ...Array(7).fill('3500/0')]);
+  expect(seen).toEqual(['50/1', ...Array(8).fill('3500/0')]);
 });

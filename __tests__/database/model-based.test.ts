@@ -1,11 +1,7 @@
 import {PARTY_KINDS} from '../../models/entities';
-import {checkRows} from '../../models/log-list/check-rows';
-import {planImport, toBatch} from '../../models/log-list/import-plan';
+import {toImport} from '../../models/import/batches';
+import {createPlanner} from '../../models/import/planner';
 import {toLogList} from '../../models/log-list/log-list';
-import {suggestMapping} from '../../models/log-list/mapping';
-import {checkExport, findExportColumns} from '../../models/own-export/check-export';
-import {planExport} from '../../models/own-export/plan-export';
-import {EXPORT_COLUMNS} from '../../models/recap-files';
 import {formatVolume} from '../../models/volume';
 import {seededDice} from '../../scripts/support/invented-list';
 import {faultOf, openDatabase} from '../support/database';
@@ -23,13 +19,10 @@ const WEIGHTS = {
   rename: 6,
   removeParty: 5,
   importReplace: 2,
-  updateVolumes: 4,
-  takeBack: 3,
-  bringBack: 4,
 };
 
 const listOf = table =>
-  toLogList({merges: [], separator: null, rows: table.map((cells, i) => ({number: i + 1, cells}))});
+  toLogList({separator: null, rows: table.map((cells, i) => ({number: i + 1, cells}))});
 
 const shown = ({count, volume}) => `${count} ${volume} ${formatVolume(volume)}`;
 
@@ -43,7 +36,6 @@ test.each([1, 2, 3, 4])(
     const ledger = createLedger();
     const outcomes = new Set();
     let session;
-    let fileCount = 0;
 
     /** The database refuses exactly when the ledger does, and for the same reason. */
     const agree = async (write, expected) => {
@@ -77,7 +69,6 @@ test.each([1, 2, 3, 4])(
         BigInt(below(9000) * 100 + oneOf([0, 5, 500, 495, 94])),
       ]);
       return {
-        fileName: `list-${++fileCount}`,
         volumes: rows.map(([logNumber, n]) => [logNumber, (n + 5n) / 10n]),
         cells: rows.map(([logNumber, n]) => [
           logNumber,
@@ -86,72 +77,12 @@ test.each([1, 2, 3, 4])(
       };
     };
 
-    const planOf = async (cells, mode) => {
-      const list = listOf([['Tag', 'Vol'], ...cells]);
-      return planImport(await checkRows(list, suggestMapping(list)), mode, logs);
-    };
-
     const importRows = async mode => {
-      const {fileName, volumes, cells} = someRows();
-      const batch = toBatch(await planOf(cells, mode), fileName);
-      await agree(logs.importLogs(batch), ledger.importLogs(volumes, mode, fileName));
-    };
-
-    const unitTotals = () =>
-      [...new Set(ledger.entries.map(({unit}) => unit.id))].map(id => [
-        id,
-        Number(ledger.figures(({unit}) => unit.id === id).split(' ')[1]),
-      ]);
-
-    const updateVolumes = async () => {
       const {volumes, cells} = someRows();
-      const {otherVolumes} = await planOf(cells, 'add');
-      const totals = Object.fromEntries(unitTotals());
-      for (const {unit, before, after} of await logs.unitChanges(otherVolumes)) {
-        expect(before).toBe(totals[unit.id]);
-        totals[unit.id] = after;
-      }
-      await agree(logs.updateVolumes(otherVolumes), ledger.updateVolumes(volumes));
-      expect(Object.fromEntries(unitTotals())).toEqual(totals);
-    };
-
-    const takeBack = async () => {
-      const earlier = await logs.earlierImports();
-      expect(
-        Object.fromEntries(
-          earlier.map(file => [file.fileName, {...file.logs, loaded: file.loaded.count}]),
-        ),
-      ).toEqual(ledger.files());
-      const file = oneOf(earlier);
-      await agree(logs.takeBack(file?.id ?? 'gone'), ledger.takeBack(file?.fileName));
-    };
-
-    /** Another phone's export, whose logs and names are partly new here. */
-    const bringBack = async () => {
-      const {fileName, volumes, cells} = someRows();
-      const mode = below(8) === 0 ? 'replace' : 'add';
-      const sessions = cells.map(() => [oneOf(DATES), ...PARTY_KINDS.map(() => oneOf(NAMES))]);
-      const list = listOf([EXPORT_COLUMNS, ...cells.map((row, i) => [...row, ...sessions[i]])]);
-      const plan = await planExport(await checkExport(list, findExportColumns(list)), mode, logs);
+      const {plan} = await createPlanner(listOf([['Tag', 'Vol'], ...cells])).plan(logs, {mode});
       await agree(
-        logs.importLogs(toBatch(plan, fileName)),
-        ledger.importLogs(volumes, mode, fileName),
-      );
-
-      const ids = new Map(sqlite.db.selectArrays('SELECT logNumber, id FROM LoadEntry'));
-      const brought = [];
-      for (const [i, [logNumber]] of volumes.entries()) {
-        if (
-          volumes.findIndex(([other]) => other === logNumber) === i &&
-          !ledger.refusal(logNumber)
-        ) {
-          const [date, ...names] = sessions[i];
-          brought.push({...(await sessionOf(date, names)), logNumber, id: ids.get(logNumber)});
-        }
-      }
-      const order = plan.entries.added.map(({logNumber}) => logNumber);
-      ledger.entries.push(
-        ...brought.sort((a, b) => order.indexOf(a.logNumber) - order.indexOf(b.logNumber)),
+        logs.importLogs(toImport(plan, {fileName: 'list'})),
+        ledger.importLogs(volumes, mode),
       );
     };
 
@@ -161,7 +92,6 @@ test.each([1, 2, 3, 4])(
     };
 
     const operations = {
-      ...{updateVolumes, takeBack, bringBack},
       importAdd: () => importRows('add'),
       importReplace: () => importRows('replace'),
       async add() {

@@ -10,12 +10,20 @@ const openWith = (sqlite, migrations) => openRepositories(async () => sqlite, {m
 
 const fixture = name => sqliteOnFile(readFileSync(join(__dirname, '../fixtures/databases', name)));
 
-test('a new database has the five tables, with foreign keys on', async () => {
+test('a new database has its tables, with foreign keys on', async () => {
   const {sqlite} = await openDatabase();
   const tables = sqlite.db.selectValues(
     "SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name",
   );
-  expect(tables).toEqual(['ImportBatch', 'LoadEntry', 'MasterLog', 'Party', 'Preferences']);
+  expect(tables).toEqual([
+    'EntryRecord',
+    'ImportBatch',
+    'LoadEntry',
+    'LogRecord',
+    'MasterLog',
+    'Party',
+    'Preferences',
+  ]);
   expect([versionOf(sqlite), sqlite.db.selectValue('PRAGMA foreign_keys')]).toEqual([
     MIGRATIONS.length,
     1,
@@ -47,6 +55,7 @@ test('a commit is synced to the disk, down to the deletion of its journal', asyn
   await importLogs(manyLogs(3));
   const EXTRA = 3;
   expect(sqlite.db.selectValue('PRAGMA synchronous')).toBe(EXTRA);
+  expect(sqlite.db.selectValue('PRAGMA fullfsync')).toBe(1);
 });
 
 test('a file that is no database is refused as damaged, again and again, not recreated', async () => {

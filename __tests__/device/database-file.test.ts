@@ -23,5 +23,17 @@ test('erasing runs no statement, and nothing opened before it can write into the
 
   await storedData.open(jest.fn());
   await expect(before.parties.findOrCreate('unit', 'Rakit 3')).rejects.toThrow('failed');
-  expect(storage.sqlite.dump()).toBe('[[],[],[],[],[]]');
+  expect(storage.sqlite.dump()).toBe('[[],[],[],[],[],[],[]]');
+});
+
+test.each([
+  [10, true, 'disk-full'],
+  [14, true, 'disk-full'],
+  [10, false, 'failed'],
+])('SQLite’s error %d, when the disk is full (%s), is told as %s', async (code, isFull, fault) => {
+  const {parties} = await storedData.open(jest.fn());
+  disk.isFull = isFull;
+  storage.sqlite.intercept = sql =>
+    /INSERT/.test(sql) && Promise.reject({code, message: 'disk I/O error'});
+  await expect(parties.findOrCreate('unit', 'Rakit 3')).rejects.toThrow(fault);
 });

@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import {isStorageFull} from '../../models/errors';
 import {device} from '../../services';
 import {faultOf} from '../support/database';
 import {fixture} from '../support/lists';
@@ -56,3 +57,14 @@ test('a large file is refused before it is copied or, with its size unknown, bef
   });
   expect(BlobUtil.fs.readFile).not.toHaveBeenCalled();
 });
+
+test('a full disk is told as one, before the picker copies anything', async () => {
+  picker.file = {bytes: fixture('ten-logs.csv')};
+  disk.isFull = true;
+  expect([await device.files.pick().catch(isStorageFull), picker.copies]).toEqual([true, 0]);
+});
+
+test('a full disk is known in a native exception of iOS', () =>
+  expect(
+    isStorageFull({message: 'Failed', userInfo: {ExceptionReason: 'No space left on device'}}),
+  ).toBe(true));

@@ -1,4 +1,5 @@
 import {CancelledError} from '../../models/errors';
+import {holdsOnlyLeftovers} from '../../models/log-list/cell-shape';
 import {checkRows} from '../../models/log-list/check-rows';
 import {suggestMapping} from '../../models/log-list/mapping';
 import {MAX_CELL_LENGTH, MAX_SHEET_ROWS} from '../../models/log-list/sheet';
@@ -45,7 +46,7 @@ test.each([
   ],
 ])('formulas filled down %s do not count, and a log under them is kept', async (_, build) => {
   const sheet = await readSheet(toBytes(build()));
-  const used = sheet.rows.filter(row => !row.mayBeUnused);
+  const used = sheet.rows.filter(row => !holdsOnlyLeftovers(row.cells));
   expect(used.map(row => row.number)).toEqual([1, 2, 60_003]);
   expect(sheet.rows).toHaveLength(MAX_SHEET_ROWS + 1);
 });

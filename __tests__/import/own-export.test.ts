@@ -1,21 +1,13 @@
 import fc from 'fast-check';
 import {PARTY_KINDS} from '../../models/entities';
-import {toBatch} from '../../models/log-list/import-plan';
+import {otherVolumes} from '../../models/import/batches';
+import {withStatus} from '../../models/import/plan';
 import {normaliseLogNumber} from '../../models/log-number';
-import {checkExport, findExportColumns} from '../../models/own-export/check-export';
-import {planExport} from '../../models/own-export/plan-export';
-import {csvFile, EXPORT_COLUMNS} from '../../models/recap-files';
-import {workbookFile} from '../../services/workbook';
+import {EXPORT_COLUMNS, savedEntryFiles} from '../../models/recap-files';
+import {exportRecap} from '../../scripts/support/export-recap';
 import {openDatabase} from '../support/database';
 import {bytesOf} from '../support/exports';
-import {fixture, parse, reasonsOf} from '../support/lists';
-
-const bringBack = async (logs, content) => {
-  const list = await parse(content);
-  const plan = await planExport(await checkExport(list, findExportColumns(list)), 'add', logs);
-  await logs.importLogs(toBatch(plan, 'export'));
-  return plan;
-};
+import {fixture, importInto, reasonsOf} from '../support/lists';
 
 const entriesOf = async logs =>
   (await logs.listEntries({}, {limit: 1000}))
@@ -67,32 +59,35 @@ const entries = fc.uniqueArray(
   {selector: ({logNumber}) => logNumber, minLength: 1, maxLength: 25},
 );
 
-test.each([
-  ['CSV', csvFile],
-  ['XLSX', workbookFile],
-])('any %s export gives the same recaps on an empty phone, and once only', async (_, toFile) => {
-  await fc.assert(
-    fc.asyncProperty(entries, fc.constantFrom(...PARTY_KINDS), async (recorded, groupBy) => {
-      const [before, after] = [await openDatabase(), await openDatabase()];
-      await before.importLogs(Object.fromEntries(recorded.map(log => [log.logNumber, log.volume])));
-      for (const {logNumber, session} of recorded) {
-        await before.logs.addEntry(logNumber, await before.session(session));
-      }
-      const pages = before.logs.recapEntries(await before.logs.recap(groupBy, {}));
-      const bytes = new Uint8Array(await bytesOf(toFile('recap', pages)));
+test.each(['csv', 'workbook'])(
+  'any %s export gives the same recaps on an empty phone, and once only',
+  async format => {
+    await fc.assert(
+      fc.asyncProperty(entries, fc.constantFrom(...PARTY_KINDS), async (recorded, groupBy) => {
+        const [before, after] = [await openDatabase(), await openDatabase()];
+        await before.importLogs(
+          Object.fromEntries(recorded.map(log => [log.logNumber, log.volume])),
+        );
+        for (const {logNumber, session} of recorded) {
+          await before.logs.addEntry(logNumber, await before.session(session));
+        }
+        const bytes = bytesOf(
+          await exportRecap(before.logs, await before.logs.recap(groupBy, {}), format),
+        );
 
-      await bringBack(after.logs, bytes);
-      expect(await bringBack(after.logs, bytes)).toMatchObject({
-        added: [],
-        otherVolumes: [],
-        entries: {added: [], clashes: [], alreadyHere: recorded.length, isSavedAgain: false},
-      });
-      expect(await entriesOf(after.logs)).toEqual(await entriesOf(before.logs));
-      expect(await recapsOf(after.logs)).toEqual(await recapsOf(before.logs));
-    }),
-    {seed: 14, numRuns: 200},
-  );
-});
+        await importInto(after.logs, bytes);
+        const again = await importInto(after.logs, bytes);
+        expect(again.rows).toMatchObject(
+          recorded.map(() => ({status: 'skipped', group: 'imported', isSavedAgain: false})),
+        );
+        expect(otherVolumes(again)).toEqual([]);
+        expect(await entriesOf(after.logs)).toEqual(await entriesOf(before.logs));
+        expect(await recapsOf(after.logs)).toEqual(await recapsOf(before.logs));
+      }),
+      {seed: 14, numRuns: 200},
+    );
+  },
+);
 
 const EXPORTED = [
   '0012|15000|2027-01-06|Km 12|Budi|Hasan|Total',
@@ -110,11 +105,13 @@ const SAVED_AGAIN = [
 
 test.each([
   ['released.csv', EXPORTED, false],
+  ['released-1.1.0.xlsx', EXPORTED, false],
   ...SAVED_AGAIN.map(name => [name, EXPORTED, true]),
   ...SAVED_AGAIN.map(name => [`released-${name}`, WITHOUT_ZEROS, true]),
 ])('%s comes back, and a spreadsheet’s hand in it is told', async (name, stored, isSavedAgain) => {
   const {logs} = await openDatabase();
-  expect(await bringBack(logs, fixture(name, 'exports'))).toMatchObject({entries: {isSavedAgain}});
+  const {rows} = await importInto(logs, fixture(name, 'exports'));
+  expect(rows.some(row => row.isSavedAgain)).toBe(isSavedAgain);
   expect(await entriesOf(logs)).toEqual(stored);
 });
 
@@ -129,9 +126,13 @@ test.each([
   ['2027-02-30 soon ', [], ['2 date-unreadable', '3 date-unreadable', '4 date-missing']],
 ])('the dates %j are read only where the file settles them', async (texts, dates, invalid) => {
   const rows = texts.split(' ').map((date, at) => `A${at},1.5000,${date},Km 12,Budi,Hasan,BG 8`);
-  const plan = await bringBack((await openDatabase()).logs, exportOf(...rows));
-  expect(plan.entries.added.map(({session}) => session.date)).toEqual(dates);
-  expect(reasonsOf(plan.invalid)).toEqual(invalid);
+  const plan = await importInto((await openDatabase()).logs, exportOf(...rows));
+  expect(
+    withStatus(plan, 'added')
+      .map(({session}) => session.date)
+      .sort(),
+  ).toEqual(dates);
+  expect(reasonsOf(withStatus(plan, 'invalid'))).toEqual(invalid);
 });
 
 test('a row with a missing or overlong name is invalid, and adds no log', async () => {
@@ -139,9 +140,32 @@ test('a row with a missing or overlong name is invalid, and adds no log', async 
   const rows = ['Budi', '', 'x'.repeat(61)].map(
     (driver, at) => `A${at},1.5000,2027-01-06,Km 12,${driver},Hasan,BG 8`,
   );
-  expect(reasonsOf((await bringBack(logs, exportOf(...rows))).invalid)).toEqual([
+  expect(reasonsOf(withStatus(await importInto(logs, exportOf(...rows)), 'invalid'))).toEqual([
     '3 name-missing',
     '4 name-too-long',
   ]);
   expect(await logs.overview()).toEqual({logCount: 1, loaded: {count: 1, volume: 15_000}});
+});
+
+test.each([
+  ['over 50,000 entries', 50_001, null, 2],
+  ['notes of over 20 MB', 3600, '木'.repeat(2000), 2],
+])('%s are saved in files that Import takes back', async (_, count, note, fileCount) => {
+  const session = {date: '2027-01-06', route: 'Km 12', driver: 'Budi', captain: '?', unit: 'BG 8'};
+  const saved = Array.from({length: count}, (__, at) => ({
+    logNumber: `A${at}`,
+    volume: 10_001,
+    ...session,
+    note,
+  }));
+  const files = await savedEntryFiles('saved', saved);
+  const {logs} = await openDatabase();
+  for (const file of files) {
+    await importInto(logs, bytesOf(file));
+  }
+  expect([files.length, await logs.totals({})]).toEqual([
+    fileCount,
+    {count, volume: count * 10_001},
+  ]);
+  expect(await logs.listEntries({}, {limit: 1})).toMatchObject([{note}]);
 });

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import {FileError} from '../../models/file-error';
 import {checkRows} from '../../models/log-list/check-rows';
-import {planImport, toBatch} from '../../models/log-list/import-plan';
+import {withStatus} from '../../models/import/plan';
+import {isLog} from '../../models/log-list/row';
 import {isComplete, suggestMapping} from '../../models/log-list/mapping';
 import {FORMATS, inventTable, saveAs} from '../../scripts/support/invented-list';
 import {openDatabase} from '../support/database';
-import {inspect, parse, workbook} from '../support/lists';
+import {importInto, inspect, parse, workbook} from '../support/lists';
 
 const logNumber = fc.oneof(
   fc.integer({min: 1, max: 30}).map(n => `lg-${n}`),
@@ -43,12 +44,6 @@ const titled = body => [
 const isUnused = ([log, species, length, m3]) =>
   !log && !species && !m3 && (!length || length === 10);
 
-const planFor = async (bytes, logs) => {
-  const list = await parse(bytes);
-  const checked = await checkRows(list, suggestMapping(list));
-  return {...(await planImport(checked, 'add', logs)), checked};
-};
-
 test('one list as CSV, XLS and XLSX imports the same', async () => {
   await fc.assert(
     fc.asyncProperty(rows, async body => {
@@ -62,7 +57,7 @@ test('one list as CSV, XLS and XLSX imports the same', async () => {
   );
 });
 
-test('every non-blank row is added, skipped or invalid, and a second import adds nothing', async () => {
+test('every non-blank row has one status, and a second import adds nothing', async () => {
   await fc.assert(
     fc.asyncProperty(rows, fc.constantFrom(...FORMATS), async (body, format) => {
       const {logs} = await openDatabase();
@@ -71,20 +66,14 @@ test('every non-blank row is added, skipped or invalid, and a second import adds
         cells.some(cell => cell !== '') && !isUnused(cells) ? [i + 4] : [],
       );
 
-      const first = await planFor(bytes, logs);
-      await logs.importLogs(toBatch(first, 'list'));
-      const second = await planFor(bytes, logs);
-      await logs.importLogs(toBatch(second, 'list'));
-
-      for (const {checked} of [first, second]) {
-        expect(
-          [...checked.logs, ...checked.repeats, ...checked.invalid, ...checked.notLogs]
-            .map(note => note.row)
-            .sort((a, b) => a - b),
-        ).toEqual(filledRows);
+      const plans = [await importInto(logs, bytes), await importInto(logs, bytes)];
+      for (const plan of plans) {
+        expect(plan.rows.map(({source}) => source.number)).toEqual(filledRows);
       }
-      expect(second.added).toEqual([]);
-      expect((await logs.overview()).logCount).toBe(first.added.length);
+      expect(plans.map(plan => withStatus(plan, 'added').length)).toEqual([
+        (await logs.overview()).logCount,
+        0,
+      ]);
     }),
     {seed: 32, numRuns: 100},
   );
@@ -111,7 +100,9 @@ test.each(FILES)('damaged %s ends in a result or a typed error', async (_, whole
         try {
           const list = await parse(bytes);
           const mapping = suggestMapping(list);
-          const logs = isComplete(mapping) ? (await checkRows(list, mapping)).logs : [];
+          const logs = isComplete(mapping)
+            ? (await checkRows(list, mapping)).rows.filter(isLog)
+            : [];
           expect(logs.filter(log => !Number.isSafeInteger(log.volume))).toEqual([]);
         } catch (error) {
           expect(error).toBeInstanceOf(FileError);

@@ -1,8 +1,5 @@
-import {checkRows} from '../../models/log-list/check-rows';
-import {planImport} from '../../models/log-list/import-plan';
-import {suggestMapping} from '../../models/log-list/mapping';
 import {openDatabase} from '../support/database';
-import {inspect, parse, reasonsOf, volumesOf, workbook} from '../support/lists';
+import {inspect, planOf, reasonsOf, volumesOf, workbook} from '../support/lists';
 
 const LOGS = 'No;Log No;Volume;Remarks\n1;A1;1,5;\n2;A2;2,5;\n';
 
@@ -127,10 +124,10 @@ describe.each(['xlsx', 'xls'])('numbers in %s', format => {
 test('a skipped row carries the stored volume, or that of the row that it repeats', async () => {
   const {logs, importLogs} = await openDatabase();
   await importLogs({A1: 10_000});
-  const list = await parse('Tag,Vol\nA1,1.1\nA2,2\nA2,2.2\nA1,1.2');
-  const checked = await checkRows(list, suggestMapping(list));
   const kept = async mode =>
-    (await planImport(checked, mode, logs)).skipped.map(row => [row.row, row.keptVolume]);
+    (await planOf(logs, 'Tag,Vol\nA1,1.1\nA2,2\nA2,2.2\nA1,1.2', mode)).rows
+      .filter(row => row.status === 'skipped')
+      .map(row => [row.source.number, (row.repeats ?? row.stored).volume]);
 
   expect(await kept('add')).toEqual([
     [2, 10_000],

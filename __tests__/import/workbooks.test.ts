@@ -126,7 +126,7 @@ test.each(['xlsx', 'xls', 'xlml', 'html'])('%s keeps merged cells', async format
     ['d', 'e', 'f'],
   ];
   const sheet = await readSheet(workbook(table, format, {merges: ['A1:B2'], type: 'buffer'}));
-  expect(sheet.merges).toEqual([{top: 1, bottom: 2, left: 0, right: 1}]);
+  expect(sheet.rows[0].merges).toEqual([{top: 1, bottom: 2, left: 0, right: 1}]);
   expect(plainCells(sheet)).toEqual({A1: 'a', C1: 'b', C2: 'c', A3: 'd', B3: 'e', C3: 'f'});
 });
 

@@ -136,6 +136,7 @@ test('10, 11: the recap of two units, and its export', async () => {
   expect(files[0].text.split('\r\n')[0]).toBe(
     '\uFEFFlogNumber,volumeM3,date,route,driver,captain,unit',
   );
+  await tap('More');
   await tap('Summary');
   expect((await sheetAt(1)).message).toContain('Grand total: 3 logs, 6.01 m³');
 });

@@ -214,6 +214,7 @@ describe('Recap', () => {
     await see('Totals use unrounded volumes.');
     await choose('Driver');
     expect(screen.queryByText('Totals use unrounded volumes.')).toBeNull();
+    await tap('More');
     await tap('Save to device');
     await see('Saved to the device.');
     expect(picker.saved[0].name).toBe(
@@ -334,7 +335,7 @@ describe('Settings', () => {
     await fill('Type DELETE to confirm', 'DELETE');
     await tapId('confirm');
     await see('All data was cleared.');
-    expect([storage.sqlite.dump(), disk.files.size]).toEqual(['[[],[],[],[],[]]', 0]);
+    expect([storage.sqlite.dump(), disk.files.size]).toEqual(['[[],[],[],[],[],[],[]]', 0]);
     await goBack();
     await expectHome(0, 0, '0.00');
   });
@@ -345,9 +346,10 @@ test('in Indonesian the summary is translated, and the CSV and DELETE are not', 
   await open('Rekap');
   await tap('Ekspor');
   const {files} = await sheetAt(0);
+  await tap('Lainnya');
   await tap('Ringkasan');
   const {message} = await sheetAt(1);
-  expect(message).toContain('Total keseluruhan: 3 batang, 5.01 m³');
+  expect(message).toContain('Total keseluruhan: 3 batang, 5,01 m³');
   expect(files[0].text).toContain(
     'logNumber,volumeM3,date,route,driver,captain,unit\r\nA1,1.0050,2027-01-04,',
   );

@@ -54,7 +54,7 @@ test('a picker draws only the first of a thousand names, and finds any', async (
   await prepare({A1: 1});
   storage.sqlite.db.exec(`
     WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 1000)
-    INSERT INTO Party SELECT i, 'unit', 'Truck ' || i, 'truck ' || i FROM n`);
+    INSERT INTO Party (id, kind, name, nameKey) SELECT i, 'unit', 'Truck ' || i, 'truck ' || i FROM n`);
   await startApp();
   await tap('Load Entry');
   await tap('Change');

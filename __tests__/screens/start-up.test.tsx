@@ -48,13 +48,13 @@ test('a slow start shows that the app is working', async () => {
   const held = new Promise(resolve => (release = resolve));
   storage.sqlite.intercept = () => held;
   await startApp();
-  expect(screen.getByLabelText('Working…')).toBeOnTheScreen();
+  expect(screen.getByText('Checking the stored data…')).toBeOnTheScreen();
 
   await act(release);
   await expectHome(0, 0, '0.00');
 });
 
-test('a start removes the exports that an earlier run left in the cache', async () => {
+test('a start removes old exports from the cache', async () => {
   disk.files.set(`${CACHE}/Exports/recap.csv`, Buffer.from('A1'));
   await startApp();
   expect([...disk.files.keys()]).toEqual([]);

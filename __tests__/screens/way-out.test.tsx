@@ -5,6 +5,7 @@ import {
   expectHome,
   fill,
   goBack,
+  importFile,
   prepare,
   see,
   startApp,
@@ -48,14 +49,14 @@ describe('damaged data', () => {
     const content = damage('MasterLog_logNumber');
     await startApp();
     await see(DAMAGED);
-    await see('2 load entries can still be read.');
+    await see('2 of 2 load entries can still be read.');
 
     await tapId('rescue');
     await see('Saved to the device.');
     expect(picker.saved[0].text).toBe(
-      '\uFEFFlogNumber,volumeM3,date,route,driver,captain,unit\r\n' +
-        'A2,2.1000,2027-01-05,Km 12,Budi,Hasan,BG Sinar 8\r\n' +
-        'A1,1.2340,2027-01-05,Km 12,Budi,Hasan,BG Sinar 8\r\n',
+      '\uFEFFlogNumber,volumeM3,date,route,driver,captain,unit,note\r\n' +
+        'A2,2.1000,2027-01-05,Km 12,Budi,Hasan,BG Sinar 8,\r\n' +
+        'A1,1.2340,2027-01-05,Km 12,Budi,Hasan,BG Sinar 8,\r\n',
     );
 
     disk.files.set(`${HOME}/Library/Database/timber-log-inventory.sqlite`, storage.sqlite.bytes());
@@ -75,7 +76,52 @@ describe('damaged data', () => {
     await startApp();
     await see('A volume or a name is lost in 2 of them.');
     await tapId('rescue');
-    expect(picker.saved[0].text).toContain('\r\nA2,2.1000,2027-01-05,,,,\r\n');
+    await see('Saved to the device.');
+    expect(picker.saved[0].text).toContain('\r\nA2,2.1000,2027-01-05,?,?,?,?,\r\n');
+  });
+
+  test('comes back after the fresh start, with its notes, and with the list’s volumes where they were lost', async () => {
+    await prepareLoads();
+    storage.sqlite.db.exec("UPDATE LoadEntry SET note = 'split, bent' WHERE logNumber = 'A1'");
+    damage('MasterLog', 'MasterLog_batch');
+    await startApp();
+    await see(/import the list, and after it the saved entries/);
+    await see('A volume or a name is lost in 2 of them.');
+    await tapId('rescue');
+    await see('Saved to the device.');
+    await tap('Start afresh');
+    await confirmErasing();
+    await prepare({A1: 12_340, A2: 21_000});
+    await importFile('rescued.csv', picker.saved[0].bytes);
+    await tap('Back to Home');
+    await expectHome(2, 2, '3.33');
+    expect(storedEntries('note')).toEqual([null, 'split, bent']);
+  });
+
+  test.each([
+    [63, 0],
+    [60, 1],
+  ])('with byte %d set to %d can be saved and replaced', async (at, value) => {
+    await prepareLoads();
+    storage.sqlite = sqliteOnFile(contentOf(storage.sqlite).fill(value, at, at + 1));
+    await startApp();
+    await see('2 of 2 load entries can still be read.');
+    expect(
+      screen.getAllByRole('button', {
+        name: /Save the entries|Save a copy|Start afresh/,
+        disabled: false,
+      }),
+    ).toHaveLength(3);
+  });
+
+  test('is not what a busy file is: that can be saved, but not erased', async () => {
+    await prepareLoads();
+    storage.sqlite.failNext(/user_version/, 'database is locked');
+    await startApp();
+    await see('2 of 2 load entries can still be read.');
+    expect(screen.queryByText('Start afresh')).toBeNull();
+    await tap('Try again');
+    await expectHome(3, 2, '3.33');
   });
 
   test('with no header offers only the copy and the fresh start', async () => {
@@ -100,7 +146,7 @@ describe('damaged data', () => {
     storage.sqlite.failNext(/INSERT INTO LoadEntry/, 'database disk image is malformed');
     await type('A2\n');
     await see(DAMAGED);
-    await see('1 load entry can still be read.');
+    await see('1 of 1 load entries can still be read.');
     expect(storedEntries()).toEqual(['A1']);
 
     await tap('Start afresh');

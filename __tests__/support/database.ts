@@ -1,7 +1,15 @@
 import {openRepositories} from '../../services/database';
 import {wasmConnection} from '../../scripts/support/wasm-connection';
 
-const TABLES = ['MasterLog', 'ImportBatch', 'LoadEntry', 'Party', 'Preferences'];
+const TABLES = [
+  'MasterLog',
+  'ImportBatch',
+  'LoadEntry',
+  'Party',
+  'Preferences',
+  'LogRecord',
+  'EntryRecord',
+];
 
 /** Real SQLite in memory. `intercept` sees each statement first, and may throw or delay it. */
 export const createSqlite = () => {

@@ -12,7 +12,10 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   activateKeepAwake: jest.fn(),
   deactivateKeepAwake: jest.fn(),
 }));
-jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-localize', () => ({
+  ...require('react-native-localize/mock'),
+  getNumberFormatSettings: jest.fn(() => ({decimalSeparator: '.'})),
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {layout} from '../../stylesheets';
 import {ActionButton} from '../ui/ActionButton';
-import {AppDialog, inPortal} from '../ui/AppDialog';
+import {AppDialog, inPortal, type DialogList} from '../ui/AppDialog';
 import {AppText} from '../ui/AppText';
 import {useWrite} from './use-write';
 
-type Props = {
+type Props<Item> = {
   title: string;
   body: string;
   confirmLabel: string;
@@ -14,18 +14,19 @@ type Props = {
   onConfirm: () => Promise<unknown>;
   onDismiss: () => void;
   canConfirm?: boolean;
+  list?: DialogList<Item>;
   children?: ReactNode;
 };
 
 /** Asks before something is lost. */
-export const Confirmation = ({
+export const Confirmation = <Item,>({
   body,
   confirmLabel,
   onConfirm,
   canConfirm = true,
   children,
   ...dialog
-}: Props) => {
+}: Props<Item>) => {
   const {run, isBusy, error} = useWrite();
   const confirm = (
     <ActionButton
@@ -46,4 +47,4 @@ export const Confirmation = ({
   );
 };
 
-export const ConfirmDialog = inPortal(Confirmation);
+export const ConfirmDialog = inPortal(Confirmation<never>);

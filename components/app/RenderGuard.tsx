@@ -1,22 +1,20 @@
 import {Component, type ReactNode} from 'react';
-import {FailureScreen} from './FailureScreen';
 
-type State = {failure?: {error: unknown}};
+type Props = {onFailure: (error: unknown) => void; children: ReactNode};
 
 /** A class, because React has no hook that catches render errors. */
-export class RenderGuard extends Component<{children: ReactNode}, State> {
-  state: State = {};
+export class RenderGuard extends Component<Props, {hasFailed: boolean}> {
+  state = {hasFailed: false};
 
-  static getDerivedStateFromError(error: unknown) {
-    return {failure: {error}};
+  static getDerivedStateFromError() {
+    return {hasFailed: true};
+  }
+
+  componentDidCatch(error: unknown) {
+    this.props.onFailure(error);
   }
 
   render() {
-    const {failure} = this.state;
-    return failure ? (
-      <FailureScreen {...failure} onRetry={() => this.setState({failure: undefined})} />
-    ) : (
-      this.props.children
-    );
+    return !this.state.hasFailed && this.props.children;
   }
 }

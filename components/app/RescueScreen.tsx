@@ -1,11 +1,11 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Device} from '../../models/app-services';
+import type {Device, Rescued} from '../../models/app-services';
 import {today} from '../../models/day';
 import {PARTY_KINDS} from '../../models/entities';
-import type {DamageError} from '../../models/errors';
-import {csvFile, type CsvEntry} from '../../models/recap-files';
+import {DamageError, OpenError} from '../../models/errors';
+import {LOST_NAME, savedEntryFiles} from '../../models/recap-files';
 import {layout} from '../../stylesheets';
 import {wordError} from '../../translation/errors';
 import {ActionButton} from '../ui/ActionButton';
@@ -17,95 +17,100 @@ import {EraseDialog} from './EraseDialog';
 import {ExportStatus} from './ExportStatus';
 import {ReadStatus} from './ReadStatus';
 import {useExport} from './use-export';
+import {useAsync} from './use-read';
 
-const PAGE = 500;
-
-const inPages = (entries: CsvEntry[]) =>
-  Array.from({length: Math.ceil(entries.length / PAGE)}, (_, page) =>
-    entries.slice(page * PAGE, (page + 1) * PAGE),
-  );
-
-const isIncomplete = (entry: CsvEntry) =>
-  entry.volume === null || PARTY_KINDS.some(kind => !entry[kind]);
-
-const Findings = ({entries}: {entries: CsvEntry[]}) => {
+const Findings = ({entries, count: all}: Rescued) => {
   const {t} = useTranslation();
-  const incomplete = entries.filter(isIncomplete).length;
-  return entries.length === 0 ? (
+  const count = entries.length;
+  const incomplete = entries.filter(
+    entry => entry.volume === null || PARTY_KINDS.some(kind => entry[kind] === LOST_NAME),
+  );
+  return count === 0 ? (
     <AppText size="bold">{t('rescue.none')}</AppText>
   ) : (
     <View>
-      <AppText size="bold">{t('rescue.readable', {count: entries.length})}</AppText>
-      {incomplete > 0 && <AppText>{t('rescue.incomplete', {count: incomplete})}</AppText>}
-      <AppText>{t('rescue.compare')}</AppText>
+      <AppText size="bold">
+        {all ? t('rescue.readableOf', {count, all}) : t('rescue.readable', {count})}
+      </AppText>
+      {incomplete.length > 0 && (
+        <AppText>{t('rescue.incomplete', {count: incomplete.length})}</AppText>
+      )}
+      {all !== count && <AppText>{t('rescue.compare')}</AppText>}
     </View>
   );
 };
 
-type Props = {damage: DamageError; device: Device; onStartAfresh: () => Promise<void>};
+type Props = {
+  error: unknown;
+  device: Device;
+  onRetry: () => void;
+  onStartAfresh: () => Promise<void>;
+};
 
-/** The way out of a damaged database: save what can be saved, then start afresh. */
-export const RescueScreen = ({damage, device: {storedData, exporter}, onStartAfresh}: Props) => {
+/** Stands in for the app while its data cannot be used, and saves whatever can still be read. */
+export const RescueScreen = ({error, device, onRetry, onStartAfresh}: Props) => {
   const {t} = useTranslation();
-  const {title, hint = '', details} = wordError(damage);
-  const [{entries, error}, setRead] = useState<{entries?: CsvEntry[]; error?: unknown}>({});
+  const {storedData, screenLock} = device;
+  const {title, hint = '', details} = wordError(error);
+  const isDamaged = error instanceof DamageError;
+  const isLasting = isDamaged || (error instanceof OpenError && error.fault === 'newer-than-app');
+  const {data: rescued, ...status} = useAsync(
+    useCallback(
+      () => storedData.rescueEntries().finally(screenLock.stayAwake()),
+      [storedData, screenLock],
+    ),
+  );
   const [isAsking, setAsking] = useState(false);
-  const savingEntries = useExport(exporter);
-  const savingFile = useExport(exporter);
-
-  useEffect(() => {
-    if (error === undefined) {
-      storedData.rescueEntries().then(
-        rescued => setRead({entries: rescued}),
-        (failure: unknown) => setRead({error: failure}),
-      );
-    }
-  }, [storedData, error]);
+  const {save, ...saving} = useExport(device);
 
   const saveEntries = () =>
-    savingEntries.save(() => ({
-      file: csvFile(`rescued-entries-${today()}`, inPages(entries ?? [])),
+    save(async task => ({
+      files: await savedEntryFiles(`rescued-entries-${today()}`, rescued?.entries ?? [], task),
     }));
-  const saveFile = () => savingFile.save(async () => ({file: await storedData.copy()}));
-  // The copy and the fresh start would both close the file under a read, and cut it short.
-  const isBusy = (!entries && error === undefined) || savingEntries.isBusy || savingFile.isBusy;
+  const saveFile = () => save(async () => ({files: [await storedData.copy()]}));
+  // Every other action would close the file under a read, and cut it short.
+  const isBusy = status.isStale || saving.isBusy;
 
   return (
     <BarePage>
-      <EmptyHint title={title} hint={hint} />
-      <View style={layout.block}>
-        {entries ? (
-          <Findings entries={entries} />
-        ) : (
-          <ReadStatus error={error} reload={() => setRead({})} />
+      <EmptyHint title={title} hint={hint}>
+        {!isDamaged && (
+          <ActionButton label={t('common.retry')} disabled={isBusy} onPress={onRetry} />
         )}
-        <ActionButton
-          testID="rescue"
-          icon="tray-arrow-down"
-          label={t('rescue.saveEntries')}
-          disabled={isBusy || !entries?.length}
-          onPress={saveEntries}
-        />
-        <ExportStatus {...savingEntries} />
-      </View>
+      </EmptyHint>
+      {(rescued || isLasting) && (
+        <View style={layout.block}>
+          {rescued ? <Findings {...rescued} /> : <ReadStatus {...status} />}
+          <ActionButton
+            testID="rescue"
+            kind={isDamaged ? 'main' : 'outlined'}
+            icon="tray-arrow-down"
+            label={t('rescue.saveEntries')}
+            disabled={isBusy || !rescued?.entries.length}
+            onPress={saveEntries}
+          />
+          <AppText>{t('rescue.fileHint')}</AppText>
+          <ActionButton
+            kind="outlined"
+            label={t('rescue.saveFile')}
+            disabled={isBusy}
+            onPress={saveFile}
+          />
+          <ExportStatus {...saving} />
+        </View>
+      )}
       <View style={layout.block}>
-        <AppText>{t('rescue.fileHint')}</AppText>
-        <ActionButton
-          kind="outlined"
-          label={t('rescue.saveFile')}
-          disabled={isBusy}
-          onPress={saveFile}
-        />
-        <ExportStatus {...savingFile} />
-      </View>
-      <View style={layout.block}>
-        <AppText>{t('rescue.freshHint')}</AppText>
-        <ActionButton
-          kind="danger"
-          label={t('rescue.fresh')}
-          disabled={isBusy}
-          onPress={() => setAsking(true)}
-        />
+        {isLasting && (
+          <>
+            <AppText>{t('rescue.freshHint')}</AppText>
+            <ActionButton
+              kind="danger"
+              label={t('rescue.fresh')}
+              disabled={isBusy}
+              onPress={() => setAsking(true)}
+            />
+          </>
+        )}
         <ErrorDetails details={details} />
       </View>
       {isAsking && (

@@ -1,9 +1,10 @@
 import {useCallback, useEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Portal} from 'react-native-paper';
 import type {Device, Services} from '../../models/app-services';
-import {DamageError} from '../../models/errors';
+import {layout} from '../../stylesheets';
+import {AppText} from '../ui/AppText';
 import {BarePage} from './BarePage';
-import {FailureScreen} from './FailureScreen';
 import {ReadStatus} from './ReadStatus';
 import {RenderGuard} from './RenderGuard';
 import {RescueScreen} from './RescueScreen';
@@ -18,6 +19,7 @@ type Props = {
 
 /** Shows nothing that could touch the database until it is open, or once it proves damaged. */
 export const ServicesGate = ({device, onCleared, children}: Props) => {
+  const {t} = useTranslation();
   const [{services, error}, setState] = useState<{services?: Services; error?: unknown}>({});
 
   const erase = useCallback(() => device.storedData.erase().then(onCleared), [device, onCleared]);
@@ -42,15 +44,14 @@ export const ServicesGate = ({device, onCleared, children}: Props) => {
     void open();
   }, [device, open]);
 
-  if (error instanceof DamageError) {
-    return <RescueScreen damage={error} device={device} onStartAfresh={() => erase().then(open)} />;
-  }
   if (error !== undefined) {
-    return <FailureScreen error={error} onRetry={retry} />;
+    return (
+      <RescueScreen {...{error, device}} onRetry={retry} onStartAfresh={() => erase().then(open)} />
+    );
   }
   return services ? (
     <ServicesContext value={services}>
-      <RenderGuard>
+      <RenderGuard onFailure={failure => setState({error: failure})}>
         {/* Dialogs are drawn here, where they too have the services. */}
         <Portal.Host>{children}</Portal.Host>
       </RenderGuard>
@@ -58,6 +59,9 @@ export const ServicesGate = ({device, onCleared, children}: Props) => {
   ) : (
     <BarePage>
       <ReadStatus reload={retry} />
+      <AppText tone="muted" style={layout.centredText}>
+        {t('failure.checking')}
+      </AppText>
     </BarePage>
   );
 };

@@ -4,10 +4,15 @@ import {formatDay} from '../../translation/dates';
 import {Chip} from '../ui/Chip';
 import {DayPicker} from './DayPicker';
 
-type Props = {label: string; day: Day | undefined; onChange: (day: Day | undefined) => void};
+type Props = {
+  label: string;
+  day: Day | undefined;
+  opensOn?: Day;
+  onChange: (day: Day | undefined) => void;
+};
 
 /** A date that may be left open. */
-export const DayFilter = ({label, day, onChange}: Props) => {
+export const DayFilter = ({label, day, opensOn, onChange}: Props) => {
   const [isPicking, setPicking] = useState(false);
   const pick = async (picked?: Day) => {
     onChange(picked);
@@ -24,7 +29,7 @@ export const DayFilter = ({label, day, onChange}: Props) => {
       {isPicking && (
         <DayPicker
           title={label}
-          day={day}
+          day={day ?? opensOn}
           onPick={pick}
           onClear={() => pick()}
           onDismiss={() => setPicking(false)}

@@ -1,12 +1,22 @@
 import {t} from 'i18next';
 import {today} from '../../models/day';
-import type {Exporter} from '../../models/device';
+import type {Exporter, Parcel} from '../../models/device';
 import type {DateRange, Day} from '../../models/entities';
-import {csvFile, exportName, summaryFile} from '../../models/recap-files';
-import type {Recap, RecapRepo} from '../../models/repositories';
-import type {Task} from '../../models/task';
+import {FileError} from '../../models/file-error';
+import {
+  csvFile,
+  exportName,
+  MAX_WORKBOOK_ENTRIES,
+  readEntries,
+  summaryFile,
+  type RecapWords,
+} from '../../models/recap-files';
+import type {Recap, RecapGroup, RecapRepo} from '../../models/repositories';
+import {partOf, type Task} from '../../models/task';
+import {formatDay} from '../../translation/dates';
+import {showVolume} from '../../translation/figures';
 
-export const wordRange = (range: DateRange, wordDay = (day: Day) => day) => {
+export const wordRange = (range: DateRange, wordDay: (day: Day) => string) => {
   const [from, to] = [range.from, range.to].map(day => day && wordDay(day));
   if (from && to) {
     return from === to ? from : t('recap.rangeBoth', {from, to});
@@ -17,24 +27,43 @@ export const wordRange = (range: DateRange, wordDay = (day: Day) => day) => {
   return to ? t('recap.rangeTo', {to}) : t('recap.allDates');
 };
 
-/** The recap's file and summary, dated today. Entries are read only as the file is written. */
-export const recapParcel = (
-  logs: RecapRepo,
-  recap: Recap,
-  task?: Task,
-  toFile: Exporter['workbookFile'] = csvFile,
-) => {
-  const day = today();
-  const name = exportName(recap, day);
+const wordsOf = ({groupBy, range}: Recap, day: RecapWords['day']): RecapWords => ({
+  ...t('workbook', {returnObjects: true}),
+  title: t(`recap.title.${groupBy}`),
+  range: wordRange(range, day),
+  exported: t('recap.exported', {day: day(today())}),
+  grandTotal: t('recap.grandTotal'),
+  roundingNote: t('recap.roundingNote'),
+  labels: {...t('party', {returnObjects: true}), date: t('common.date')},
+  totals: ({count, volume}) => `${t('common.logs', {count})}, ${showVolume(volume)} m³`,
+  day,
+});
+
+export type Format = 'csv' | 'workbook' | 'summary';
+
+/** The recap in these formats, dated today. Given a group, it holds nothing of the others. */
+export const recapParcel = async (
+  {logs, exporter}: {logs: RecapRepo; exporter: Pick<Exporter, 'workbookFile'>},
+  whole: Recap,
+  formats: Format[],
+  {group, ...task}: Task & {group?: RecapGroup} = {},
+): Promise<Parcel> => {
+  const recap = group ? {...whole, groups: [group], total: group} : whole;
+  const [hasCsv, hasWorkbook] = [formats.includes('csv'), formats.includes('workbook')];
+  if (hasWorkbook && recap.total.count > MAX_WORKBOOK_ENTRIES) {
+    throw new FileError({code: 'too-many-entries', cause: 'range'});
+  }
+  const name = exportName(recap, today(), group?.party.name);
+  const entries = hasCsv || hasWorkbook ? await readEntries(logs, recap, partOf(task, 0, 0.5)) : [];
   return {
-    file: toFile(name, logs.recapEntries(recap, task)),
-    summary: summaryFile(name, recap, {
-      title: t(`recap.title.${recap.groupBy}`),
-      range: wordRange(recap.range),
-      exported: t('recap.exported', {day}),
-      grandTotal: t('recap.grandTotal'),
-      roundingNote: t('recap.roundingNote'),
-      logs: count => t('common.logs', {count}),
-    }),
+    files: [
+      ...(hasWorkbook
+        ? [await exporter.workbookFile(name, recap, entries, wordsOf(recap, formatDay))]
+        : []),
+      ...(hasCsv ? [await csvFile(name, entries.flat(), partOf(task, 0.5, 1))] : []),
+    ],
+    summary: formats.includes('summary')
+      ? summaryFile(name, recap, wordsOf(recap, String))
+      : undefined,
   };
 };

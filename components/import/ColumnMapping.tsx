@@ -10,8 +10,9 @@ import {ListRow} from '../ui/ListRow';
 import {OptionRow} from '../ui/OptionRow';
 import {SelectRow} from '../ui/SelectRow';
 import {columnName, sampleValues} from './column-labels';
+import type {ChangeDraft} from './use-draft';
 
-type Props = {list: LogList; mapping: Mapping; onChange: (mapping: Mapping) => void};
+type Props = {list: LogList; mapping: Mapping; onChange: ChangeDraft};
 
 const isRequired = (field: Field) => field === 'logNumber' || field === 'volume';
 
@@ -21,14 +22,14 @@ const ColumnPicker = inPortal(
     const option = (column: number | null) => ({
       isChosen: mapping.columns[field] === column,
       onPress: () => {
-        onChange(assignColumn(list, mapping, field, column));
+        onChange({mapping: assignColumn(list, mapping, field, column)});
         onClose();
       },
     });
     return (
       <AppDialog title={t(`field.${field}`)} onDismiss={onClose}>
         {!isRequired(field) && <OptionRow label={t('import.notUsed')} {...option(null)} />}
-        {Array.from({length: list.columnCount}, (_, column) => (
+        {Array.from({length: list.headers.length}, (_, column) => (
           <OptionRow
             key={column}
             label={columnName(list, column)}
@@ -74,7 +75,7 @@ export const ColumnMapping = (props: Props) => {
                   options={SIZE_UNITS}
                   value={mapping.units[field]}
                   onChange={unit =>
-                    onChange({...mapping, units: {...mapping.units, [field]: unit}})
+                    onChange({mapping: {...mapping, units: {...mapping.units, [field]: unit}}})
                   }
                 />
               }

@@ -1,81 +1,75 @@
-import {useState, type ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {FlatList} from 'react-native';
 import type {Repositories} from '../../models/app-services';
-import {toDay} from '../../models/day';
-import type {Totals} from '../../models/entities';
 import type {EarlierImport} from '../../models/repositories';
 import {showVolume} from '../../translation/figures';
-import {layout} from '../../stylesheets';
-import {formatDay} from '../../translation/dates';
-import {ConfirmDialog} from '../app/ConfirmDialog';
+import {formatMoment} from '../../translation/dates';
+import {Confirmation} from '../app/ConfirmDialog';
 import {ReadStatus} from '../app/ReadStatus';
 import {useServices} from '../app/services-context';
 import {useRead} from '../app/use-read';
 import {ActionButton} from '../ui/ActionButton';
+import {inPortal} from '../ui/AppDialog';
 import {AppText} from '../ui/AppText';
 import {Heading} from '../ui/Heading';
 import {ListRow} from '../ui/ListRow';
-import {Notice} from '../ui/Notice';
+import {asList, unitChanges} from './BeforeAfter';
 
 const readImports = ({logs}: Repositories) => logs.earlierImports();
 
-const unloaded = ({logs, loaded}: EarlierImport): Totals => ({
-  count: logs.count - loaded.count,
-  volume: logs.volume - loaded.volume,
-});
-
 type DialogProps = {earlier: EarlierImport; onDone: () => void; onDismiss: () => void};
 
-const TakeBackDialog = ({earlier, onDone, onDismiss}: DialogProps) => {
-  const {t} = useTranslation();
-  const {logs} = useServices();
-  const {count, volume} = unloaded(earlier);
-  return (
-    <ConfirmDialog
-      title={t('takeBack.title', {file: earlier.fileName})}
-      body={
-        count > 0 ? t('takeBack.body', {count, volume: showVolume(volume)}) : t('takeBack.nothing')
-      }
-      confirmLabel={t('takeBack.action')}
-      canConfirm={count > 0}
-      onConfirm={() => logs.takeBack(earlier.id).then(onDone)}
-      onDismiss={onDismiss}>
-      {earlier.loaded.count > 0 && (
-        <AppText size="bold">{t('takeBack.staying', {count: earlier.loaded.count})}</AppText>
-      )}
-      {earlier.mayShareLogs && count > 0 && <AppText>{t('takeBack.shared')}</AppText>}
-    </ConfirmDialog>
-  );
-};
+const TakeBackDialog = inPortal(
+  ({earlier: {id, fileName, mode}, onDone, onDismiss}: DialogProps) => {
+    const {t} = useTranslation();
+    const {logs} = useServices();
+    const {data, ...status} = useRead(useCallback(repos => repos.logs.previewTakeBack(id), [id]));
+    const changes = data && [
+      {name: t('takeBack.list'), before: data.before.logs, after: data.after.logs},
+      ...unitChanges(data.before.units, data.after.units),
+    ];
+    return (
+      <Confirmation
+        title={t('takeBack.title', {file: fileName})}
+        body={t(`takeBack.${mode}Body`)}
+        list={asList(changes ?? [])}
+        confirmLabel={t('takeBack.action')}
+        canConfirm={!!data}
+        onConfirm={() => logs.takeBack(id).then(onDone)}
+        onDismiss={onDismiss}>
+        {!data && <ReadStatus {...status} />}
+        {!!data?.kept && <AppText size="bold">{t('takeBack.staying', {count: data.kept})}</AppText>}
+      </Confirmation>
+    );
+  },
+);
 
-/** The files whose logs are in the list, under `children`, each with a way to take it back. */
-export const EarlierImports = ({isShown, children}: {isShown: boolean; children: ReactNode}) => {
+type Props = {isShown: boolean; onTakenBack: (fileName: string) => void; children: ReactNode};
+
+/** The files that have changed anything, under `children`, each with a way to take it back. */
+export const EarlierImports = ({isShown, onTakenBack, children}: Props) => {
   const {t} = useTranslation();
   const {data = [], error, reload} = useRead(readImports, isShown);
   const [asking, setAsking] = useState<EarlierImport>();
-  const [takenBack, setTakenBack] = useState<EarlierImport>();
 
   const onDone = () => {
-    setTakenBack(asking);
+    onTakenBack(asking?.fileName ?? '');
     setAsking(undefined);
     reload();
   };
+  const describe = ({logs, entries, updated, removed}: EarlierImport) =>
+    [
+      entries > 0 && t('common.entries', {count: entries}),
+      logs.count > 0 &&
+        `${t('common.logs', {count: logs.count})} · ${showVolume(logs.volume)}\u00A0m³`,
+      updated > 0 && t('volumes.done', {count: updated}),
+      removed > 0 && t('withdrawn.done', {count: removed}),
+    ]
+      .filter(Boolean)
+      .join(' · ');
   const above = isShown && (
     <>
-      {takenBack && (
-        <View style={layout.gutters}>
-          <Notice
-            kind="success"
-            text={t('takeBack.done', {count: unloaded(takenBack).count, file: takenBack.fileName})}
-            hint={
-              takenBack.loaded.count > 0
-                ? t('takeBack.staying', {count: takenBack.loaded.count})
-                : undefined
-            }
-          />
-        </View>
-      )}
       {error !== undefined && <ReadStatus error={error} reload={reload} />}
       {data.length > 0 && <Heading title={t('takeBack.heading')} />}
     </>
@@ -97,11 +91,7 @@ export const EarlierImports = ({isShown, children}: {isShown: boolean; children:
             title={<AppText size="bold">{item.fileName}</AppText>}
             description={
               <AppText size="small" tone="muted">
-                {[
-                  formatDay(toDay(new Date(item.at))),
-                  t('common.logs', {count: item.logs.count}),
-                  `${showVolume(item.logs.volume)}\u00A0m³`,
-                ].join(' · ')}
+                {`${formatMoment(item.at)}\n${describe(item)}`}
               </AppText>
             }
             action={

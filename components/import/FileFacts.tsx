@@ -1,9 +1,6 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {columnLetter} from '../../models/log-list/cell-text';
-import type {LogList} from '../../models/log-list/log-list';
-import {secondBlockStart} from '../../models/log-list/mapping';
+import type {Sheet} from '../../models/log-list/sheet';
 import {layout, themedStyles} from '../../stylesheets';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
@@ -15,21 +12,20 @@ const useStyles = themedStyles(colors => ({
   name: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
 }));
 
-type Props = {name: string; list: LogList; onChoose?: () => void};
+type Props = {name: string; sheet: Sheet; onChoose?: () => void};
 
 /** Which file and sheet this is, and what of it is not read. */
-export const FileFacts = ({name, list, onChoose}: Props) => {
+export const FileFacts = ({name, sheet, onChoose}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const secondBlock = useMemo(() => secondBlockStart(list), [list]);
   return (
     <View style={[layout.block, styles.panel]}>
       <View style={layout.wrap}>
         <View style={styles.name}>
           <AppText size="bold">{name}</AppText>
-          {!!list.sheetName && (
+          {!!sheet.name && (
             <AppText size="small" tone="muted">
-              {t('import.sheet', {name: list.sheetName})}
+              {t('import.sheet', {name: sheet.name})}
             </AppText>
           )}
         </View>
@@ -40,11 +36,8 @@ export const FileFacts = ({name, list, onChoose}: Props) => {
           onPress={onChoose}
         />
       </View>
-      {list.otherSheets > 0 && (
-        <Notice kind="info" text={t('import.otherSheets', {count: list.otherSheets})} />
-      )}
-      {secondBlock !== undefined && (
-        <Notice kind="info" text={t('import.sideBySide', {column: columnLetter(secondBlock)})} />
+      {sheet.otherSheets > 0 && (
+        <Notice kind="info" text={t('import.otherSheets', {count: sheet.otherSheets})} />
       )}
     </View>
   );

@@ -1,12 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {headerChoices, withHeaderRow, type LogList} from '../../models/log-list/log-list';
-import {suggestMapping} from '../../models/log-list/mapping';
 import {AppDialog, inPortal} from '../ui/AppDialog';
 import {OptionRow} from '../ui/OptionRow';
 import {SelectRow} from '../ui/SelectRow';
 import {rowSample} from './column-labels';
-import type {ChangeDraft} from './draft';
+import type {ChangeDraft} from './use-draft';
 
 type Props = {list: LogList; onChange: ChangeDraft};
 
@@ -18,8 +17,7 @@ const HeaderPicker = inPortal(({list, onChange, onClose}: Props & {onClose: () =
     onPress: () => {
       try {
         if (row !== list.headerRow) {
-          const split = withHeaderRow(list, row);
-          onChange({list: split, mapping: suggestMapping(split)});
+          onChange({list: withHeaderRow(list, row), mapping: undefined});
         }
         onClose();
       } catch (tooManyRows) {

@@ -1,9 +1,8 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ImportMode} from '../../models/entities';
-import {hasValidRows, type ImportPlan} from '../../models/log-list/import-plan';
-import {findExportColumns} from '../../models/own-export/check-export';
+import {placeOf, type ImportPlan} from '../../models/import/plan';
 import {layout} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
 import {AppText} from '../ui/AppText';
@@ -11,44 +10,55 @@ import {Choices} from '../ui/Choices';
 import {Heading} from '../ui/Heading';
 import {Notice} from '../ui/Notice';
 import {Screen} from '../ui/Screen';
+import {AllRows} from './AllRows';
 import {ColumnMapping} from './ColumnMapping';
-import type {ChangeDraft, Draft} from './draft';
+import {Corrections} from './Corrections';
+import {EntryFindings, LogsOnlyToggle, VolumeChoice} from './EntryFindings';
 import {FileFacts} from './FileFacts';
-import {EntryFindings, ListFindings} from './Findings';
 import {HeaderRow} from './HeaderRow';
-import {OtherVolumes} from './OtherVolumes';
+import type {OnOverride} from './NoteRow';
 import {PlanFigures} from './PlanFigures';
 import {PreviewTable} from './PreviewTable';
 import {RowNotes} from './RowNotes';
 import {RunImport} from './RunImport';
+import type {ChangeDraft, Draft} from './use-draft';
 import {useImportPlan} from './use-import-plan';
+import {VerdictNotice} from './VerdictNotice';
 import {Working} from './Working';
 
 const MODES: ImportMode[] = ['add', 'replace'];
 
 type Props = {
   draft: Draft;
+  mode: ImportMode;
   onChange: ChangeDraft;
+  onModeChange: (mode: ImportMode) => void;
   onChoose: () => void;
   onCancel: () => void;
   onImported: (plan: ImportPlan) => void;
 };
 
 /** Shows what an import would do, before anything is written. What decides it comes first. */
-export const ListReview = ({draft, onChange, onChoose, onCancel, onImported}: Props) => {
+export const ListReview = ({draft, mode, onChange, onImported, ...props}: Props) => {
   const {t} = useTranslation();
-  const {fileName, list, mode, bringsEntries, wishes} = draft;
-  const exportColumns = useMemo(() => findExportColumns(list), [list]);
-  const asExport = bringsEntries ? exportColumns : undefined;
-  const {canPlan, plan, lastPlan, error, fraction, replan} = useImportPlan(draft, asExport);
+  const {list} = draft;
+  const {plan, lastPlan, mapping, isExport, needsColumns, error, fraction, replan} = useImportPlan(
+    draft,
+    mode,
+  );
   const [isSaving, setSaving] = useState(false);
   const hasRows = list.rows.length > 0;
+  const override: OnOverride = (rows, isWanted) => {
+    const overrides = new Map(draft.overrides);
+    rows.forEach(row => overrides.set(placeOf(row), isWanted));
+    onChange({overrides});
+  };
 
   const nextStep = () => {
     if (!hasRows) {
       return <Notice kind="error" text={t('import.noRows')} />;
     }
-    if (!canPlan) {
+    if (needsColumns) {
       return <Notice kind="info" text={t('import.columnsNotFound')} />;
     }
     if (error !== undefined) {
@@ -56,62 +66,61 @@ export const ListReview = ({draft, onChange, onChoose, onCancel, onImported}: Pr
     }
     if (!plan) {
       const label = t('import.checking');
-      return <Working {...{label, fraction}} onCancel={lastPlan ? undefined : onCancel} />;
+      return <Working {...{label, fraction}} onCancel={lastPlan ? undefined : props.onCancel} />;
     }
-    return hasValidRows(plan) ? (
-      <RunImport {...{plan, fileName, isSaving, onImported}} onSavingChange={setSaving} />
+    return plan.verdict.logs.count > 0 || plan.rows.some(row => row.group) ? (
+      <RunImport {...{plan, draft, isSaving, onChange, onImported}} onSavingChange={setSaving} />
     ) : (
       <Notice kind="error" text={t('writeError.no-logs')} />
     );
   };
 
   const overview = (
-    <View style={layout.block}>
+    <View style={[layout.block, layout.tight]}>
+      {lastPlan && <VerdictNotice {...lastPlan.verdict} />}
       <Choices
         label={t('import.mode')}
         options={MODES}
         labelOf={option => t(`import.${option}`)}
         value={mode}
-        onChange={option => onChange({mode: option})}
+        onChange={props.onModeChange}
       />
       <AppText size="small" tone={mode === 'add' ? 'muted' : 'error'}>
         {t(`import.${mode}Hint`)}
       </AppText>
-      {canPlan && <PlanFigures plan={plan} firstLogs={lastPlan?.checked.logs} />}
       {lastPlan && (
         <>
-          {exportColumns && (
-            <EntryFindings
-              entries={lastPlan.entries}
-              onToggle={() => onChange({bringsEntries: !bringsEntries})}
-            />
-          )}
-          <ListFindings plan={lastPlan} />
-          <OtherVolumes logs={lastPlan.otherVolumes} isStale={!plan} onUpdated={replan} />
+          <PlanFigures plan={lastPlan} volumes={draft.volumes} isStale={!plan} />
+          <VolumeChoice plan={lastPlan} {...{draft, onChange}} />
+          <EntryFindings plan={lastPlan} />
+          {/* Its last success must not stay beside a failed import. */}
+          <Corrections
+            key={String(isSaving)}
+            plan={lastPlan}
+            {...{draft, onChange}}
+            isStale={!plan}
+            onWritten={replan}
+          />
         </>
       )}
     </View>
   );
 
-  const columns = (
+  const columns = mapping && (
     <>
-      {!asExport && (
+      {isExport && <LogsOnlyToggle {...{draft, onChange}} />}
+      {(!isExport || draft.isLogsOnly) && (
         <>
           <Heading title={t('import.columns')} />
-          {hasRows && (
-            <ColumnMapping
-              list={list}
-              mapping={draft.mapping}
-              onChange={mapping => onChange({mapping})}
-            />
-          )}
-          <HeaderRow list={list} onChange={onChange} />
+          {hasRows && <ColumnMapping {...{list, mapping, onChange}} />}
+          <HeaderRow {...{list, onChange}} />
         </>
       )}
       {hasRows && (
         <>
           <Heading title={t('import.preview')} />
-          <PreviewTable list={list} mapping={asExport?.mapping ?? draft.mapping} plan={lastPlan} />
+          {lastPlan && <AllRows rows={lastPlan.rows} onOverride={override} />}
+          <PreviewTable list={list} mapping={mapping} plan={lastPlan} />
         </>
       )}
     </>
@@ -120,11 +129,12 @@ export const ListReview = ({draft, onChange, onChoose, onCancel, onImported}: Pr
   return (
     <Screen footer={nextStep()}>
       <View style={[layout.fill, isSaving && layout.untouchable]}>
-        <RowNotes
-          plan={lastPlan}
-          onWish={(row, isWanted) => onChange({wishes: new Map(wishes).set(row, isWanted)})}
-          below={columns}>
-          <FileFacts name={fileName} list={list} onChoose={isSaving ? undefined : onChoose} />
+        <RowNotes plan={lastPlan} volumes={draft.volumes} onOverride={override} below={columns}>
+          <FileFacts
+            name={draft.fileName}
+            sheet={list.sheet}
+            onChoose={isSaving ? undefined : props.onChoose}
+          />
           {hasRows && overview}
         </RowNotes>
       </View>

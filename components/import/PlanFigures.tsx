@@ -1,7 +1,9 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {ImportPlan} from '../../models/log-list/import-plan';
-import type {LogRow} from '../../models/log-list/row-notes';
+import {addedTotals, type VolumeSource} from '../../models/import/batches';
+import {withStatus, type ImportPlan} from '../../models/import/plan';
+import {isLog, type Row} from '../../models/log-list/row';
 import {showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {isLongNumber, LogNumberText} from '../entries/LogNumberText';
@@ -15,48 +17,47 @@ const styles = StyleSheet.create({
 });
 
 /** Enough to show that this column holds the tags, and not a running number. */
-const FirstNumbers = ({logs}: {logs: LogRow[]}) => {
+const FirstNumbers = ({logs}: {logs: Row[]}) => {
   const shown = logs.slice(0, isLongNumber(logs[0]?.logNumber ?? '') ? 2 : 3);
   return (
     <View testID="plan-first-logs" accessible style={[layout.wrap, styles.numbers]}>
-      {shown.map(({row, logNumber}) => (
-        <LogNumberText key={row} text={logNumber} size="bold" />
+      {shown.map(({index, logNumber}) => (
+        <LogNumberText key={index} text={logNumber} size="bold" />
       ))}
       {logs.length > shown.length && <AppText tone="muted">…</AppText>}
     </View>
   );
 };
 
-type Props = {plan: ImportPlan | undefined; firstLogs: LogRow[] | undefined};
+type Props = {plan: ImportPlan; volumes: VolumeSource | undefined; isStale: boolean};
 
 /** What the clerk compares with the office's own list. */
-export const PlanFigures = ({plan, firstLogs}: Props) => {
+export const PlanFigures = memo(({plan, volumes, isStale}: Props) => {
   const {t} = useTranslation();
+  const added = addedTotals(withStatus(plan, 'added'), volumes);
+  const invalid = withStatus(plan, 'invalid').length;
+  const figures = [
+    {
+      testID: 'plan-added',
+      label: t(plan.hasEntries ? 'ownExport.toAdd' : 'import.toAdd'),
+      value: added.count,
+    },
+    {testID: 'plan-volume', label: 'm³', value: showVolume(added.volume)},
+    {testID: 'plan-skipped', label: t('import.toSkip'), value: withStatus(plan, 'skipped').length},
+    {
+      testID: 'plan-invalid',
+      label: t('import.invalid'),
+      value: invalid,
+      tone: invalid ? 'error' : 'accent',
+    },
+  ] as const;
   return (
     <>
       <Figures
         size="heading"
-        figures={[
-          {testID: 'plan-added', label: t('import.toAdd'), value: plan?.added.length ?? PENDING},
-          {
-            testID: 'plan-volume',
-            label: 'm³',
-            value: plan ? showVolume(plan.addedVolume) : PENDING,
-          },
-          {
-            testID: 'plan-skipped',
-            label: t('import.toSkip'),
-            value: plan?.skipped.length ?? PENDING,
-          },
-          {
-            testID: 'plan-invalid',
-            label: t('import.invalid'),
-            value: plan?.invalid.length ?? PENDING,
-            tone: plan?.invalid.length ? 'error' : 'accent',
-          },
-        ]}
+        figures={figures.map(one => (isStale ? {...one, value: PENDING} : one))}
       />
-      {!!firstLogs?.length && <FirstNumbers logs={firstLogs} />}
+      <FirstNumbers logs={plan.rows.filter(isLog)} />
     </>
   );
-};
+});

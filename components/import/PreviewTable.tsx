@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {FIELDS} from '../../models/log-list/column-words';
-import type {ImportPlan} from '../../models/log-list/import-plan';
+import type {ImportPlan} from '../../models/import/plan';
 import type {LogList} from '../../models/log-list/log-list';
 import type {Mapping} from '../../models/log-list/mapping';
 import {themedStyles} from '../../stylesheets';
@@ -61,11 +61,13 @@ type Props = {list: LogList; mapping: Mapping; plan: ImportPlan | undefined};
 export const PreviewTable = memo(({list, mapping, plan}: Props) => {
   const {t} = useTranslation();
   const rows = list.rows.slice(0, PREVIEW_ROWS);
-  const invalid = new Set(plan?.invalid.slice(0, PREVIEW_ROWS).map(({row}) => row));
+  const invalid = new Set(
+    plan?.rows.slice(0, PREVIEW_ROWS).map(row => row.status === 'invalid' && row.source.number),
+  );
   const fieldAt = (column: number) => FIELDS.find(field => mapping.columns[field] === column);
   const columns = new Set([
     ...FIELDS.flatMap(field => mapping.columns[field] ?? []),
-    ...Array(Math.min(list.columnCount, MAX_PREVIEW_COLUMNS)).keys(),
+    ...Array(Math.min(list.headers.length, MAX_PREVIEW_COLUMNS)).keys(),
   ]);
 
   return (

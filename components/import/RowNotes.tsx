@@ -1,135 +1,118 @@
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SectionList, StyleSheet, View} from 'react-native';
-import type {ImportPlan} from '../../models/log-list/import-plan';
+import {SectionList, View} from 'react-native';
+import type {VolumeSource} from '../../models/import/batches';
+import type {ImportPlan, PlanRow} from '../../models/import/plan';
 import {layout, themedStyles} from '../../stylesheets';
-import {LogNumberText} from '../entries/LogNumberText';
+import {LogRow} from '../entries/LogRow';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
 import {CountPill} from '../ui/CountPill';
 import {Icon} from '../ui/Icon';
 import {ListRow} from '../ui/ListRow';
+import {BeforeAfter} from './BeforeAfter';
 import {noteSections, type Note, type NoteSection} from './note-sections';
+import {canOverride, isTaken, NoteRow, type OnOverride} from './NoteRow';
 
 type Key = NoteSection['key'];
-type OnWish = (row: number, isWanted: boolean) => void;
 
-/** Rows that are no logs are no fault, so they start out of sight. */
-const rowsWhenFolded = (key: Key) => (key === 'notLogs' ? 0 : 3);
-const toneOf = (key: Key) => (key === 'invalid' || key === 'clashes' ? 'error' : 'accent');
+const FEW = 5;
+const OVERRIDDEN_AT_ONCE: Key[] = ['dismissed', 'outside', 'hidden', 'struck', 'notLogs'];
 
-const styles = StyleSheet.create({title: {alignItems: 'baseline', rowGap: 0}});
-const useHeadingStyles = themedStyles(colors => ({heading: {backgroundColor: colors.panel}}));
+/** What is no fault starts out of sight, as do the many entries of an export that has come back. */
+const rowsWhenFolded = ({key, notes}: NoteSection) =>
+  key === 'notLogs' || key === 'imported' || (key === 'recorded' && notes.length > FEW) ? 0 : FEW;
 
-const NoteRow = ({note, kind, onWish}: {note: Note; kind: Key; onWish?: OnWish}) => {
-  const {t} = useTranslation();
-  const {row, logNumber, text, lines, isImported} = note;
-  const wish = isImported ? 'leaveOut' : kind === 'notLogs' ? 'takeIn' : 'putBack';
-  return (
-    <ListRow
-      title={
-        <View style={[layout.wrap, styles.title]}>
-          {row !== undefined && (
-            <AppText size="bold" tone={toneOf(kind)}>
-              {t('import.rowNumber', {row})}
-            </AppText>
-          )}
-          {!!logNumber && <LogNumberText text={logNumber} size="bold" />}
-          {!!text && (
-            <AppText size={row === undefined ? 'bold' : 'body'} style={layout.shrink}>
-              {text}
-            </AppText>
-          )}
-        </View>
-      }
-      description={lines.map(line => (
-        <AppText key={line} size="small" tone="muted">
-          {line}
-        </AppText>
-      ))}
-      action={
-        onWish &&
-        row !== undefined &&
-        isImported !== undefined && (
-          <ActionButton
-            kind="plain"
-            label={t(`import.${wish}`)}
-            aria-label={`${t(`import.${wish}`)}: ${t('import.rowNumber', {row})}`}
-            onPress={() => onWish(row, !isImported)}
-          />
-        )
-      }
-    />
-  );
+const useStyles = themedStyles(colors => ({heading: {backgroundColor: colors.panel}}));
+
+type HeadingProps = {
+  section: NoteSection;
+  isOpen: boolean;
+  onToggle: () => void;
+  onOverride?: OnOverride;
 };
 
-type HeadingProps = {section: NoteSection; isOpen: boolean; onToggle: () => void};
-
-const SectionHeading = ({section: {key, count}, isOpen, onToggle}: HeadingProps) => {
+const SectionHeading = ({section, isOpen, onToggle, onOverride}: HeadingProps) => {
   const {t} = useTranslation();
-  const canFold = count > rowsWhenFolded(key);
+  const {key, notes} = section;
+  const canFold = notes.length > rowsWhenFolded(section);
+  const tone = key === 'invalid' || key === 'clash' ? 'error' : 'accent';
+  const isShown = isOpen || rowsWhenFolded(section) > 0;
+  const rows =
+    isShown && OVERRIDDEN_AT_ONCE.includes(key) ? (notes as PlanRow[]).filter(canOverride) : [];
+  const areTaken = rows.every(isTaken);
   return (
-    <ListRow
-      testID={`notes-${key}`}
-      aria-expanded={isOpen}
-      style={useHeadingStyles().heading}
-      onPress={canFold ? onToggle : undefined}
-      title={
-        <View style={layout.row}>
-          <AppText
-            role={canFold ? undefined : 'heading'}
-            size="bold"
-            tone={toneOf(key)}
-            style={layout.shrink}>
-            {t(`noteSection.${key}`)}
-          </AppText>
-          <CountPill count={count} />
-        </View>
-      }
-      right={
-        canFold && (
+    <>
+      <ListRow
+        testID={`notes-${key}`}
+        aria-expanded={isOpen}
+        style={useStyles().heading}
+        onPress={canFold ? onToggle : undefined}
+        title={
           <View style={layout.row}>
-            {!isOpen && rowsWhenFolded(key) > 0 && (
-              <AppText size="small" tone="accent">
-                {t('import.showAll')}
-              </AppText>
-            )}
-            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+            <AppText
+              role={canFold ? undefined : 'heading'}
+              size="bold"
+              tone={tone}
+              style={layout.shrink}>
+              {t(`noteSection.${key}`)}
+            </AppText>
+            <CountPill count={notes.length} />
           </View>
-        )
-      }
-    />
+        }
+        right={canFold && <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
+      />
+      {onOverride && rows.length > 1 && (
+        <ActionButton
+          kind="plain"
+          label={t(areTaken ? 'import.leaveOutAll' : 'import.takeInAll', {count: rows.length})}
+          onPress={() => onOverride(rows, !areTaken)}
+        />
+      )}
+    </>
   );
 };
 
 type Props = {
   plan: ImportPlan | undefined;
+  volumes: VolumeSource | undefined;
   /** The sections that show all their rows at first. */
   opened?: Key[];
-  onWish?: OnWish;
+  onOverride?: OnOverride;
   testID?: string;
   children: ReactNode;
   below?: ReactNode;
 };
 
 /** Every row that needs the clerk's eye, under `children`. Virtualised: there may be 50,000. */
-export const RowNotes = ({plan, opened = [], onWish, testID, children, below}: Props) => {
+export const RowNotes = ({
+  plan,
+  volumes,
+  opened = [],
+  onOverride,
+  testID,
+  children,
+  below,
+}: Props) => {
   const [open, setOpen] = useState(opened);
-  const all = useMemo(() => (plan ? noteSections(plan) : []), [plan]);
-  const sections = useMemo(
-    () =>
-      all.map(section => {
-        const {key, count} = section;
-        const shown = open.includes(key) ? count : Math.min(count, rowsWhenFolded(key));
-        return {...section, data: Array<Key>(shown).fill(key)};
-      }),
-    [all, open],
-  );
+  const all = useMemo(() => (plan ? noteSections(plan, volumes) : []), [plan, volumes]);
+  const sections = all.map(section => ({
+    ...section,
+    data: open.includes(section.key)
+      ? section.notes
+      : section.notes.slice(0, rowsWhenFolded(section)),
+  }));
   const toggle = (key: Key) =>
     setOpen(open.includes(key) ? open.filter(other => other !== key) : [...open, key]);
+  const renderItem = ({item}: {item: Note}) => {
+    if ('source' in item) {
+      return <NoteRow row={item} onOverride={onOverride} />;
+    }
+    return 'before' in item ? <BeforeAfter {...item} /> : <LogRow {...item} />;
+  };
 
   return (
-    <SectionList<Key, NoteSection>
+    <SectionList<Note, NoteSection>
       testID={testID}
       tabIndex={0}
       sections={sections}
@@ -141,14 +124,12 @@ export const RowNotes = ({plan, opened = [], onWish, testID, children, below}: P
       keyExtractor={(_, index) => String(index)}
       renderSectionHeader={({section}) => (
         <SectionHeading
-          section={section}
+          {...{section, onOverride}}
           isOpen={open.includes(section.key)}
           onToggle={() => toggle(section.key)}
         />
       )}
-      renderItem={({section, index}) => (
-        <NoteRow note={section.noteAt(index)} kind={section.key} onWish={onWish} />
-      )}
+      renderItem={renderItem}
     />
   );
 };

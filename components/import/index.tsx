@@ -1,12 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {ImportPlan} from '../../models/log-list/import-plan';
+import type {ImportMode} from '../../models/entities';
+import type {ImportPlan} from '../../models/import/plan';
 import {layout} from '../../stylesheets';
 import type {ScreenProps} from '../app/routes';
 import {ActionButton} from '../ui/ActionButton';
 import {EmptyHint} from '../ui/EmptyHint';
 import {ErrorNotice} from '../ui/ErrorNotice';
+import {Notice} from '../ui/Notice';
 import {Screen} from '../ui/Screen';
 import {EarlierImports} from './EarlierImports';
 import {ImportSummary} from './ImportSummary';
@@ -16,33 +18,49 @@ import {Working} from './Working';
 
 export const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
   const {t} = useTranslation();
-  const {draft, reading, error, choose, change, cancelReading, cancelDraft, forget} = useDraft();
-  const [imported, setImported] = useState<{fileName: string; plan: ImportPlan}>();
+  const {draft, reading, error, change, ...file} = useDraft();
+  const [mode, setMode] = useState<ImportMode>('add');
+  const [imported, setImported] = useState<ImportPlan>();
+  const [takenBack, setTakenBack] = useState<string>();
+  const choose = () => {
+    setTakenBack(undefined);
+    return file.choose();
+  };
 
-  if (imported) {
-    return <ImportSummary {...imported} onDone={() => navigation.popToTop()} />;
-  }
-  if (draft && !reading) {
-    const onImported = (plan: ImportPlan) => {
-      setImported({fileName: draft.fileName, plan});
-      forget();
-    };
+  if (draft && imported) {
     return (
-      <ListReview
-        key={draft.id}
-        {...{draft, onImported}}
+      <ImportSummary
+        draft={draft}
+        plan={imported}
         onChange={change}
-        onChoose={choose}
-        onCancel={cancelDraft}
+        onDone={() => navigation.popToTop()}
       />
     );
   }
+  if (draft && !reading) {
+    return (
+      <ListReview
+        key={draft.key}
+        {...{draft, mode}}
+        onChange={change}
+        onModeChange={setMode}
+        onChoose={choose}
+        onCancel={file.cancelDraft}
+        onImported={setImported}
+      />
+    );
+  }
+  const onTakenBack = (fileName: string) => {
+    file.clearError();
+    setTakenBack(fileName);
+  };
   return (
     <Screen>
-      <EarlierImports isShown={!reading}>
-        {error !== undefined && (
+      <EarlierImports isShown={!reading} onTakenBack={onTakenBack}>
+        {(error !== undefined || !!takenBack) && (
           <View style={layout.block}>
             <ErrorNotice error={error} />
+            <Notice kind="success" text={takenBack && t('takeBack.done', {file: takenBack})} />
           </View>
         )}
         <EmptyHint title={t('import.intro')} hint={t('import.introHint')}>
@@ -50,7 +68,7 @@ export const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
             <Working
               label={t('import.reading', {file: reading.name})}
               fraction={reading.fraction}
-              onCancel={cancelReading}
+              onCancel={file.cancelReading}
             />
           ) : (
             <ActionButton

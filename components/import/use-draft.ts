@@ -1,8 +1,32 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {PickedFile} from '../../models/device';
 import {CancelledError} from '../../models/errors';
+import type {VolumeSource} from '../../models/import/batches';
+import type {Overrides} from '../../models/import/plan';
+import type {LogList} from '../../models/log-list/log-list';
+import type {Mapping} from '../../models/log-list/mapping';
 import {useServices} from '../app/services-context';
-import {newDraft, type ChangeDraft, type Draft} from './draft';
+
+/** A file that has been read, and all that the clerk has chosen for it. */
+export type Draft = {
+  /** Tells it from the next file, which may have the same name. */
+  key: number;
+  fileName: string;
+  list: LogList;
+  /** Unset until the clerk changes it. */
+  mapping?: Mapping;
+  overrides?: Overrides;
+  /** Reads the app's own export as a plain list. */
+  isLogsOnly?: boolean;
+  volumes?: VolumeSource;
+  areSameLogs?: 'yes' | 'no';
+  /** Set once the file has changed anything. */
+  batchId?: string;
+};
+
+export type ChangeDraft = (change: Partial<Draft>) => void;
+
+let lastKey = 0;
 
 /** Picks a file and reads it, once. Cancelling it brings back the file before, as it was left. */
 export const useDraft = () => {
@@ -21,7 +45,11 @@ export const useDraft = () => {
     try {
       setError(undefined);
       onProgress(0);
-      const draft = newDraft(name, await parser.parse(path, {signal, onProgress}));
+      const draft = {
+        key: ++lastKey,
+        fileName: name,
+        list: await parser.parse(path, {signal, onProgress}),
+      };
       setDrafts(before => ({draft, earlier: before.draft}));
     } finally {
       setReading(undefined);
@@ -57,6 +85,6 @@ export const useDraft = () => {
     change,
     cancelReading,
     cancelDraft: () => setDrafts(({earlier}) => ({draft: earlier})),
-    forget: () => setDrafts({}),
+    clearError: () => setError(undefined),
   };
 };

@@ -1,47 +1,38 @@
-import {useEffect, useMemo, useState} from 'react';
-import {createPlanner} from '../../models/import-planner';
-import type {ImportPlan} from '../../models/log-list/import-plan';
-import type {ExportColumns} from '../../models/own-export/check-export';
-import {useServices} from '../app/services-context';
-import type {Draft} from './draft';
+import {useCallback, useMemo, useState} from 'react';
+import type {ImportMode} from '../../models/entities';
+import {createPlanner} from '../../models/import/planner';
+import {useRead} from '../app/use-read';
+import type {Draft} from './use-draft';
 
 /**
  * `plan` is for exactly this draft and these stored logs, so there is none while it is being
  * worked out. `lastPlan` keeps the rows on screen meanwhile, and must never be written.
  */
-export const useImportPlan = ({list, mapping, mode, wishes}: Draft, asExport?: ExportColumns) => {
-  const {until} = useServices();
-  const [round, setRound] = useState(0);
-  const makePlan = useMemo(() => createPlanner(list, mapping, asExport), [list, mapping, asExport]);
-  const request = useMemo(() => ({makePlan, wishes, mode, round}), [makePlan, wishes, mode, round]);
-  const [answer, setAnswer] = useState<{request?: object; plan?: ImportPlan; error?: unknown}>({});
+export const useImportPlan = ({list, mapping, overrides, isLogsOnly}: Draft, mode: ImportMode) => {
   const [fraction, setFraction] = useState(0);
-
-  useEffect(() => {
-    const controller = new AbortController();
-    const {signal} = controller;
-    setFraction(0);
-    request
-      .makePlan?.(request.mode, until(signal).logs, request.wishes, {
-        signal,
-        onProgress: setFraction,
-      })
-      .then(
-        plan => signal.aborted || setAnswer({request, plan}),
-        (error: unknown) => signal.aborted || setAnswer({request, error}),
-      );
-    return () => {
-      controller.abort();
-    };
-  }, [request, until]);
-
-  const current = answer.request === request ? answer : {};
+  const planner = useMemo(() => createPlanner(list), [list]);
+  const {data, error, isStale, reload} = useRead(
+    useCallback(
+      ({logs}, signal) =>
+        planner.plan(
+          logs,
+          {mode, mapping, overrides, isLogsOnly},
+          {signal, onProgress: setFraction},
+        ),
+      [planner, mode, mapping, overrides, isLogsOnly],
+    ),
+  );
   return {
-    canPlan: !!makePlan,
-    plan: current.plan,
-    lastPlan: makePlan ? answer.plan : undefined,
-    error: current.error,
+    plan: isStale ? undefined : data?.plan,
+    lastPlan: data?.plan,
+    mapping: data?.mapping,
+    isExport: planner.isExport,
+    needsColumns: !isStale && !!data && !data.plan,
+    error: isStale ? undefined : error,
     fraction,
-    replan: () => setRound(previous => previous + 1),
+    replan: () => {
+      planner.forgetStored();
+      reload();
+    },
   };
 };

@@ -14,7 +14,7 @@ export const Filters = () => {
   return (
     <View style={layout.block}>
       <SearchField
-        label={t('results.search')}
+        label={t('common.searchLog')}
         value={filter.search ?? ''}
         onChangeText={search => changeFilter({search})}
       />

@@ -32,7 +32,7 @@ export const LogsLeftScreen = () => {
   return (
     <Screen footer={footer}>
       <View style={layout.block}>
-        <SearchField label={t('logsLeft.search')} value={search} onChangeText={setSearch} />
+        <SearchField label={t('common.searchLog')} value={search} onChangeText={setSearch} />
       </View>
       {found ? (
         <FlatList

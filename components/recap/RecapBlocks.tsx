@@ -1,4 +1,5 @@
 import {useCallback, useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import type {Recap, RecapGroup} from '../../models/repositories';
 import {showVolume} from '../../translation/figures';
@@ -9,11 +10,12 @@ import {LogNumberText} from '../entries/LogNumberText';
 import {AppText} from '../ui/AppText';
 import {CountPill} from '../ui/CountPill';
 import {Icon} from '../ui/Icon';
+import {IconButton} from '../ui/IconButton';
 import {ListRow} from '../ui/ListRow';
 import {useBlocks, type BlockItem} from './use-blocks';
 
 const useStyles = themedStyles(colors => ({
-  heading: {paddingVertical: 10, backgroundColor: colors.panel},
+  heading: {backgroundColor: colors.panel},
   volume: {flexGrow: 1, textAlign: 'right'},
   numbers: {flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: GUTTER},
   number: {minWidth: '25%', maxWidth: '100%', paddingRight: 10, paddingVertical: 4},
@@ -37,9 +39,15 @@ const UnreadNumbers = ({recap, group, onRead}: UnreadProps) => {
   return <ReadStatus {...status} />;
 };
 
-type Props = {recap: Recap | undefined; header: ReactElement; footer?: ReactElement};
+type Props = {
+  recap: Recap | undefined;
+  header: ReactElement;
+  footer?: ReactElement;
+  onShare?: (group: RecapGroup) => void;
+};
 
-export const RecapBlocks = ({recap, header, footer}: Props) => {
+export const RecapBlocks = ({recap, header, footer, onShare}: Props) => {
+  const {t} = useTranslation();
   const styles = useStyles();
   const {items, change} = useBlocks(recap);
 
@@ -48,23 +56,32 @@ export const RecapBlocks = ({recap, header, footer}: Props) => {
     switch (item.part) {
       case 'heading':
         return (
-          <ListRow
-            aria-expanded={item.isOpen}
-            style={styles.heading}
-            onPress={() => change(group, {isOpen: !item.isOpen})}
-            title={
-              <View testID="recap-group" style={layout.wrap}>
-                <AppText size="title" style={layout.shrink}>
-                  {group.party.name}
-                </AppText>
-                <CountPill count={group.count} />
-                <AppText size="title" tone="accent" style={styles.volume}>
-                  {showVolume(group.volume)} m³
-                </AppText>
-              </View>
-            }
-            right={<Icon name={item.isOpen ? 'chevron-up' : 'chevron-down'} />}
-          />
+          <View style={styles.heading}>
+            <ListRow
+              aria-expanded={item.isOpen}
+              onPress={() => change(group, {isOpen: !item.isOpen})}
+              title={
+                <View testID="recap-group" style={layout.wrap}>
+                  <AppText size="title" style={layout.shrink}>
+                    {group.party.name}
+                  </AppText>
+                  <CountPill count={group.count} />
+                  <AppText size="title" tone="accent" style={styles.volume}>
+                    {showVolume(group.volume)} m³
+                  </AppText>
+                </View>
+              }
+              right={<Icon name={item.isOpen ? 'chevron-up' : 'chevron-down'} />}
+              action={
+                <IconButton
+                  icon="export-variant"
+                  label={t('recap.share', {name: group.party.name})}
+                  disabled={!onShare}
+                  onPress={() => onShare?.(group)}
+                />
+              }
+            />
+          </View>
         );
       case 'unread':
         return <UnreadNumbers recap={item.recap} group={group} onRead={change} />;

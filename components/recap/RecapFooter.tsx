@@ -1,39 +1,60 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Recap} from '../../models/repositories';
-import type {Task} from '../../models/task';
+import type {Recap, RecapGroup} from '../../models/repositories';
 import {layout} from '../../stylesheets';
-import {ExportStatus} from '../app/ExportStatus';
-import {useServices} from '../app/services-context';
-import {useExport} from '../app/use-export';
-import {recapParcel} from '../entries/recap-parcel';
 import {TotalsLine} from '../entries/TotalsLine';
 import {ActionButton} from '../ui/ActionButton';
+import {AppDialog, inPortal} from '../ui/AppDialog';
 import {AppText} from '../ui/AppText';
+import {IconButton} from '../ui/IconButton';
+import {OptionRow} from '../ui/OptionRow';
+import type {useRecapExport} from './use-recap-export';
+
+type Props = {recap: Recap; exporting: ReturnType<typeof useRecapExport>};
+
+const ACTIONS = ['excel', 'export', 'summary', 'saveToDevice'] as const;
+
+/** For a group, every way to share it. For the whole recap, those that the footer lacks. */
+const ShareDialog = inPortal(
+  ({recap, exporting: {actionsFor, choose}, group}: Props & {group?: RecapGroup}) => {
+    const {t} = useTranslation();
+    const close = () => choose(undefined);
+    return (
+      <AppDialog
+        title={group ? t('recap.share', {name: group.party.name}) : t('recap.more')}
+        onDismiss={close}>
+        {ACTIONS.slice(group ? 0 : 2).map(action => (
+          <OptionRow
+            key={action}
+            label={t(`recap.${action}`)}
+            onPress={() => {
+              close();
+              return actionsFor(recap, group)[action]();
+            }}
+          />
+        ))}
+      </AppDialog>
+    );
+  },
+);
 
 /** The grand total, and the export of what it covers. */
-export const RecapFooter = ({recap}: {recap: Recap}) => {
+export const RecapFooter = ({recap, exporting}: Props) => {
   const {t} = useTranslation();
-  const {logs, exporter} = useServices();
-  const {share, save, ...state} = useExport(exporter);
-  const [lastShared, setLastShared] = useState<keyof typeof parcels>('csv');
-
-  const parcels = {
-    csv: (task: Task) => recapParcel(logs, recap, task),
-    excel: (task: Task) => recapParcel(logs, recap, task, exporter.workbookFile),
-    summary: () => ({summary: recapParcel(logs, recap).summary}),
-  };
-  const sharing = (format: keyof typeof parcels) => () => {
-    setLastShared(format);
-    return share(parcels[format]);
-  };
-  // A failed share points to Save to device, which then saves what could not be shared.
-  const saveToDevice = () =>
-    save(parcels[state.outcome?.status === 'not-shared' ? lastShared : 'csv']);
-
-  const disabled = state.isBusy || recap.total.count === 0;
-  const secondary = {kind: 'plain', disabled, style: layout.grow} as const;
+  const {prefersWorkbook, choosingFor} = exporting;
+  const actions = exporting.actionsFor(recap);
+  const disabled = exporting.isBusy || recap.total.count === 0;
+  const button = (action: 'export' | 'excel', isMain: boolean) => (
+    <ActionButton
+      testID={action === 'excel' ? 'export-excel' : undefined}
+      kind={isMain ? 'main' : 'outlined'}
+      icon={isMain ? 'export-variant' : undefined}
+      label={t(`recap.${action}`)}
+      style={layout.grow}
+      disabled={disabled}
+      onPress={actions[action]}
+    />
+  );
 
   return (
     <>
@@ -43,23 +64,22 @@ export const RecapFooter = ({recap}: {recap: Recap}) => {
         </AppText>
         <TotalsLine totals={recap.total} countID="recap-count" volumeID="recap-total" />
       </View>
-      <ExportStatus {...state} />
-      <ActionButton
-        icon="export-variant"
-        label={t('recap.export')}
-        disabled={disabled}
-        onPress={sharing('csv')}
-      />
       <View style={layout.wrap}>
-        <ActionButton
-          {...secondary}
-          testID="export-excel"
-          label={t('recap.excel')}
-          onPress={sharing('excel')}
+        {button('export', !prefersWorkbook)}
+        {button('excel', prefersWorkbook)}
+        <IconButton
+          icon="dots-horizontal"
+          label={t('recap.more')}
+          disabled={disabled}
+          onPress={() => exporting.choose('all')}
         />
-        <ActionButton {...secondary} label={t('recap.summary')} onPress={sharing('summary')} />
-        <ActionButton {...secondary} label={t('recap.saveToDevice')} onPress={saveToDevice} />
       </View>
+      {choosingFor && (
+        <ShareDialog
+          {...{recap, exporting}}
+          group={choosingFor === 'all' ? undefined : choosingFor}
+        />
+      )}
     </>
   );
 };

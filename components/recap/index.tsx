@@ -12,23 +12,26 @@ import {DayFilter} from '../entries/DayFilter';
 import {wordRange} from '../entries/recap-parcel';
 import {EmptyHint} from '../ui/EmptyHint';
 import {Notice} from '../ui/Notice';
+import {ExportStatus} from '../app/ExportStatus';
 import {ReadStatus} from '../app/ReadStatus';
 import {Screen} from '../ui/Screen';
 import {useRead} from '../app/use-read';
 import {RecapBlocks} from './RecapBlocks';
 import {RecapFooter} from './RecapFooter';
+import {useRecapExport} from './use-recap-export';
 
 export const RecapScreen = () => {
   const {t} = useTranslation();
   const [groupBy, setGroupBy] = useState<PartyKind>('unit');
   const [range, setRange] = useState<DateRange>({});
+  const exporting = useRecapExport();
   const isRefused = isReversed(range);
   const {data, ...status} = useRead(
     useCallback(({logs}) => logs.recap(groupBy, range), [groupBy, range]),
     !isRefused,
   );
   // Never figures, or an export, for other choices than the ones that show.
-  const recap = data?.groupBy === groupBy && data.range === range ? data : undefined;
+  const recap = status.isStale ? undefined : data;
 
   const choices = (
     <View style={layout.block}>
@@ -48,7 +51,12 @@ export const RecapScreen = () => {
           day={range.from}
           onChange={from => setRange({...range, from})}
         />
-        <DayFilter label={t('recap.to')} day={range.to} onChange={to => setRange({...range, to})} />
+        <DayFilter
+          label={t('recap.to')}
+          day={range.to}
+          opensOn={range.from}
+          onChange={to => setRange({...range, to})}
+        />
       </View>
       {isRefused && <Notice kind="error" text={t('recap.reversed')} />}
     </View>
@@ -68,8 +76,19 @@ export const RecapScreen = () => {
   };
 
   return (
-    <Screen footer={recap && <RecapFooter recap={recap} />}>
-      <RecapBlocks recap={recap} header={choices} footer={belowBlocks()} />
+    <Screen
+      footer={
+        <>
+          <ExportStatus {...exporting} />
+          {recap && <RecapFooter {...{recap, exporting}} />}
+        </>
+      }>
+      <RecapBlocks
+        recap={recap}
+        header={choices}
+        footer={belowBlocks()}
+        onShare={exporting.isBusy ? undefined : exporting.choose}
+      />
     </Screen>
   );
 };

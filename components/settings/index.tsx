@@ -102,7 +102,11 @@ export const SettingsScreen = () => {
         <RenameDialog
           party={renaming}
           others={namesOf(renaming.kind).filter(({id}) => id !== renaming.id)}
-          onRenamed={onChanged}
+          onRenamed={() => {
+            // Its new name may sort past the first few.
+            setShownWhole([...shownWhole, renaming.kind]);
+            onChanged();
+          }}
           onDismiss={close}
         />
       )}

@@ -12,6 +12,9 @@ import {ErrorNotice} from './ErrorNotice';
 const MARGIN = 12;
 const MAX_WIDTH = 440;
 
+/** Rows under the children, of which only the visible ones are drawn. */
+export type DialogList<Item> = {items: readonly Item[]; renderItem: (item: Item) => ReactElement};
+
 type Props<Item> = {
   title: string;
   error?: unknown;
@@ -21,8 +24,7 @@ type Props<Item> = {
   dismissLabel?: string;
   onDismiss: () => void;
   actions?: ReactNode;
-  /** Rows under the children, of which only the visible ones are drawn. */
-  list?: {items: readonly Item[]; renderItem: (item: Item) => ReactElement};
+  list?: DialogList<Item>;
   children?: ReactNode;
 };
 

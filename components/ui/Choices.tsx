@@ -6,7 +6,7 @@ type Props<Value> = {
   label: string;
   options: readonly Value[];
   labelOf?: (option: Value) => string;
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 };
 

@@ -2,7 +2,7 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {ListRow} from './ListRow';
 
-type Props = {label: string; detail?: string; isChosen: boolean; onPress: () => void};
+type Props = {label: string; detail?: string; isChosen?: boolean; onPress: () => void};
 
 export const OptionRow = ({label, detail, isChosen, onPress}: Props) => (
   <ListRow

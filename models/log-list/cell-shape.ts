@@ -1,4 +1,3 @@
-import {memoize} from '../memoize';
 import {cellText} from './cell-text';
 import {isFilled, type Cell, type SheetRow} from './sheet';
 
@@ -21,33 +20,24 @@ export const shapeOf = (cell: Cell | undefined): CellShape => {
   return hasDigit(text) ? 'code' : 'word';
 };
 
-export const shapesOf = ({cells}: SheetRow) => Array.from(cells, shapeOf);
+export const isNumber = (cell: Cell | undefined) =>
+  typeof cell === 'number' || NUMBER.test(typeof cell === 'string' ? cell.trim() : cellText(cell));
 
-export const isNumber = (shape: CellShape | undefined) => shape === 'whole' || shape === 'decimal';
+// The group is a whole number. The rest is dashes, a zero or an error value.
+const LEFTOVER = /^(?:[-–—]+|0+|0*[.,]0+|(\d+)\.?|#[A-Z/0]+[!?]|#N\/A)$/;
 
-export const holdsDigits = (shape: CellShape | undefined) => shape === 'code' || isNumber(shape);
-
-const seriesOf = memoize((text: string) => ({
-  form: text
-    .toUpperCase()
-    .replace(/[A-Z]+/g, letters => (letters.length < 4 ? 'A' : letters))
-    .replace(/\d+/g, '9'),
-  digitCounts: (text.match(/\d+/g) ?? []).map(digits => Math.min(digits.length, 4)),
-}));
-
-/**
- * `K-99` and `MRT-100` are of one series. `PAGE-1` is not, since a word of four letters or more
- * has to be the same, and nor is `K-1000`, which has two more digits.
- */
-export const isSameSeries = (a: string, b: string) => {
-  const one = seriesOf(a);
-  const other = seriesOf(b);
-  return (
-    one.form === other.form &&
-    one.digitCounts.every((count, at) => Math.abs(count - (other.digitCounts[at] ?? 0)) <= 1)
-  );
+/** A form's line that nobody has filled in: a running number, and what formulas make of nothing. */
+export const holdsOnlyLeftovers = (cells: SheetRow['cells']) => {
+  let wholeNumbers = 0;
+  return cells.every(cell => {
+    const text = String(typeof cell === 'object' ? cell.value : cell).trim();
+    const leftover = LEFTOVER.exec(text);
+    return leftover ? leftover[1] === undefined || ++wholeNumbers < 2 : !isFilled(cell);
+  });
 };
 
-export const filledTexts = ({cells}: SheetRow) => cells.filter(isFilled).map(cellText);
+/** It has a number and something beside it, as a log's row does. */
+export const isRecord = ({cells}: SheetRow) =>
+  cells.some(isNumber) && cells.filter(isFilled).length > 1 && !holdsOnlyLeftovers(cells);
 
-export const rowText = (row: SheetRow) => filledTexts(row).join(' | ');
+export const filledTexts = (cells: SheetRow['cells']) => cells.filter(isFilled).map(cellText);

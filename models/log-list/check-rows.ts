@@ -1,62 +1,85 @@
 import {forEachPaced} from '../paced';
 import {partOf, type Task} from '../task';
-import {rowText} from './cell-shape';
-import {createRowCollector, noVerdicts} from './checked-rows';
-import {createLineReader, type Line} from './lines';
+import type {Volume} from '../volume';
+import {holdsOnlyLeftovers} from './cell-shape';
+import {createLikeness} from './likeness';
 import type {LogList} from './log-list';
 import type {CompleteMapping} from './mapping';
-import {printedTotals, type TotalLine} from './printed-totals';
-import {withWarning} from './read-log';
+import {figureOf, labelledVolumes} from './printed-totals';
+import {createLogReader} from './read-log';
+import {cellsOf, type Row} from './row';
 import {createRowJudge} from './row-judge';
-import {isUnusedRow} from './unused-rows';
+import {createStrayFinder} from './strays';
+import {findTables, type Table} from './tables';
 
-/** Reading takes about this share of the time, and judging the rest. */
-const READING = 0.7;
+/** A figure that the sheet may mean as the sum of its logs. One in a title has no `index`. */
+export type PrintedTotal = {volume: Volume; row: number; index?: number};
 
-/** Reads each row under the header as a log, then judges it beside the rows around it. */
-export const checkRows = async (list: LogList, mapping: CompleteMapping, task: Task = {}) => {
-  const {logNumber: logColumn, volume: volumeColumn} = mapping.columns;
-  const readLine = createLineReader(list, mapping);
-  const lines: Line[] = [];
+/** Every row of a file, before the clerk and the stored logs have a say. */
+export type CheckedRows<Any = Row> = {rows: Any[]; totals: PrintedTotal[]};
+
+/** In the log-number column, a number would be a log of 0 m³, and an error a log that is lost. */
+const isUnused = (row: Row) =>
+  !row.volume && !/[1-9#]/.test(row.logNumber) && holdsOnlyLeftovers(cellsOf(row));
+
+/** Reads each row of each table as a log, then judges it beside the rows around it. */
+export const checkRows = async (
+  list: LogList,
+  mapping: CompleteMapping,
+  task: Task = {},
+): Promise<CheckedRows> => {
+  const {sheet, header} = list;
+  const {tables, margins} = await findTables(list, mapping, partOf(task, 0, 0.1));
+  const rows: Row[] = [];
+  const rowsByTable = new Map<Table, Row[]>();
+  for (const [at, table] of tables.entries()) {
+    const read = createLogReader(table, sheet.separator);
+    table.headerRows.forEach(source =>
+      rows.push({...read(source, rows.length), status: 'not-log'}),
+    );
+    const start = rows.length;
+    const share = partOf(partOf(task, 0.1, 0.7), at / tables.length, (at + 1) / tables.length);
+    await forEachPaced(table.rows, share, source => {
+      const row = read(source, rows.length);
+      return isUnused(row) || rows.push(row);
+    });
+    rowsByTable.set(table, rows.slice(start));
+  }
+
+  const likeness = createLikeness(rows, rowsByTable);
+  const judge = createRowJudge(rows, likeness, sheet.rows.slice(0, header.end));
+  await forEachPaced(rows, partOf(task, 0.7, 1), judge);
+
+  const totals: PrintedTotal[] = [];
+  const {signal} = task;
   await forEachPaced(
-    list.rows,
-    partOf(task, 0, READING),
-    row => isUnusedRow(row, logColumn, volumeColumn) || lines.push(readLine(row)),
+    rows.filter(({status}) => status === 'not-log'),
+    {signal},
+    row => {
+      const {reason, source, table, index} = row;
+      const volume = (reason === 'total-row' || reason === 'carried-row') && figureOf(row);
+      if (volume) {
+        totals.push({volume, row: source.number, index});
+      } else if (
+        reason === 'text-row' ||
+        (reason === 'heading-row' && !table.headerRows.includes(source))
+      ) {
+        const isOwn = (column: number) => column >= table.left && column < table.right;
+        margins.push({
+          ...source,
+          cells: source.cells.map((cell, column) => (isOwn(column) ? cell : '')),
+        });
+      }
+    },
   );
-
-  const judge = createRowJudge(list, mapping, lines);
-  const verdicts = noVerdicts();
-  const rows = createRowCollector(verdicts);
-  const totals: TotalLine[] = [];
-  const logCount = () => verdicts.valid.length + verdicts.invalid.length;
-
-  const fileLine = (line: Line, index: number) => {
-    const {source, reading, logNumber} = line;
-    const row = source.number;
-    const verdict = judge(line, index);
-    if (source.isFilteredOut) {
-      verdicts.filteredOut.add(row);
-    }
-    if (source.mayHideRows) {
-      verdicts.warnings.push({row, logNumber, reason: 'may-hide-rows', text: rowText(source)});
-    }
-    if (verdict === 'total-row') {
-      totals.push({line, logsAbove: logCount()});
-    }
-    if (verdict !== 'log' && verdict !== 'odd-log') {
-      const log = 'reason' in reading ? null : reading;
-      verdicts.notLogs.push({row, logNumber, reason: verdict, text: rowText(source), log});
-    } else if ('reason' in reading) {
-      verdicts.invalid.push(reading);
+  const findStray = createStrayFinder(tables[0] as Table, likeness);
+  await forEachPaced(margins, {signal}, source => {
+    const stray = findStray(source, rows.length);
+    if (stray) {
+      rows.push(stray);
     } else {
-      const oddity = line.isNumbered ? 'log-unlike-others' : 'log-without-digit';
-      const log = verdict === 'log' ? reading : withWarning(reading, oddity, logNumber);
-      verdicts.valid.push(log);
-      rows.add(log);
+      totals.push(...labelledVolumes(source.cells).map(volume => ({volume, row: source.number})));
     }
-  };
-  await forEachPaced(lines, partOf(task, READING, 1), fileLine);
-
-  verdicts.totals = printedTotals(totals, logCount(), volumeColumn);
-  return rows.finish();
+  });
+  return {rows, totals};
 };

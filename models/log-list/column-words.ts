@@ -1,7 +1,8 @@
 import {memoize} from '../memoize';
 import {LOST_CHARACTER} from '../text';
 
-export const FIELDS = ['logNumber', 'volume', 'species', 'length', 'diameter'] as const;
+/** `logPart` is the second column of a log number that takes two. */
+export const FIELDS = ['logNumber', 'logPart', 'volume', 'species', 'length', 'diameter'] as const;
 export type Field = (typeof FIELDS)[number];
 
 export const SIZE_UNITS = ['m', 'cm', 'mm'] as const;
@@ -12,27 +13,30 @@ const WORDS = {
   diameter: 'ø ⌀ φ diameter dia diam diametre diametro durchmesser',
   length: 'length panjang pjg longueur comprimento longitud largo lange laenge',
   species: 'species jenis jns essence especie holzart',
-  volume: 'volume vol volumen isi isipadu kubikasi',
+  volume: 'volume vol volumen isi isipadu kubikasi cubage cubagem',
   barcode: 'barcode',
   /** These name the log number even alone. */
-  log: 'log timber bunch tag',
+  log: 'log timber bunch tag plaqueta codificacion',
   /** These name it only beside a word for number. */
-  stem: 'batang btg balak grume bille tora troza stamm holz',
+  stem: 'batang btg balak grume bille tora troza stamm holz produksi label ticket plaquette',
   wood: 'kayu',
-  number: 'number no n nr num nomor numero nummer cod codigo',
+  number: 'number no n nr num nomor numero nummer cod codigo kode',
   id: 'id',
   net: 'net nett netto neto bersih liquido',
   gross: 'gross bruto brutto brut kotor',
   average: 'avg average rata rata2 rt2 moyen medio promedio',
-  m3: 'm3 cbm fm cum',
+  m3: 'm3 cbm fm festmeter cum',
   m: 'm meter meters metre metres',
   cm: 'cm',
   mm: 'mm',
   filler: 'de da du la en cubic kubik',
   /** These make a column something else: a defect's length, a price per m³, cubic feet. */
   other:
-    'cacat gerowong growong defect defects deduction price harga rate prix preco precio preis ' +
-    'weight berat girth keliling lilit ft ft3 cft feet bf mbf inch inches ton tons kg cm3 dm3',
+    'cacat cct gerowong growong reduksi potongan defect defects deduction defaut refaction ' +
+    'defeito desconto defecto descuento abzug cumulative kumulatif ' +
+    'price harga rate prix preco precio preis usd eur idr weight berat girth keliling lilit ' +
+    'ft ft3 cft cuft feet foot kaki pies pieds bf bft mbf fbm hoppus doyle scribner ' +
+    'inch inches ton tons kg cm3 dm3 liter litre litres',
 };
 
 export type Meaning = keyof typeof WORDS | 'unknown';
@@ -45,13 +49,14 @@ const VOCABULARY = Object.entries(WORDS)
 
 const LONGEST_HEADING = 60;
 
-/** Lower case, without accents or punctuation. `%` and `$` mean something and stay. */
+/** Lower case, without accents or punctuation. A sign that matters becomes a word. */
 export const splitWords = (text: string) =>
   text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036F]/g, '')
-    .replace(/\(['"]\)/g, ' ft ')
+    .replace(/\((?:['"]|pt)\)/g, ' ft ')
+    .replace(/[%$€£]|(?<!(?:vol|volume|isi)\W*)(?:\/|\bper) ?m3/g, ' rate ')
     .replace(/[\s!"#&'()*+,\-./:;<=>?[\\\]^_`{|}~°·\u2010-\u201F]+/g, ' ')
     .replace(/\b(m|ft|rata|rt|isi|bar|cu) (?=(?:[23]|padu|code|m)\b)/g, '$1')
     .split(' ')

@@ -1,4 +1,4 @@
-import {meaningsOf, SIZE_UNITS, type Field, type Meaning} from './column-words';
+import {meaningsOf, SIZE_UNITS, splitWords, type Field, type Meaning} from './column-words';
 
 /** `bareLog` is "Timber" alone, which may as well head the species. */
 export type HeadingKind = Field | 'bareLog' | 'barcode';
@@ -24,47 +24,49 @@ const KINDS: {kind: HeadingKind; needs: Meaning[][]; allows?: Meaning[]}[] = [
 ];
 
 const kindOf = (words: Meaning[]) =>
-  words.includes('unknown')
-    ? undefined
-    : KINDS.find(
-        ({needs, allows = []}) =>
-          needs.every(anyOf => anyOf.some(word => words.includes(word))) &&
-          words.every(word => [...needs, allows, QUALIFIERS].some(list => list.includes(word))),
-      )?.kind;
+  KINDS.find(
+    ({needs, allows = []}) =>
+      needs.every(anyOf => anyOf.some(word => words.includes(word))) &&
+      words.every(word => [...needs, allows, QUALIFIERS].some(list => list.includes(word))),
+  )?.kind;
 
 export type Heading = {
-  kind: HeadingKind | undefined;
-  /** Which of the column's header cells name it: all joined, the lower ones or the upper ones. */
-  namedBy?: 'all' | 'lower' | 'upper';
+  column: number;
+  /** Its header cells, top to bottom. */
+  cells: string[];
+  /** Equal for headings that differ only in case, accents and punctuation. */
+  key: string;
   words: Meaning[];
+  kind: HeadingKind | undefined;
+  /** It has no unknown word in or under the cells that give its kind. */
+  isExact: boolean;
 };
 
-/** What a column's header cells, top to bottom, say about it. */
-export const readHeading = (cells: string[]): Heading => {
+export const namesVolume = (words: Meaning[]) =>
+  !words.includes('other') && (words.includes('volume') || words.includes('m3'));
+
+/** Tries the cells joined, then the lower ones, and then a heading over unknown sub-headings. */
+export const readHeading = (cells: string[], column = 0): Heading => {
   const lines = cells.map(meaningsOf);
   const words = lines.flat();
-  if (words.includes('other')) {
-    return {kind: undefined, words};
-  }
-  for (let from = 0; from < lines.length; from++) {
-    const kind = kindOf(lines.slice(from).flat());
-    if (kind) {
-      return {kind, namedBy: from === 0 ? 'all' : 'lower', words};
-    }
-  }
-  for (let to = lines.length - 1; to > 0; to--) {
-    const kind = kindOf(lines.slice(0, to).flat());
-    // An unknown word in brackets is a unit, and a bare "Log" heads all kinds of things.
-    const hasOtherUnit = kind !== 'logNumber' && cells[to]?.startsWith('(');
-    if (kind && kind !== 'bareLog' && !hasOtherUnit) {
-      return {kind, namedBy: 'upper', words};
-    }
-  }
-  return {kind: undefined, words};
+  const firstKind = (part: (at: number) => Meaning[][]) =>
+    words.includes('other')
+      ? undefined
+      : lines.map((_, at) => kindOf(part(at).flat())).find(Boolean);
+  const exact = firstKind(at => lines.slice(at));
+  const upper = firstKind(at => lines.slice(0, -at));
+  // A bare "Log" heads all kinds of things.
+  const loose = namesVolume(words) ? 'volume' : upper === 'bareLog' ? undefined : upper;
+  const key = cells.flatMap(splitWords).join('');
+  return {column, cells, key, words, kind: exact ?? loose, isExact: !!exact};
 };
 
 export const namesLog = ({kind}: Heading) =>
   kind === 'logNumber' || kind === 'bareLog' || kind === 'barcode';
+
+/** Net comes before plain, and plain before gross. */
+export const claimOf = ({words}: Heading) =>
+  words.includes('net') ? 2 : Number(!words.includes('gross') && !words.includes('average'));
 
 /** The last unit named, since a sub-heading overrules the heading above it. */
 export const unitOf = ({words}: Heading) =>

@@ -1,101 +1,108 @@
-import {holdsDigits, isSameSeries, shapeOf} from './cell-shape';
-import {cellText} from './cell-text';
-import {labelIn, type Label} from './label-words';
-import type {Line} from './lines';
-import type {SheetRow} from './sheet';
+import {memoize} from '../memoize';
+import {filledTexts, hasDigit, isNumber, shapeOf} from './cell-shape';
+import {SAMPLE} from './choose-columns';
+import {labelIn} from './label-words';
+import {commonest} from '../ranking';
+import {cellsOf, type Row} from './row';
+import type {Cell} from './sheet';
+import type {Table} from './tables';
+import {readTotalVolume} from './volume-cell';
 
-/** What a row's log-number cell holds, seen beside the logs around it. */
-export type Entry =
-  /** Nothing. */
-  | 'empty'
-  /** No digit, where the others have one: `Summe`. */
-  | 'words'
-  /** Words with a number, unlike the others: `Jml 3 btg`, `Page 2`. */
-  | 'phrase'
-  /** A small whole number, which may be a log's or a count of logs. */
-  | 'count'
-  /** Anything else. */
-  | 'code';
+const DIGITS = /\d+/g;
+const COUNT = /^\(?([1-9]\d{0,4})\)?$/;
+const UNIT = /(?:^|[ (/])M3\b/;
+const WORD = /(?:^| )[A-Z]{4,}|(?<=\d )[A-Z]{3}|[^ -~]|[:=]/g;
 
-const COUNT = /^[1-9]\d{0,4}$/;
-const HAS_WORD = /[A-Z]{3}|[^ -~]|[A-Z]{2}\.? \d|\d [A-Z]{2}|\bM3\b|[:=]/;
-
-/** Whether its log number is of the same series as that of one of these logs. */
-export const isAlike = (line: Line, logs: Line[]) => {
-  if (line.logNumber === '') {
-    return false;
+/** A `phrase` has words and a number (`Jml 3 btg`, `Grade 1`), and a `code` is any other number. */
+export const lookOf = (text: string) => {
+  if (!hasDigit(text.replace(UNIT, ''))) {
+    return text ? 'words' : 'empty';
   }
-  // A total's unit may stand in this column.
-  if (line.logNumber === 'M3') {
-    return logs.some(({logNumber}) => /^M\d/.test(logNumber));
-  }
-  if (line.isNumbered) {
-    const label = labelIn(line.logNumber);
-    return logs.some(
-      ({logNumber}) =>
-        isSameSeries(logNumber, line.logNumber) && (!label || labelIn(logNumber) === label),
-    );
-  }
-  const plain = logs.filter(({isNumbered}) => !isNumbered);
-  return (
-    plain.length * 2 > logs.length &&
-    plain.some(({logNumber}) => logNumber.length + 3 > line.logNumber.length) &&
-    !labelIn(line.logNumber)
-  );
+  return text.match(WORD) ? 'phrase' : 'code';
 };
 
-export const entryOf = ({logNumber, isNumbered}: Line, isLikeOthers: boolean): Entry => {
-  if (logNumber === '') {
-    return 'empty';
-  }
-  if (COUNT.test(logNumber)) {
-    return 'count';
-  }
-  if (isLikeOthers) {
-    return 'code';
-  }
-  if (!isNumbered) {
-    return 'words';
-  }
-  return HAS_WORD.test(logNumber) ? 'phrase' : 'code';
+/** `K-99` and `MRT-100` are of one series. `PAGE-1` is not, since a word has to be the same. */
+export const seriesOf = (text: string) => {
+  const pattern = text.toUpperCase().replace(DIGITS, '9');
+  return labelIn(pattern)
+    ? pattern
+    : pattern
+        .replace(WORD, word => word.toLowerCase())
+        .replace(/[A-Z]+/g, 'A')
+        .replace(/ /g, '');
 };
 
-/** How the row's other cells compare with those that each of these logs fills. */
-export const compareCells = ({cells}: SheetRow, logs: Line[], columns: number[]) => {
-  const kindAt = (row: SheetRow['cells'], column: number) => {
-    const shape = shapeOf(row[column]);
-    return holdsDigits(shape) ? 'digits' : shape;
-  };
-  const [model, ...others] = logs.slice(-3).map(({source}) => source.cells);
-  const usual = columns.filter(column => {
-    const kind = kindAt(model ?? [], column);
-    return kind !== 'empty' && others.every(other => kindAt(other, column) === kind);
-  });
-  const missing = usual.filter(column => kindAt(cells, column) !== kindAt(model ?? [], column));
-  if (usual.length === 0) {
-    return 'nothing-to-compare';
-  }
-  return missing.length * 2 >= usual.length ? 'sparse' : 'full';
-};
+/** Equal for log numbers that differ only in their digits. A long tag is known by its start. */
+export const patternOf = ({logNumber}: Row) =>
+  logNumber.length > 12 && !logNumber.includes(' ')
+    ? logNumber.slice(0, 2)
+    : logNumber.replace(DIGITS, '#');
 
-/** Whether it carries on the running number of the logs above. */
-export const countsOn = ({cells}: SheetRow, above: Line[], columns: number[]) =>
-  columns.some(column => {
-    const [before = 0, last = 0] = [above.at(-2), above.at(-1)].map(log =>
-      Number(cellText(log?.source.cells[column])),
-    );
-    const isRunning = last === 1 || (before > 0 && last === before + 1);
-    return isRunning && Number(cellText(cells[column])) === last + 1;
+const kindOf = (cell: Cell | undefined) => (isNumber(cell) ? 'number' : shapeOf(cell));
+
+/** The columns besides the number and the volume that most of these logs fill, and with what. */
+const usualCells = (logs: Row[], {columns, left, right}: Table) =>
+  [...(logs[0]?.source.cells.keys() ?? [])]
+    .slice(left, right)
+    .filter(column => ![columns.logNumber, columns.logPart, columns.volume].includes(column))
+    .flatMap(column => {
+      const kinds = logs.map(({source}) => kindOf(source.cells[column]));
+      const kind = commonest(kinds, String);
+      const share = kinds.filter(other => other === kind).length / kinds.length;
+      return kind !== 'empty' && share > 0.7 ? [{column, kind}] : [];
+    });
+
+/** Tells how a row stands out from the logs. `series` are theirs, from the commonest one on. */
+export const createLikeness = (rows: Row[], rowsByTable: Map<Table, Row[]>) => {
+  const sample = rows.slice(0, SAMPLE).filter(row => row.logNumber && row.volume !== undefined);
+  const numbers = sample.map(row => row.logNumber as string);
+  const numbered = numbers.filter(hasDigit);
+  const hasDigits = numbered.length * 5 >= numbers.filter(text => !labelIn(text)).length;
+  // Codes count double, or the subtotals of short sections could pass for the logs.
+  const model =
+    commonest([...numbered.filter(text => lookOf(text) === 'code'), ...numbered], seriesOf) ?? '';
+  const series = new Set([seriesOf(model)]);
+
+  const usualIn = memoize((table: Table) => {
+    const valid =
+      rowsByTable
+        .get(table)
+        ?.slice(0, 30)
+        .filter(row => row.isValid) ?? [];
+    const alike = valid.filter(row => series.has(seriesOf(row.logNumber)));
+    return usualCells(alike.length > 0 ? alike : valid, table);
   });
 
-/** A word such as "Total" in another cell, in a column where the logs have none. */
-export const labelBeside = ({cells}: SheetRow, logs: Line[], columns: number[]) => {
-  const labelAt = (row: SheetRow['cells'], column: number): Label | undefined => {
-    const cell = row[column];
-    return typeof cell === 'string' && cell.length > 1 ? labelIn(cell) : undefined;
+  const traitsOf = (row: Row, logsAbove = 0) => {
+    const {logNumber, source, table} = row;
+    const usual = usualIn(table);
+    const missing = usual.filter(({column, kind}) => kindOf(source.cells[column]) !== kind);
+    const isSparse = missing.length > 0 && missing.length * 2 >= usual.length;
+    const isCode = hasDigits
+      ? logNumber === 'M3' && model[0] === 'M'
+      : /^\S{1,6}$/.test(logNumber) && !labelIn(logNumber);
+    const look = isCode ? 'code' : lookOf(logNumber);
+    const hasNumber = look === 'code' || look === 'phrase';
+    const bare = Number(COUNT.exec(logNumber)?.[1]);
+    const count = bare <= logsAbove * 2 ? bare : 0;
+    const isShort = count > 0 && logNumber.length < model.length - 1;
+    const isAlike = isCode || (hasNumber && !isShort && series.has(seriesOf(logNumber)));
+    return {
+      look,
+      hasNumber,
+      isAlike,
+      /** Its number, if that is small enough to be a count of the logs above. */
+      count,
+      volume:
+        row.volume ?? (isAlike ? undefined : readTotalVolume(source.cells[table.columns.volume])),
+      /** It leaves out half of the usual cells, or fills most. With two columns, it does neither. */
+      isSparse,
+      isFull: usual.length > 0 && !isSparse,
+      firstText: filledTexts(cellsOf(row)).find(text => !isNumber(text)) ?? '',
+    };
   };
-  return columns
-    .filter(column => labelAt(cells, column))
-    .filter(column => !logs.some(({source}) => labelAt(source.cells, column)))
-    .map(column => labelAt(cells, column))[0];
+  return {traitsOf, series, model};
 };
+
+export type Likeness = ReturnType<typeof createLikeness>;
+export type Traits = ReturnType<Likeness['traitsOf']>;

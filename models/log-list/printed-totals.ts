@@ -1,52 +1,52 @@
-import {ONE_M3} from '../volume';
-import {rowText} from './cell-shape';
-import type {PrintedTotal} from './checked-rows';
+import type {Volume} from '../volume';
+import {filledTexts, isNumber, shapeOf} from './cell-shape';
+import {meaningsOf} from './column-words';
+import {namesVolume} from './headings';
 import {labelIn} from './label-words';
-import type {Line} from './lines';
+import {cellsOf, type Row} from './row';
+import type {SheetRow} from './sheet';
 import {readTotalVolume} from './volume-cell';
 
-/** A total row, and how many of the list's logs stand above it. */
-export type TotalLine = {line: Line; logsAbove: number};
+// A number that is no part of a date or a code, and the unit after it.
+const FIGURE =
+  /(?<![\w.,/-])(\d{1,7}(?:[ .,']\d{3}(?=[.,]\d))?([.,]\d{1,15})?)(?: *(m[3³\uFFFD]|cbm|fm)|(?![\w/-]|[.,]\d))/gi;
 
-/** The figures that the list may mean as the sum of all its `logCount` logs. */
-export const printedTotals = (
-  lines: TotalLine[],
-  logCount: number,
-  volumeColumn: number,
-): PrintedTotal[] => {
-  const all = lines.flatMap(({line: {source, reading, volume: plain}, logsAbove}) => {
-    const isShifted = 'reason' in reading && reading.reason === 'extra-cells';
-    const volume =
-      plain ?? (isShifted ? 0 : readTotalVolume(source.cells[volumeColumn], rowText(source)));
-    return volume ? [{row: source.number, volume, logsAbove, source}] : [];
-  });
-  const brought = all.find(
-    ({logsAbove, source}) => logsAbove === 0 && labelIn(rowText(source)) === 'carried',
+/** The figures that these cells call a volume or a total: `Volume: | 18.2`, `3 logs, 9.25 m³`. */
+export const labelledVolumes = (cells: SheetRow['cells']): Volume[] => {
+  const text = filledTexts(cells).join('  ');
+  let [from, label] = [0, ''];
+  return [...text.matchAll(FIGURE)].flatMap(
+    ({0: whole, 1: figure, 2: decimals, 3: unit, index}) => {
+      // A label serves each of the figures after it.
+      label =
+        text
+          .slice(from, index)
+          .split('  ')
+          .filter(part => /[^ :=]/.test(part))
+          .pop() ?? label;
+      const words = meaningsOf(label);
+      const isTotal = labelIn(label) === 'total';
+      from = index + whole.length;
+      // A whole number is more often a count or a barge's capacity.
+      const isVolume = decimals
+        ? !!unit || namesVolume(words) || (isTotal && !words.includes('length'))
+        : (!!unit || namesVolume(words)) && (isTotal || !words.includes('unknown'));
+      const isOther = words.includes('other') || labelIn(label) === 'summary';
+      return (isVolume && !isOther && readTotalVolume(figure)) || [];
+    },
   );
-  // "Total logs: 3" may put its count in the volume's column.
-  const isCount = ({volume, source}: (typeof all)[number]) =>
-    volume === logCount * ONE_M3 &&
-    all.some(
-      other => other.source !== source && other.logsAbove === logCount && other.volume !== volume,
-    );
-  const totals = all.filter(total => total !== brought && !isCount(total));
+};
 
-  const opening = totals.filter(({logsAbove}) => logsAbove === 0);
-  const closing = totals.filter(({logsAbove}) => logsAbove === logCount);
-  const subtotals = totals.filter(({logsAbove}, at) => logsAbove !== totals[at - 1]?.logsAbove);
-  const hasSections = subtotals.length > 1;
-  const hasGrandTotal = hasSections && closing.length > 1;
-  const figures = hasGrandTotal ? closing.slice(1) : [...closing, ...opening];
-  const [first] = figures;
-  if (first && hasSections && !hasGrandTotal) {
-    figures.push({...first, volume: subtotals.reduce((sum, {volume}) => sum + volume, 0)});
-  }
-  return figures.flatMap(({row, volume}) =>
-    brought && volume > brought.volume
-      ? [
-          {row, volume},
-          {row, volume: volume - brought.volume},
-        ]
-      : [{row, volume}],
+/** A total's figure: in the volume's column, merged over it, or else within its label. */
+export const figureOf = (row: Row): Volume | undefined => {
+  const {cells, merges} = row.source;
+  const {volume, length, diameter} = row.table.columns;
+  const merged = merges?.find(({left, right}) => left < volume && right >= volume);
+  const isLoose = (column: number) =>
+    column !== length && column !== diameter && shapeOf(cells[column]) === 'decimal';
+  return (
+    readTotalVolume(cells[merged?.left ?? volume]) ??
+    labelledVolumes(cellsOf(row).filter(cell => !isNumber(cell)))[0] ??
+    readTotalVolume(cells[[volume - 1, volume + 1].find(isLoose) ?? -1])
   );
 };

@@ -2,17 +2,18 @@ import {z} from 'zod';
 import {MAX_LOG_NUMBER_LENGTH, type LogNumber} from '../log-number';
 import {memoize} from '../memoize';
 import {LOST_CHARACTER} from '../text';
-import {ONE_M3} from '../volume';
-import {rowText} from './cell-shape';
+import {ONE_M3, type Volume} from '../volume';
 import {cellText, storedNumber} from './cell-text';
-import type {LogList} from './log-list';
+import type {Columns} from './choose-columns';
 import {readLogNumber, wasChangedBySpreadsheet} from './log-number-cell';
-import type {CompleteMapping} from './mapping';
-import type {InvalidReason, LogRow, RowNote, WarningReason} from './row-notes';
+import type {InvalidReason, Row, Warning} from './row';
 import {isFilled, UNCALCULATED, type Cell, type SheetRow} from './sheet';
 import {createShiftCheck} from './shifted-cells';
-import {readCentimetres, type SizeField} from './size-cell';
+import {readCentimetres} from './size-cell';
+import type {Table} from './tables';
 import {readVolume} from './volume-cell';
+
+type Cells = SheetRow['cells'];
 
 const MAX_VOLUME = 1_000_000 * ONE_M3;
 export const LARGE_VOLUME = 100 * ONE_M3;
@@ -20,110 +21,131 @@ export const LARGE_VOLUME = 100 * ONE_M3;
 // Compiled, it takes a fifteenth of the time.
 const requiredCells = z.compile(
   z.object({
-    logNumber: z.string().min(1).max(MAX_LOG_NUMBER_LENGTH),
-    volume: z.number().max(MAX_VOLUME),
+    logNumber: z.string().min(1, 'log-missing').max(MAX_LOG_NUMBER_LENGTH, 'log-too-long'),
+    volume: z.number('volume-unreadable').max(MAX_VOLUME, 'volume-too-large'),
   }),
 );
 
-const NO_WARNINGS: LogRow['warnings'] = [];
+const DITTO = /^[- ]*(?:["“”„〃″]+|''|,,|do|ditto|idem|s\.?d\.?a)[-. ]*$/i;
+const NOTHING = /^[-–—]*$/;
+const NO_WARNINGS: Row['warnings'] = [];
 
-export const withWarning = (log: LogRow, reason: WarningReason, text: string): LogRow => ({
-  ...log,
-  warnings: [...log.warnings, {row: log.row, logNumber: log.logNumber, reason, text}],
-});
+export const warn = (row: Row, warning: Warning) => (row.warnings = [...row.warnings, warning]);
 
-export type Reading = LogRow | RowNote<InvalidReason>;
-
-/** Reads a row as a log, or says why it is invalid. It makes no guess at what else the row may be. */
-export const createLogReader = (list: LogList, mapping: CompleteMapping) => {
-  const {columns, units} = mapping;
-  const isShifted = createShiftCheck(list, mapping);
+/** Reads a species or a size. It is null where there is none, and undefined if it is unreadable. */
+const optionalReader = <Value>(column: number | null, read: (cell: Cell) => Value | null) => {
   // A list has few species, lengths and diameters.
-  const readSpecies = memoize((cell: Cell | undefined) => {
-    const name = cellText(cell);
-    return name && !name.includes(LOST_CHARACTER) && name !== UNCALCULATED ? name : null;
-  });
-  const sizeReader = (field: SizeField) => {
-    const read = memoize((cell: Cell | undefined) => readCentimetres(cell, field, units[field]));
-    // Each formatted number is an object of its own, so it is remembered by its value.
-    return (cell: Cell | undefined) => read(typeof cell === 'object' ? storedNumber(cell) : cell);
-  };
-  const readLength = sizeReader('length');
-  const readDiameter = sizeReader('diameter');
-
-  const invalid = (
-    source: SheetRow,
-    logNumber: LogNumber,
-    reason: InvalidReason,
-    column?: number,
-  ) => ({
-    row: source.number,
-    logNumber: logNumber === UNCALCULATED ? '' : logNumber,
-    reason,
-    text: (column !== undefined && cellText(source.cells[column])) || rowText(source),
-  });
-
-  const explain = (source: SheetRow, logNumber: LogNumber, [issue]: z.core.$ZodIssue[]) => {
-    const isTooBig = issue?.code === 'too_big';
-    if (issue?.path[0] === 'logNumber') {
-      return invalid(
-        source,
-        logNumber,
-        isTooBig ? 'log-too-long' : 'log-missing',
-        columns.logNumber,
-      );
+  const valueOf = memoize((cell: Cell = '') => {
+    if (cell === UNCALCULATED || NOTHING.test(cellText(cell))) {
+      return null;
     }
-    const unread = isFilled(source.cells[columns.volume]) ? 'volume-unreadable' : 'volume-missing';
-    return invalid(source, logNumber, isTooBig ? 'volume-too-large' : unread, columns.volume);
+    return DITTO.test(cellText(cell)) ? DITTO : (read(cell) ?? undefined);
+  });
+  let above: Value | null | undefined;
+  return (cells: Cells) => {
+    const cell = column === null ? '' : cells[column];
+    // Each formatted number is an object of its own, so it is remembered by its value.
+    const value = valueOf(typeof cell === 'object' ? (storedNumber(cell) ?? cell) : cell);
+    return (above = value === DITTO ? above : (value as typeof above));
   };
+};
 
-  const warnIfUnread = (log: LogRow, cell: Cell | undefined, reason: WarningReason) =>
-    isFilled(cell) ? withWarning(log, reason, cellText(cell)) : log;
+/** Where only the second of two columns is filled, the first repeats the one above. */
+export const logNumberReader = ({logNumber, logPart}: Columns) => {
+  let above = '';
+  return (cells: Cells) => {
+    const first = readLogNumber(cells[logNumber ?? -1]);
+    if (logPart === null) {
+      return first;
+    }
+    const second = readLogNumber(cells[logPart]).replace(NOTHING, '');
+    const head = second && (first === '' || DITTO.test(first)) ? above : first;
+    // A band or a total between two sections of a tree is not its number.
+    above = second || /^\d/.test(head) ? head : above;
+    return `${head} ${second}`.trim() as LogNumber;
+  };
+};
 
-  return (source: SheetRow): Reading => {
-    const {cells} = source;
-    const logCell = cells[columns.logNumber];
-    const volumeCell = cells[columns.volume];
-    const logNumber = readLogNumber(logCell);
-    if (isShifted(source)) {
-      return invalid(source, logNumber, 'extra-cells');
+/** Reads a table's rows, in order, as logs. It makes no guess at what else a row may be. */
+export const createLogReader = (table: Table, separator: string | null) => {
+  const {columns, units} = table;
+  const isShifted = separator === null ? undefined : createShiftCheck(table, separator);
+  const readNumber = logNumberReader(columns);
+  const readSpecies = optionalReader(columns.species, cell =>
+    cellText(cell).includes(LOST_CHARACTER) ? null : cellText(cell),
+  );
+  const readLength = optionalReader(columns.length, cell =>
+    readCentimetres(cell, 'length', units.length),
+  );
+  const readDiameter = optionalReader(columns.diameter, cell =>
+    readCentimetres(cell, 'diameter', units.diameter),
+  );
+
+  const faultOf = (source: SheetRow, logNumber: string, volume: Volume | undefined) => {
+    const logCell = source.cells[columns.logNumber];
+    const partCell = columns.logPart === null ? undefined : source.cells[columns.logPart];
+    const volumeCell = source.cells[columns.volume];
+    if (isShifted?.(source)) {
+      return 'extra-cells';
     }
     if (logCell === UNCALCULATED || volumeCell === UNCALCULATED) {
-      return {...invalid(source, logNumber, 'uncalculated'), text: ''};
+      return 'uncalculated';
     }
-    if (wasChangedBySpreadsheet(logCell, logNumber)) {
-      return invalid(source, logNumber, 'log-changed', columns.logNumber);
+    if (
+      wasChangedBySpreadsheet(logCell, logNumber) ||
+      (partCell && wasChangedBySpreadsheet(partCell, readLogNumber(partCell)))
+    ) {
+      return 'log-changed';
     }
     if (logNumber.includes(LOST_CHARACTER)) {
-      return invalid(source, logNumber, 'log-garbled', columns.logNumber);
+      return 'log-garbled';
     }
-    const {data, error} = requiredCells.safeParse({logNumber, volume: readVolume(volumeCell)});
-    if (error) {
-      return explain(source, logNumber, error.issues);
-    }
+    const fault = requiredCells.safeParse({logNumber, volume}).error?.issues[0]?.message;
+    return fault === 'volume-unreadable' && !isFilled(volumeCell)
+      ? 'volume-missing'
+      : (fault as InvalidReason | undefined);
+  };
 
-    const {volume} = data;
-    const speciesCell = columns.species === null ? undefined : cells[columns.species];
-    const lengthCell = columns.length === null ? undefined : cells[columns.length];
-    const diameterCell = columns.diameter === null ? undefined : cells[columns.diameter];
-    let log: LogRow = {
-      row: source.number,
+  return (source: SheetRow, index: number) => {
+    const {cells} = source;
+    const logNumber = readNumber(cells);
+    const volume = readVolume(cells[columns.volume]);
+    const reason = faultOf(source, logNumber, volume);
+    const species = readSpecies(cells);
+    const lengthCm = readLength(cells);
+    const diameterCm = readDiameter(cells);
+    const row: Row = {
+      index,
+      source,
+      table,
       logNumber,
-      volume,
-      species: readSpecies(speciesCell),
-      lengthCm: readLength(lengthCell),
-      diameterCm: readDiameter(diameterCell),
+      volume: reason === 'extra-cells' ? undefined : volume,
+      species: species ?? null,
+      lengthCm: lengthCm ?? null,
+      diameterCm: diameterCm ?? null,
+      isValid: !reason,
+      status: reason ? 'invalid' : 'added',
+      reason,
       warnings: NO_WARNINGS,
     };
-    if (volume === 0 || volume > LARGE_VOLUME) {
-      log = withWarning(log, volume === 0 ? 'volume-zero' : 'volume-large', cellText(volumeCell));
+    if (source.struck?.some(at => at === columns.logNumber || at === columns.logPart)) {
+      Object.assign(row, {status: 'left-out', reason: 'struck-out'});
     }
-    if (log.species === null && speciesCell !== UNCALCULATED) {
-      log = warnIfUnread(log, speciesCell, 'species-garbled');
+    if (source.mayHideRows) {
+      warn(row, 'may-hide-rows');
     }
-    if (log.lengthCm === null) {
-      log = warnIfUnread(log, lengthCell, 'length-unreadable');
+    if (volume === 0 || (volume ?? 0) > LARGE_VOLUME) {
+      warn(row, volume === 0 ? 'volume-zero' : 'volume-large');
     }
-    return log.diameterCm === null ? warnIfUnread(log, diameterCell, 'diameter-unreadable') : log;
+    if (species === undefined) {
+      warn(row, 'species-garbled');
+    }
+    if (lengthCm === undefined) {
+      warn(row, 'length-unreadable');
+    }
+    if (diameterCm === undefined) {
+      warn(row, 'diameter-unreadable');
+    }
+    return row;
   };
 };

@@ -1,112 +1,104 @@
-import {ONE_M3} from '../volume';
-import {rowText} from './cell-shape';
-import {looksLikeColumnNumbers, numbersTheColumns} from './column-numbers';
-import {isAlike} from './likeness';
-import type {Line} from './lines';
-import {rowsAbove, type LogList} from './log-list';
-import {secondBlockStart, type CompleteMapping} from './mapping';
-import type {NotLogReason} from './row-notes';
-import {traitsOf, type Place} from './row-traits';
+import {filledTexts} from './cell-shape';
+import {patternOf, seriesOf, type Likeness} from './likeness';
+import {warn} from './read-log';
+import type {NotLogReason, Row} from './row';
+import * as rules from './row-rules';
 import type {SheetRow} from './sheet';
-import {createSums} from './sums';
-import {isTotal, summaryLength} from './totals';
-import {isMeantAsLog, isOdd, isSummary, isTitle} from './unlike-rows';
+import {createSums, runOf} from './sums';
+import type {Table} from './tables';
 
-/** A `log` is meant as one, and may still be invalid. An `odd-log` is unlike the rest. */
-type Verdict = 'log' | 'odd-log' | NotLogReason;
-
-const NEIGHBOURS = 8;
-const MAX_SERIES = 30;
+const LONGEST_SUMMARY = 40;
 
 // A page's title comes back with another page number.
-const withoutNumbers = (row: SheetRow) => rowText(row).replace(/\d+/g, '0');
+const withoutNumbers = ({cells}: SheetRow) =>
+  filledTexts(cells)
+    .join()
+    .replace(/[\d.,]+/g, '');
 
-/** Tells a table's logs from its other rows. Ask it about each line, in order. */
-export const createRowJudge = (list: LogList, mapping: CompleteMapping, lines: Line[]) => {
-  const {logNumber: logColumn, volume: volumeColumn} = mapping.columns;
-  const nextBlock = secondBlockStart(list) ?? 0;
-  const otherColumns = [
-    ...Array(logColumn < nextBlock ? nextBlock : list.columnCount).keys(),
-  ].filter(column => column !== logColumn && column !== volumeColumn);
-  const titlesAndHeader = new Set(rowsAbove(list).map(withoutNumbers));
-
+/** Tells logs from other rows. Hand it each row, in order. `top` are the titles and the header. */
+export const createRowJudge = (
+  rows: Row[],
+  {traitsOf, series, model}: Likeness,
+  top: SheetRow[],
+) => {
+  const titles = new Set(top.map(withoutNumbers).filter(Boolean));
   const sums = createSums();
-  const {run} = sums;
-  const logs: Line[] = [];
-  /** The first log of each series, which may come back long after. */
-  const series: Line[] = [];
-  let hasTotals = false;
-  let isUnderTotal = false;
+  const {above} = sums;
+  const patterns = new Set<string>();
   let summaryEnd = 0;
+  /** The rest of its rows stand under a header that could not be mapped. */
+  let endedTable: Table | undefined;
 
-  /** Most rows are settled by this alone: a total would be as large as the run above it. */
-  const isPlainLog = ({logNumber, isNumbered, volume = 0}: Line) => {
-    const last = logs[logs.length - 1];
-    return (
-      volume > 0 &&
-      volume <= run.largest &&
-      volume < run.sum &&
-      logNumber !== '' &&
-      isNumbered === last?.isNumbered &&
-      (logNumber.length === last.logNumber.length || !logNumber.includes(' ')) &&
-      // It may be a row of column numbers.
-      (logNumber.length > 3 || volume % ONE_M3 !== 0)
-    );
+  /** How many rows from here on split the whole list's volume by species, grade or size. */
+  const summaryLength = ({index}: Row) => {
+    let counted = 0;
+    const {length} = runOf(above.volume, rows, index, row => {
+      const {look, count, isAlike, isFull} = traitsOf(row, above.count);
+      const isUnlike = count ? above.run === 0 : !isAlike && (!isFull || look === 'words');
+      const belongs = isUnlike && !sums.summedBy(row.volume ?? 0)?.isWhole;
+      counted += belongs ? count : 0;
+      return belongs && row.index < index + LONGEST_SUMMARY;
+    });
+    return length > 1 && length <= above.count && [0, above.count].includes(counted) ? length : 0;
   };
 
-  const lookCloser = (line: Line, index: number): Verdict => {
-    const {source, volume} = line;
-    if (numbersTheColumns(source) || looksLikeColumnNumbers(source, logColumn, volumeColumn)) {
+  const whyNoLog = (row: Row): NotLogReason | undefined => {
+    const it = {...traitsOf(row, above.count), row, rows, sums};
+    const {volume, look, count, hasNumber, isAlike, isSparse, isFull, firstText} = it;
+    const label = rules.labelOf(it);
+    if (rules.isColumnNumbers(it)) {
       return 'column-numbers';
     }
-    const above = logs.slice(-NEIGHBOURS);
-    if (/\D/.test(line.logNumber) && isAlike(line, above.concat(series.slice(-MAX_SERIES)))) {
-      return 'log';
+    if (label && label !== 'band') {
+      return `${label}-row`;
     }
-    const below = lines.slice(index + 1, index + 1 + NEIGHBOURS * 2);
-    const traits = traitsOf(line, above, below, otherColumns);
-    const place: Place = {line, index, lines, sums, hasTotals, isUnderTotal};
-    if (!(traits.isLikeOthers && line.isNumbered) && titlesAndHeader.has(withoutNumbers(source))) {
+    if (!(isAlike && (row.isValid || isFull)) && titles.has(withoutNumbers(row.source))) {
       return 'heading-row';
     }
-    if (isTotal(place, traits)) {
+    if (rules.isOtherHeader(it)) {
+      endedTable = above.table;
+      return 'heading-row';
+    }
+    if (volume === undefined || (volume === 0 && look === 'empty')) {
+      return !label && rules.isMeantAsLog(it) ? undefined : 'text-row';
+    }
+    summaryEnd = row.index < summaryEnd ? summaryEnd : row.index + summaryLength(row);
+    if (row.index < summaryEnd || row.table === endedTable) {
+      const mayBeLog = isAlike || (!isSparse && rules.SHORT_TAG.test(row.logNumber));
+      return mayBeLog && !count ? 'outside' : 'summary-row';
+    }
+    if (rules.isTotal(it)) {
       return 'total-row';
     }
-    if (volume === undefined) {
-      return isMeantAsLog(place, traits, mapping) ? 'log' : 'text-row';
+    if (!hasNumber && above.total) {
+      return isFull && row.species ? 'outside' : 'summary-row';
     }
-    summaryEnd = traits.countsOn ? 0 : index + summaryLength(place, above, otherColumns);
-    if (index < summaryEnd || isSummary(place, traits)) {
-      return 'summary-row';
-    }
-    if (line.logNumber.endsWith(':') || (list.headerRow === null && isTitle(place, traits))) {
+    if (firstText.endsWith(':') && !isFull) {
       return 'text-row';
     }
-    // Whatever is smaller than a log of its run is no total that went unnoticed.
-    if (!traits.isLikeOthers && line.isNumbered && volume < run.largest) {
-      series.push(line);
+    const warning = rules.warningOf(it, model);
+    if (warning) {
+      warn(row, warning);
+    } else if (row.isValid) {
+      patterns.add(patternOf(row));
+      series.add(seriesOf(row.logNumber));
     }
-    return isOdd(place, traits) ? 'odd-log' : 'log';
+    return undefined;
   };
 
-  return (line: Line, index: number): Verdict => {
-    let verdict: Verdict = 'summary-row';
-    if (index >= summaryEnd) {
-      verdict = isPlainLog(line) ? 'log' : lookCloser(line, index);
+  return (row: Row) => {
+    const {volume = 0} = row;
+    // Most rows are settled by this alone: a total would be as large as the logs above it.
+    const isPlain =
+      volume > 0 &&
+      volume < above.run * 0.7 &&
+      row.logNumber !== '0' &&
+      patterns.has(patternOf(row));
+    const reason = row.status === 'not-log' ? 'heading-row' : isPlain ? undefined : whyNoLog(row);
+    if (reason) {
+      Object.assign(row, {status: 'not-log', reason});
+      return sums.addBreak(row);
     }
-    if (verdict === 'log' && line.logNumber !== '') {
-      logs.push(line);
-    }
-    if (verdict === 'log' || verdict === 'odd-log') {
-      sums.add(line, verdict === 'log');
-      isUnderTotal = false;
-    } else if (verdict === 'total-row') {
-      sums.markTotal();
-      hasTotals = true;
-      isUnderTotal = logs.length > 0;
-    } else {
-      sums.markBreak();
-    }
-    return verdict;
+    sums.addLog(row);
   };
 };

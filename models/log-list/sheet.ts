@@ -1,6 +1,6 @@
 import {FileError} from '../file-error';
 
-const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 200 * 1024 * 1024;
 /** Non-blank rows under the header. */
 export const MAX_ROWS = 50_000;
@@ -9,8 +9,8 @@ export const HEADER_SEARCH_ROWS = 30;
 export const MAX_SHEET_ROWS = MAX_ROWS + HEADER_SEARCH_ROWS + 10;
 /** Cells further right are not read. */
 export const MAX_COLUMNS = 256;
-/** Characters of a cell's text. The rest is cut off. */
-export const MAX_CELL_LENGTH = 500;
+/** Characters of a cell's text, enough for an entry's note. The rest is cut off. */
+export const MAX_CELL_LENGTH = 2048;
 /** Filled cells of an XLSX sheet. More would not fit in a phone's memory. */
 export const MAX_CELLS = 3_000_000;
 
@@ -48,12 +48,10 @@ export type SheetRow = {
   mayHideRows?: boolean;
   /** A filter hides it in the spreadsheet. */
   isFilteredOut?: boolean;
-  /**
-   * It holds only what a filled-down formula leaves: zeros, errors and at most one whole number.
-   * Only the columns tell whether that is a running number or a log's. A reader does not count
-   * such rows, and keeps no more of them once the sheet has MAX_SHEET_ROWS.
-   */
-  mayBeUnused?: boolean;
+  /** The columns whose text is struck through. */
+  struck?: number[];
+  /** The merged cells that start in this row. */
+  merges?: MergedRange[];
 };
 
 /** A merged cell's first and last row number, and its first and last column counted from 0. */
@@ -68,10 +66,9 @@ export type Sheet = {
   separator: string | null;
   /** Rows with at least one cell that is not blank. */
   rows: SheetRow[];
-  merges: MergedRange[];
 };
 
 const VISIBLE = /[^\s\u200B-\u200D\u2060]/;
 
 export const isFilled = (cell: Cell | undefined): cell is Cell =>
-  typeof cell === 'string' ? VISIBLE.test(cell) : cell !== undefined;
+  typeof cell === 'string' ? cell !== '' && VISIBLE.test(cell) : cell !== undefined;

@@ -1,55 +1,51 @@
 import {isNumber, shapeOf} from './cell-shape';
 import {cellText} from './cell-text';
-import {namesLog, readHeading} from './headings';
-import type {LogList} from './log-list';
-import type {CompleteMapping} from './mapping';
-import {commonest} from './ranking';
+import {SAMPLE} from './choose-columns';
+import {namesLog} from './headings';
+import {commonest} from '../ranking';
 import {isFilled, type SheetRow} from './sheet';
+import type {Table} from './tables';
 
-const SAMPLE = 200;
 const DIGITS = /^\s*\d+\s*$/;
 
 const isDigits = ({cells}: SheetRow, column: number) => DIGITS.test(String(cells[column]));
 
 /** A header of unknown words may be a title, so there the rows have a say too. */
-const widthOf = ({headerCells, rows}: LogList, {columns}: CompleteMapping) => {
+const widthOf = ({headings, headerWidth, rows, columns}: Table) => {
   const lastMapped = Math.max(columns.logNumber, columns.volume);
   const widths = rows.slice(0, SAMPLE).map(({cells}) => cells.length);
   const usual = commonest(
     widths.filter(width => width > lastMapped),
-    width => width,
+    Number,
   );
-  return headerCells.map(readHeading).some(namesLog)
-    ? headerCells.length
-    : Math.max(headerCells.length, usual ?? 0);
+  return headings.some(namesLog) ? headerWidth : Math.max(headerWidth, usual ?? 0);
 };
 
 /** Bare digits to the right of the volume are out of place if that column is not for numbers. */
-const isSpareBesideVolume = ({headers, rows}: LogList, {columns}: CompleteMapping) => {
+const isSpareBesideVolume = ({headings, headerWidth, rows, columns}: Table) => {
   const column = columns.volume + 1;
-  if ([columns.logNumber, columns.length, columns.diameter].includes(column)) {
+  const heading = headings.find(other => other.column === column);
+  const startsNextTable = !heading && column < headerWidth;
+  if (startsNextTable || (column !== columns.species && Object.values(columns).includes(column))) {
     return false;
   }
-  const shapes = rows
+  const cells = rows
     .slice(0, SAMPLE)
-    .filter(row => isNumber(shapeOf(row.cells[columns.volume])))
+    .filter(row => isNumber(row.cells[columns.volume]))
     .filter(row => !isDigits(row, columns.volume) || !isDigits(row, column))
-    .map(({cells}) => shapeOf(cells[column]));
-  const words = shapes.filter(shape => shape === 'word').length;
-  const numbers = shapes.filter(isNumber).length;
-  return headers[column] ? words > numbers : words >= numbers;
+    .map(row => row.cells[column]);
+  const words = cells.filter(cell => shapeOf(cell) === 'word').length;
+  const numbers = cells.filter(isNumber).length;
+  return heading?.key ? words > numbers : words >= numbers;
 };
 
 /** Tells the CSV rows in which an unquoted separator, as in `A1,1,25`, has pushed cells right. */
-export const createShiftCheck = (list: LogList, mapping: CompleteMapping) => {
-  if (list.separator === null) {
-    return () => false;
-  }
-  const {volume} = mapping.columns;
-  const width = widthOf(list, mapping);
-  const splitsDecimals = list.separator === ',';
-  const hasSpare = splitsDecimals && isSpareBesideVolume(list, mapping);
-  const isNextMapped = Object.values(mapping.columns).includes(volume + 1);
+export const createShiftCheck = (table: Table, separator: string) => {
+  const {volume} = table.columns;
+  const width = widthOf(table);
+  const splitsDecimals = separator === ',';
+  const hasSpare = splitsDecimals && isSpareBesideVolume(table);
+  const isNextMapped = Object.values(table.columns).includes(volume + 1);
 
   return (row: SheetRow) => {
     const {cells} = row;

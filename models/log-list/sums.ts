@@ -1,79 +1,92 @@
 import type {Volume} from '../volume';
-import type {Line} from './lines';
-
-/** Some rows in a run. The office's sum may or may not take in the invalid ones. */
-export type Span = {count: number; volume: Volume; validCount: number; validVolume: Volume};
+import {patternOf} from './likeness';
+import type {Row} from './row';
+import type {Table} from './tables';
 
 /** Totals nest, so one may reach back over several bands and subtotals. */
 const MAX_BREAKS = 30;
 
-export const isNear = (volume: Volume, sum: Volume, share: number) =>
-  Math.abs(volume - sum) <= sum * share;
-
 /** Equal but for figures that were each rounded to 2 decimals. */
-export const isSumOf = (volume: Volume, sum: Volume, figures: number) =>
-  Math.abs(volume - sum) <= 50 * Math.sqrt(figures + 1);
-
-export const counts = ({validCount, count}: Span, number: number) =>
-  number >= validCount && number <= count;
+export const isSumOf = (volume: Volume, sum: Volume, count: number) =>
+  sum > 0 && Math.abs(volume - sum) <= 100 * Math.sqrt(count);
 
 /** Adds up the logs as they pass, to tell what a later row may be the sum of. */
 export const createSums = () => {
-  const all: Span = {count: 0, volume: 0, validCount: 0, validVolume: 0};
-  let atLastTotal = {...all};
-  let breaks: Span[] = [];
-  const run = {largest: 0, sum: 0};
+  const above = {
+    count: 0,
+    volume: 0,
+    // The office's sum may or may not take in the invalid and struck-out rows.
+    keptCount: 0,
+    keptVolume: 0,
+    /** The volume since the last row that was no log. */
+    run: 0,
+    largest: 0,
+    table: undefined as Table | undefined,
+    /** The last total, if no log has come since. */
+    total: undefined as Row | undefined,
+  };
+  const breaks = [{...above}];
+  /** What the totals so far have in their log-number cells. */
+  const totals = new Set<string>();
 
-  const since = (earlier: Span): Span => ({
-    count: all.count - earlier.count,
-    volume: all.volume - earlier.volume,
-    validCount: all.validCount - earlier.validCount,
-    validVolume: all.validVolume - earlier.validVolume,
-  });
-  const markBreak = () => {
-    run.largest = run.sum = 0;
-    if (breaks.at(-1)?.count !== all.count) {
-      breaks = [...breaks.slice(-MAX_BREAKS), {...all}];
+  const addLog = ({volume = 0, status, warnings, table}: Row) => {
+    above.count++;
+    above.volume += volume;
+    above.run += volume;
+    above.table = table;
+    above.total = undefined;
+    if (status === 'added') {
+      above.keptCount++;
+      above.keptVolume += volume;
+      above.largest =
+        volume > above.largest && !warnings.some(warning => warning.startsWith('log'))
+          ? volume
+          : above.largest;
     }
   };
 
-  return {
-    all: all as Readonly<Span>,
-    /** Of the sure logs since the last row that was no log. */
-    run: run as Readonly<typeof run>,
-    sinceLastTotal: () => since(atLastTotal),
-    add: ({reading, volume = 0}: Line, isSure: boolean) => {
-      if (isSure) {
-        run.largest = Math.max(run.largest, volume);
-        run.sum += volume;
-      }
-      all.count++;
-      all.volume += volume;
-      if ('volume' in reading) {
-        all.validCount++;
-        all.validVolume += volume;
-      }
-    },
-    markBreak,
-    markTotal: () => {
-      markBreak();
-      atLastTotal = {...all};
-    },
-    /** The runs of two or more rows above that add up to this volume. */
-    summedBy: (volume: Volume) => {
-      const matching = (spans: Span[], matches: (sum: Volume, count: number) => boolean) =>
-        spans.filter(
-          span =>
-            span.count > 1 &&
-            span.volume > 0 &&
-            (matches(span.volume, span.count) || matches(span.validVolume, span.count)),
-        );
-      return [
-        ...matching([all, since(atLastTotal)], sum => isNear(volume, sum, 0.01)),
-        ...matching(breaks.map(since), (sum, count) => isSumOf(volume, sum, count)),
-      ];
-    },
+  const addBreak = (row: Row) => {
+    above.run = 0;
+    if (row.reason === 'total-row') {
+      totals.add(patternOf(row));
+      above.total = above.count > 0 ? row : undefined;
+    }
+    if (breaks.at(-1)?.count !== above.count && breaks.push({...above}) > MAX_BREAKS) {
+      breaks.splice(1, 1);
+    }
   };
+
+  /** The longest run of logs above that adds up to this volume. */
+  const summedBy = (volume: Volume) =>
+    breaks
+      .map(start => ({
+        isWhole: start.count === 0,
+        count: above.count - start.count,
+        volume: above.volume - start.volume,
+        keptCount: above.keptCount - start.keptCount,
+        keptVolume: above.keptVolume - start.keptVolume,
+      }))
+      .find(run => [run.volume, run.keptVolume].some(sum => isSumOf(volume, sum, run.count)));
+
+  return {above, totals, addLog, addBreak, summedBy};
 };
 
 export type Sums = ReturnType<typeof createSums>;
+
+/** The rows from `start` on that `belongs` takes, if they add up to this volume. */
+export const runOf = (
+  volume: Volume,
+  rows: Row[],
+  start: number,
+  belongs: (row: Row) => boolean,
+) => {
+  let [end, sum] = [start, 0];
+  for (
+    let row = rows[end];
+    row?.volume && sum < volume && !isSumOf(volume, sum, end - start) && belongs(row);
+    row = rows[++end]
+  ) {
+    sum += row.volume;
+  }
+  return isSumOf(volume, sum, end - start) ? rows.slice(start, end) : [];
+};

@@ -4,7 +4,7 @@ import type {Cell} from './sheet';
 
 // A single separator is the decimal one: no log has 1,250 m³.
 const DECIMAL = /^(?=[.,]?\d)(\d*)(?:[.,](\d*))?(?: ?(?:m[3³\uFFFD]|cbm|fm))?$/i;
-const PLAIN = /^\d+[.,]?\d*$/;
+const PLAIN = /^\d+(?:[.,]\d*)?$/;
 
 /** Undefined for anything but a number from 0 up. */
 export const readVolume = (cell: Cell | undefined): Volume | undefined => {
@@ -23,11 +23,8 @@ export const readVolume = (cell: Cell | undefined): Volume | undefined => {
   return match ? volumeFromDigits(match[1] ?? '', match[2] ?? '') : undefined;
 };
 
-const THOUSANDS_MARK = /[ .,'](?=\d{3}(?:[ .,']\d{3})*[.,]\d)/g;
-const WITH_UNIT = /\d(?:[\d.,]| (?=\d{3}[.,]))* ?(?:m[3³]|cbm|fm)/i;
+const THOUSANDS_MARK = /[ .,'](?=\d{3}(?:[ .,']\d{3})?[.,]\d)/g;
 
-/** A total may have thousands marks, and may stand inside its label: "3 logs, 1.234,56 m³". */
-export const readTotalVolume = (cell: Cell | undefined, rowText: string) => {
-  const read = (text = '') => readVolume(text.replace(THOUSANDS_MARK, ''));
-  return read(cellText(cell)) ?? read(WITH_UNIT.exec(rowText)?.[0]);
-};
+/** A total may have thousands marks: 1.234,56. */
+export const readTotalVolume = (cell: Cell | undefined) =>
+  readVolume(typeof cell === 'string' ? cellText(cell).replace(THOUSANDS_MARK, '') : cell);

@@ -1,37 +1,43 @@
-import {guardFormula} from '../formula-guard';
-import {createRowCollector, noVerdicts, type CheckedRows} from '../log-list/checked-rows';
+import {guardFormula, unguardFormula} from '../formula-guard';
+import {cellText} from '../log-list/cell-text';
+import type {CheckedRows} from '../log-list/check-rows';
 import type {LogList} from '../log-list/log-list';
 import type {CompleteMapping} from '../log-list/mapping';
 import {createLogReader} from '../log-list/read-log';
-import type {RowNote} from '../log-list/row-notes';
-import type {Cell, SheetRow} from '../log-list/sheet';
+import type {Row} from '../log-list/row';
+import type {Cell, Sheet, SheetRow} from '../log-list/sheet';
+import {toTable} from '../log-list/tables';
 import {forEachPaced} from '../paced';
 import {EXPORT_COLUMNS} from '../recap-files';
 import type {NamedSession} from '../repositories';
 import type {Task} from '../task';
 import {readDays} from './read-days';
-import {dateText, readSession, type SessionFault} from './read-session';
+import {dateText, readSession} from './read-session';
 
-export type ExportColumns = {mapping: CompleteMapping; date: number; names: number[]};
+export type ExportColumns = {mapping: CompleteMapping; date: number; names: number[]; note: number};
 
 /** Knows the app's own export by its headings, also with columns moved or added. */
 export const findExportColumns = ({headers}: LogList): ExportColumns | undefined => {
   const headings = headers.map(heading => heading.toLowerCase());
   const found = EXPORT_COLUMNS.map(name => headings.indexOf(name.toLowerCase()));
   const [logNumber = -1, volume = -1, date = -1, ...names] = found;
-  const columns = {logNumber, volume, species: null, length: null, diameter: null};
+  const columns = {logNumber, logPart: null, volume, species: null, length: null, diameter: null};
   return found.includes(-1)
     ? undefined
-    : {mapping: {columns, units: {length: 'cm', diameter: 'cm'}}, date, names};
+    : {
+        mapping: {columns, units: {length: 'cm', diameter: 'cm'}},
+        date,
+        names,
+        note: headings.indexOf('note'),
+      };
 };
 
-export type CheckedExport = CheckedRows & {
-  /** Of each valid row, by its number. Rows with the same cells share one object. */
-  sessions: Map<number, NamedSession>;
-  /** Rows whose log is fine, but not their date or names. */
-  badSessions: RowNote<SessionFault>[];
+export type ExportRow = Row & {
+  /** Rows with the same date and names share one object. */
+  session?: NamedSession;
+  note?: string | null;
   /** A spreadsheet has saved it, and may have turned 0012 into 12 without a trace. */
-  isSavedAgain: boolean;
+  isSavedAgain?: boolean;
 };
 
 const cellKey = (cell: Cell | undefined) => (typeof cell === 'object' ? `#${cell.value}` : cell);
@@ -59,18 +65,17 @@ const createSessionReader = async (rows: SheetRow[], {date, names}: ExportColumn
 
 const FOUR_DECIMALS = /^\d+\.\d{4}$/;
 
-/** The app writes a CSV with commas and four decimals, and a workbook with only volumes as numbers. */
+/** The app writes a CSV with commas and four decimals, and a workbook with numbers and names as text. */
 const isAsExported = (
   {cells}: SheetRow,
-  {separator}: LogList,
+  {separator, otherSheets}: Sheet,
   {mapping, date, names}: ExportColumns,
 ) => {
   const volume = cells[mapping.columns.volume];
+  // The workbook of 1.1.0 has one sheet, and its dates are text too.
+  const texts = [mapping.columns.logNumber, ...names, ...(otherSheets > 0 ? [] : [date])];
   return separator === null
-    ? typeof volume !== 'string' &&
-        [mapping.columns.logNumber, date, ...names].every(
-          column => typeof cells[column] === 'string',
-        )
+    ? typeof volume !== 'string' && texts.every(column => typeof cells[column] === 'string')
     : separator === ',' && FOUR_DECIMALS.test(String(volume));
 };
 
@@ -83,40 +88,41 @@ const asGuarded = (row: SheetRow): SheetRow =>
     ? {...row, cells: row.cells.map(cell => (looksGuarded(cell) ? guardFormula(cell) : cell))}
     : row;
 
+const readNote = (cell: Cell | undefined) =>
+  unguardFormula(typeof cell === 'string' ? cell.trim() : cellText(cell)) || null;
+
 /** Every row of an export is an entry, so none is guessed to be a total or a heading. */
 export const checkExport = async (
   list: LogList,
   columns: ExportColumns,
   task: Task = {},
-): Promise<CheckedExport> => {
-  const readLog = createLogReader(list, columns.mapping);
+): Promise<CheckedRows<ExportRow>> => {
+  const {separator} = list.sheet;
+  const {headings} = list.header;
+  const readLog = createLogReader(
+    {...toTable(columns.mapping, headings, headings.length), rows: list.rows},
+    separator,
+  );
   const sessionOf = await createSessionReader(list.rows, columns, task);
-  const verdicts = noVerdicts();
-  const rows = createRowCollector(verdicts);
-  const sessions: CheckedExport['sessions'] = new Map();
-  const badSessions: CheckedExport['badSessions'] = [];
-  let isSavedAgain = false;
+  const rows: ExportRow[] = [];
 
-  await forEachPaced(list.rows, task, source => {
-    const isOriginal = isAsExported(source, list, columns);
-    const sheetRow = isOriginal && list.separator === null ? asGuarded(source) : source;
-    const log = readLog(sheetRow);
-    if ('reason' in log) {
-      verdicts.invalid.push(log);
-      return;
-    }
+  await forEachPaced(list.rows, task, (source, index) => {
+    const isOriginal = isAsExported(source, list.sheet, columns);
+    const sheetRow = isOriginal && separator === null ? asGuarded(source) : source;
+    const row: ExportRow = readLog(sheetRow, index);
     const session = sessionOf(sheetRow);
-    if ('reason' in session) {
-      badSessions.push({row: log.row, logNumber: log.logNumber, ...session});
-      return;
+    row.note = readNote(sheetRow.cells[columns.note]);
+    row.isSavedAgain = !isOriginal && row.isValid;
+    // A note may well have several lines.
+    if (row.note?.includes('\n')) {
+      row.warnings = row.warnings.filter(warning => warning !== 'may-hide-rows');
     }
-    if (sheetRow.isFilteredOut) {
-      verdicts.filteredOut.add(log.row);
+    if (typeof session !== 'string') {
+      row.session = session;
+    } else if (row.isValid) {
+      Object.assign(row, {isValid: false, status: 'invalid', reason: session});
     }
-    isSavedAgain ||= !isOriginal;
-    sessions.set(log.row, session);
-    verdicts.valid.push(log);
-    rows.add(log);
+    rows.push(row);
   });
-  return {...rows.finish(), sessions, badSessions, isSavedAgain};
+  return {rows, totals: []};
 };

@@ -1,55 +1,35 @@
 import {PARTY_KINDS, type Day} from '../entities';
 import {unguardFormula} from '../formula-guard';
 import {cellText} from '../log-list/cell-text';
+import type {InvalidReason} from '../log-list/row';
 import type {Cell} from '../log-list/sheet';
-import {parsePartyName} from '../party-name';
+import {MAX_PARTY_NAME_LENGTH} from '../party-name';
 import type {NamedSession} from '../repositories';
-import {LOST_CHARACTER} from '../text';
-
-export type SessionFault =
-  | 'date-missing'
-  | 'date-unreadable'
-  | 'date-ambiguous'
-  | 'name-missing'
-  | 'name-too-long'
-  | 'name-garbled'
-  | 'name-changed';
-
-type Refusal = {reason: SessionFault; text: string};
+import {LOST_CHARACTER, tidyText} from '../text';
 
 const isDate = (cell: Cell | undefined) => typeof cell === 'object' && cell.format.isDate;
 
 export const dateText = (cell: Cell | undefined) =>
   typeof cell === 'object' && cell.format.isDate ? cell.format.toDay(cell.value) : cellText(cell);
 
-const readName = (cell: Cell | undefined): string | Refusal => {
-  const text = unguardFormula(cellText(cell));
-  if (isDate(cell) || text.includes(LOST_CHARACTER)) {
-    return {reason: isDate(cell) ? 'name-changed' : 'name-garbled', text};
-  }
-  try {
-    return parsePartyName(text);
-  } catch {
-    return {reason: text ? 'name-too-long' : 'name-missing', text};
-  }
-};
-
 /** `days` are what the date can mean, and `names` the cells in the order of PARTY_KINDS. */
 export const readSession = (
   date: string,
   [day, otherDay]: Day[],
   names: (Cell | undefined)[],
-): NamedSession | Refusal => {
+): NamedSession | InvalidReason => {
   if (!day || otherDay) {
-    return {reason: day ? 'date-ambiguous' : date ? 'date-unreadable' : 'date-missing', text: date};
+    return day ? 'date-ambiguous' : date ? 'date-unreadable' : 'date-missing';
   }
   const session = {date: day} as NamedSession;
   for (const [index, kind] of PARTY_KINDS.entries()) {
-    const name = readName(names[index]);
-    if (typeof name !== 'string') {
-      return {...name, text: name.text || kind};
+    const name = (session[kind] = tidyText(unguardFormula(cellText(names[index]))));
+    if (isDate(names[index]) || name.includes(LOST_CHARACTER)) {
+      return isDate(names[index]) ? 'name-changed' : 'name-garbled';
     }
-    session[kind] = name;
+    if (!name || name.length > MAX_PARTY_NAME_LENGTH) {
+      return name ? 'name-too-long' : 'name-missing';
+    }
   }
   return session;
 };

@@ -1,53 +1,85 @@
-import type {Day, ImportMode, NewLog, Party, PartyKind, Totals} from '../entities';
+import type {Day, ImportMode, NewLog, PartyKind, Totals} from '../entities';
+import type {Field} from '../log-list/column-words';
 import type {LogNumber} from '../log-number';
 import type {Task} from '../task';
-import type {Volume} from '../volume';
 
 /** A session as an export holds it: its parties by name, since ids differ from phone to phone. */
 export type NamedSession = Record<PartyKind, string> & {date: Day};
 
-export type NewEntry = {logNumber: LogNumber; session: NamedSession};
+/**
+ * What has become of an entry that a file named: it is the one `held` here, the clerk has
+ * `dismissed` it by deleting or changing it, or it would `clash` with its log's entry here.
+ */
+export type EntryState = 'held' | 'dismissed' | 'clash';
 
+export type FileEntry = {logNumber: LogNumber; session: NamedSession; note: string | null};
+
+/** The columns that were chosen against the app's suggestion, each by its heading. */
+export type ChosenHeadings = Partial<Record<Field, string>>;
+
+/** One confirmed step of a file: its import, its update of volumes, or its removal of logs. */
 export type ImportBatch = {
+  /** Set once an earlier step of the same file has been written. */
+  id?: string;
   fileName: string;
   mode: ImportMode;
-  logs: NewLog[];
-  /** From the app's own export, in the order of recording. Missing parties are created. */
-  entries?: NewEntry[];
+  isExport?: boolean;
+  headings?: ChosenHeadings;
   skipped: number;
   invalid: number;
+  logs?: NewLog[];
+  /** Stored logs that the file lists again. */
+  relisted?: NewLog[];
+  /** Logs that take the file's volume. */
+  updated?: NewLog[];
+  removed?: Pick<NewLog, 'logNumber'>[];
+  /** To be added, in the order of recording. Missing parties are created. */
+  entries?: FileEntry[];
+  otherEntries?: (FileEntry & {state: EntryState})[];
 };
 
-export type NewVolume = Pick<NewLog, 'logNumber' | 'volume'>;
+/** The list's total, and each unit's over all dates. */
+export type Tally = {logs: Totals; units: (Totals & {name: string})[]};
+export type TallyChange = {before: Tally; after: Tally};
 
-/** A unit's total over all dates. */
-export type UnitChange = {unit: Party; before: Volume; after: Volume};
+export type StoredLog = Pick<NewLog, 'logNumber' | 'volume' | 'species'> & {unit: string | null};
 
-export type EarlierImport = {
+export type StoredList = {
+  logs: Map<LogNumber, StoredLog>;
+  /** The numbers of each earlier list. */
+  lists: LogNumber[][];
+  headings: ChosenHeadings;
+  tally: Tally;
+};
+
+/** The entries that are loaded here or are remembered, by session. */
+export type KnownEntries = {
+  session: NamedSession;
+  state: EntryState | 'recorded' | 'imported';
+  logNumbers: LogNumber[];
+}[];
+
+export type EarlierImport = Record<'entries' | 'updated' | 'removed', number> & {
   id: string;
   fileName: string;
+  mode: ImportMode;
   /** An ISO time. */
   at: string;
-  /** Those of its logs that are still in the list. */
+  /** The logs that are in the list because of it. */
   logs: Totals;
-  loaded: Totals;
-  /** A later file had rows skipped, which may be logs of this one. */
-  mayShareLogs: boolean;
 };
 
 export type ImportRepo = {
-  /** The stored volume of each of these logs that is in the list already. */
-  storedVolumes(logNumbers: LogNumber[]): Promise<Map<LogNumber, Volume>>;
-  /** The session of each of these logs that is loaded. */
-  storedSessions(logNumbers: LogNumber[]): Promise<Map<LogNumber, NamedSession>>;
-  importLogs(batch: ImportBatch, onProgress?: Task['onProgress']): Promise<void>;
+  storedList(): Promise<StoredList>;
+  knownEntries(): Promise<KnownEntries>;
+  /** Gives the batch's id. */
+  importLogs(batch: ImportBatch, onProgress?: Task['onProgress']): Promise<string>;
+  previewImport(batch: ImportBatch): Promise<TallyChange>;
 
-  /** What `updateVolumes` would do to each unit that carries one of these logs. */
-  unitChanges(volumes: NewVolume[]): Promise<UnitChange[]>;
-  updateVolumes(volumes: NewVolume[]): Promise<void>;
-
-  /** The imports that still have logs, newest first. */
+  /** The files that have changed anything, newest first. */
   earlierImports(): Promise<EarlierImport[]>;
-  /** Removes the logs that this import added, except those that are loaded. */
+  /** Leaves the data as if the file had never come, but for the clerk's own entries and their logs. */
   takeBack(importId: string): Promise<void>;
+  /** `kept` counts the logs that would stay for the clerk's own entries. */
+  previewTakeBack(importId: string): Promise<TallyChange & {kept: number}>;
 };

@@ -2,6 +2,8 @@ import type {FileContent} from '../../models/device';
 
 export type SqlValue = string | number | null;
 
+export type Sql = <Row = never>(statement: string, params?: SqlValue[]) => Promise<Row[]>;
+
 /** One open SQLite database, one statement at a time. Once closed, it refuses every statement. */
 export type Connection = {
   execute(sql: string, params: SqlValue[]): Promise<unknown[]>;

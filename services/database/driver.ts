@@ -5,11 +5,9 @@ import {
   ReadError,
   WriteError,
 } from '../../models/errors';
-import type {Connection, SqlValue} from './connection';
-import {checkEveryPage} from './page-check';
+import type {Connection, Sql, SqlValue} from './connection';
+import {checkIntegrity} from './integrity';
 import {isDamage, isOutsideTransaction} from './sqlite-errors';
-
-export type Sql = <Row = never>(statement: string, params?: SqlValue[]) => Promise<Row[]>;
 
 /** Once it has met damage, every job rejects with that DamageError. */
 export type Database = {
@@ -17,6 +15,8 @@ export type Database = {
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** One transaction. Resolves after the commit, or rolls back and rejects with a WriteError. */
   write<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** A write that is rolled back, to see what it would do. */
+  dryRun: Database['write'];
 };
 
 const asDamage = (cause: unknown) => {
@@ -29,7 +29,7 @@ const asDamage = (cause: unknown) => {
 /** Damage also shows as a failed constraint or a missing row, so any odd failure gets a check. */
 const findDamage = async (sql: Sql, failure: unknown) =>
   asDamage(failure) ??
-  (isStorageFull(failure) ? undefined : checkEveryPage(sql).then(() => undefined, asDamage));
+  (isStorageFull(failure) ? undefined : checkIntegrity(sql).then(() => undefined, asDamage));
 
 /**
  * Sends every read and write through one queue. op-sqlite queues only its own transactions, so a
@@ -87,24 +87,26 @@ export const createDatabase = (
       cause => new ReadError({cause}),
     );
 
-  const write: Database['write'] = work =>
-    inTurn(
-      async () => {
-        try {
-          await sql('BEGIN IMMEDIATE');
-          const result = await work(sql);
-          await sql('COMMIT');
-          return result;
-        } catch (error) {
-          // The first error is the one to report. A failed rollback is retried before the next job.
-          await rollBack().catch(() => {});
-          throw error;
-        }
-      },
-      cause => new WriteError({code: isStorageFull(cause) ? 'disk-full' : 'failed'}, {cause}),
-    );
+  const transaction =
+    (end: 'COMMIT' | 'ROLLBACK'): Database['write'] =>
+    work =>
+      inTurn(
+        async () => {
+          try {
+            await sql('BEGIN IMMEDIATE');
+            const result = await work(sql);
+            await sql(end);
+            return result;
+          } catch (error) {
+            // The first error is the one to report. A failed rollback is retried before the next job.
+            await rollBack().catch(() => {});
+            throw error;
+          }
+        },
+        cause => new WriteError({code: isStorageFull(cause) ? 'disk-full' : 'failed'}, {cause}),
+      );
 
-  return {read, write};
+  return {read, write: transaction('COMMIT'), dryRun: transaction('ROLLBACK')};
 };
 
 /** Once the signal is aborted, a read gives up its turn, at its next statement if it has begun. */
@@ -117,11 +119,3 @@ export const readingUntil = (db: Database, signal: AbortSignal): Database => ({
       ),
     ),
 });
-
-/** For statements that always give exactly one row, such as COUNT. */
-export const onlyRow = <Row>([row]: Row[]) => {
-  if (row === undefined) {
-    throw new Error('Expected a row');
-  }
-  return row;
-};

@@ -2,8 +2,12 @@ import {PARTY_KINDS, type LoadedOn, type Session} from '../../models/entities';
 import {DamageError, WriteError} from '../../models/errors';
 import {normaliseLogNumber, type LogNumber} from '../../models/log-number';
 import type {EntryRepo} from '../../models/repositories';
-import {onlyRow, type Database, type Sql} from './driver';
+import {isSameSession} from '../../models/session';
+import type {Sql} from './connection';
+import type {Database} from './driver';
+import {onlyRow} from './rows';
 import {entryListMethods, readEntries, readSessionFigures} from './entry-lists';
+import {dismissEntries} from './entry-records';
 import {newId} from './new-id';
 import {isUniqueViolation} from './sqlite-errors';
 
@@ -24,11 +28,17 @@ const INSERT_ENTRY = `
 
 const UPDATE_ENTRY = `
   UPDATE LoadEntry
-  SET (masterLogId, logNumber, date, routeId, driverId, captainId, unitId, note, updatedAt)
-    = (?, ?, ?, ?, ?, ?, ?, ?, ?)
+  SET (masterLogId, logNumber, date, routeId, driverId, captainId, unitId, note, updatedAt, isEdited)
+    = (?, ?, ?, ?, ?, ?, ?, ?, ?, 1)
   WHERE id = ?`;
 
-type Entry = {id: string; typed: string; session: Session; note: string | null; heldLogId?: string};
+type Entry = {
+  id: string;
+  typed: string;
+  session: Session;
+  note: string | null;
+  heldNumber?: LogNumber;
+};
 
 /**
  * Ties an entry to the typed log, and reads it back before the commit. The unique index refuses a
@@ -37,7 +47,7 @@ type Entry = {id: string; typed: string; session: Session; note: string | null; 
 const writeEntry = async (
   sql: Sql,
   statement: string,
-  {id, typed, session, note, heldLogId}: Entry,
+  {id, typed, session, note, heldNumber}: Entry,
 ) => {
   const logNumber = normaliseLogNumber(typed);
   const [log] = await sql<{id: string; logNumber: LogNumber; isLoaded: number}>(FIND_LOG, [
@@ -67,7 +77,7 @@ const writeEntry = async (
     const {date, unit} = onlyRow(await sql<LoadedOn>(LOADED_ON, [log.id]));
     throw new WriteError({code: 'already-loaded', logNumber, loadedOn: {date, unit}});
   }
-  if (log.isLoaded && log.id !== heldLogId) {
+  if (log.isLoaded && logNumber !== heldNumber) {
     throw new DamageError(`The index let ${logNumber} be loaded twice`);
   }
   const [entry] = await readEntries(sql, 'WHERE e.id = ?', [id]);
@@ -96,23 +106,22 @@ export const entryMethods = (db: Database): Omit<EntryRepo, 'overview' | 'totals
 
   editEntry: (id, {logNumber: typed, session, note}) =>
     db.write(async sql => {
-      const {heldLogId} = existing(
-        await sql<{heldLogId: string}>(
-          'SELECT masterLogId AS heldLogId FROM LoadEntry WHERE id = ?',
-          [id],
-        ),
-      );
+      const entry = existing(await readEntries(sql, 'WHERE e.id = ?', [id]));
+      if (!isSameSession(entry, session) || normaliseLogNumber(typed) !== entry.logNumber) {
+        await dismissEntries(sql, 'WHERE e.id = ?', [id]);
+      }
       await writeEntry(sql, UPDATE_ENTRY, {
         id,
         typed,
         session,
         note: note.trim() || null,
-        heldLogId,
+        heldNumber: entry.logNumber,
       });
     }),
 
   deleteEntry: id =>
     db.write(async sql => {
+      await dismissEntries(sql, 'WHERE e.id = ?', [id]);
       existing(await sql('DELETE FROM LoadEntry WHERE id = ? RETURNING 1', [id]));
     }),
 });

@@ -7,8 +7,8 @@ import {
 } from '../../models/entities';
 import type {EntryRepo, Page} from '../../models/repositories';
 import {sessionFilter} from '../../models/session';
-import type {SqlValue} from './connection';
-import type {Database, Sql} from './driver';
+import type {SqlValue, Sql} from './connection';
+import type {Database} from './driver';
 import {ENTRIES_WITH_LOGS, JOIN_PARTIES, whereEntries} from './entry-query';
 import {readTotals} from './totals';
 

@@ -1,67 +1,119 @@
+import type {Totals} from '../../models/entities';
 import {WriteError} from '../../models/errors';
-import type {LogNumber} from '../../models/log-number';
-import type {ImportRepo} from '../../models/repositories';
-import {partOf} from '../../models/task';
-import type {Volume} from '../../models/volume';
-import {correctionMethods} from './corrections';
-import {onlyRow, type Database, type Sql} from './driver';
+import type {EarlierImport, ImportBatch, ImportRepo} from '../../models/repositories';
+import type {Task} from '../../models/task';
+import type {Sql} from './connection';
+import type {Database} from './driver';
 import {emptyList} from './empty-list';
-import {insertEntries, readStoredSessions} from './imported-entries';
-import {inPieces} from './in-pieces';
+import {insertEntries, readKnownEntries, recordEntries, takeBackEntries} from './entry-records';
 import {insertLogs} from './insert-logs';
+import {applyRecords, recordLogs, takeBackLogs} from './log-records';
 import {newId} from './new-id';
+import {readStoredList, readTally} from './stored-list';
 
-const STORED_VOLUMES = `
-  SELECT json_group_array(json_array(m.logNumber, m.volumeTenThousandths)) AS pairs
-  FROM json_each(?) CROSS JOIN MasterLog m ON m.logNumber = value`;
+const SAVE_BATCH = `
+  INSERT INTO ImportBatch (id, fileName, mode, added, skipped, invalid, headings, isExport, at)
+  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
+  ON CONFLICT DO UPDATE SET added = added + ?4, skipped = ?5, invalid = ?6, headings = ?7`;
 
-/** About as many rows are dropped in the time that one takes to insert. */
-const DROPS_PER_INSERT = 6;
+const writeBatch = async (sql: Sql, batch: ImportBatch, onProgress?: Task['onProgress']) => {
+  const {id = newId(), fileName, mode, skipped, invalid, headings = {}, isExport = false} = batch;
+  const {
+    logs = [],
+    relisted = [],
+    updated = [],
+    removed = [],
+    entries = [],
+    otherEntries = [],
+  } = batch;
+  const rows = [logs, relisted, updated, removed, entries, entries, otherEntries].reduce(
+    (sum, {length}) => sum + length,
+    0,
+  );
+  let done = 0;
+  // Deleting takes about a third as long as writing.
+  const share = mode === 'replace' ? 0.75 : 1;
+  const onRows = (count: number) => onProgress?.(1 - share + (share * (done += count)) / rows);
 
-const countRows = async (sql: Sql) =>
-  onlyRow(
-    await sql<{count: number}>(
-      'SELECT (SELECT COUNT(*) FROM MasterLog) + (SELECT COUNT(*) FROM LoadEntry) AS count',
-    ),
-  ).count;
+  if (mode === 'replace') {
+    if (logs.length === 0) {
+      throw new WriteError({code: 'no-logs'});
+    }
+    await emptyList(sql, fraction => onProgress?.(fraction * (1 - share)));
+  }
+  const counts = [logs.length, skipped, invalid];
+  const at = new Date().toISOString();
+  await sql(SAVE_BATCH, [
+    id,
+    fileName,
+    mode,
+    ...counts,
+    JSON.stringify(headings),
+    Number(isExport),
+    at,
+  ]);
+  await recordLogs(sql, id, 'listed', relisted, onRows);
+  for (const [action, changed] of [
+    ['updated', updated],
+    ['removed', removed],
+  ] as const) {
+    if (changed.length > 0) {
+      await recordLogs(sql, id, action, changed, onRows);
+      await applyRecords(sql, id, action);
+    }
+  }
+  await insertLogs(sql, id, logs, onRows);
+  await insertEntries(sql, id, entries, onRows);
+  await recordEntries(sql, id, entries.concat(otherEntries), onRows);
+  return id;
+};
+
+// A file that was taken back comes up again when a log that stayed for its entry is free.
+const EARLIER_IMPORTS = `
+  SELECT b.id, fileName, mode, at, updated, removed, COUNT(m.id) AS count,
+    COALESCE(SUM(volumeTenThousandths), 0) AS volume,
+    (SELECT COUNT(*) FROM LoadEntry WHERE importBatchId = b.id) AS entries
+  FROM ImportBatch b LEFT JOIN MasterLog m ON m.importBatchId = b.id AND NOT (isTakenBack AND isLoaded)
+  GROUP BY b.rowid HAVING count OR entries OR updated OR removed ORDER BY b.rowid DESC`;
+
+const EDITED = 'SELECT masterLogId AS id FROM LoadEntry WHERE importBatchId = ?1 AND isEdited';
+
+/** Gives the number of entries that stay because they are the clerk's own. */
+const takeBack = async (sql: Sql, id: string) => {
+  await sql('UPDATE ImportBatch SET isTakenBack = 1, updated = 0, removed = 0 WHERE id = ?', [id]);
+  const edited = await sql<{id: string}>(EDITED, [id]);
+  await takeBackEntries(sql, id);
+  await takeBackLogs(sql, id);
+  const kept = await sql<{id: string}>('SELECT id FROM MasterLog WHERE importBatchId = ?', [id]);
+  return new Set([...edited, ...kept].map(log => log.id)).size;
+};
+
+/** Does the write itself and rolls it back, so the preview cannot differ from the result. */
+const preview = <Result>(db: Database, write: (sql: Sql) => Promise<Result>) =>
+  db.dryRun(async sql => ({
+    before: await readTally(sql),
+    result: await write(sql),
+    after: await readTally(sql),
+  }));
 
 export const importMethods = (db: Database): ImportRepo => ({
-  ...correctionMethods(db),
+  storedList: () => db.read(readStoredList),
+  knownEntries: () => db.read(readKnownEntries),
+  importLogs: (batch, onProgress) => db.write(sql => writeBatch(sql, batch, onProgress)),
+  previewImport: batch => preview(db, sql => writeBatch(sql, batch)),
 
-  storedVolumes: logNumbers =>
-    db.read(async sql => {
-      const volumes = new Map<LogNumber, Volume>();
-      await inPieces(logNumbers, async piece => {
-        const {pairs} = onlyRow(
-          await sql<{pairs: string}>(STORED_VOLUMES, [JSON.stringify(piece)]),
-        );
-        (JSON.parse(pairs) as [LogNumber, Volume][]).forEach(pair => volumes.set(pair[0], pair[1]));
-      });
-      return volumes;
-    }),
-
-  storedSessions: logNumbers => db.read(sql => readStoredSessions(sql, logNumbers)),
-
-  importLogs: ({fileName, mode, logs, entries = [], skipped, invalid}, onProgress) =>
-    db.write(async sql => {
-      if (mode === 'replace' && logs.length === 0) {
-        throw new WriteError({code: 'no-logs'});
-      }
-      const dropping = mode === 'replace' ? (await countRows(sql)) / DROPS_PER_INSERT : 0;
-      const work = dropping + logs.length + entries.length;
-      const step = (before: number, size: number) =>
-        partOf({onProgress}, before / work, (before + size) / work).onProgress;
-
-      if (mode === 'replace') {
-        await emptyList(sql, step(0, dropping));
-      }
-      const batch = {id: newId(), at: new Date().toISOString()};
-      await sql(
-        `INSERT INTO ImportBatch (id, fileName, mode, added, skipped, invalid, at)
-         VALUES (?, ?, ?, ?, ?, ?, ?)`,
-        [batch.id, fileName, mode, logs.length, skipped, invalid, batch.at],
-      );
-      await insertLogs(sql, batch, logs, step(dropping, logs.length));
-      await insertEntries(sql, batch.at, entries, step(dropping + logs.length, entries.length));
-    }),
+  earlierImports: () =>
+    db.read(async sql =>
+      (await sql<Omit<EarlierImport, 'logs'> & Totals>(EARLIER_IMPORTS)).map(
+        ({count, volume, ...file}) => ({...file, logs: {count, volume}}),
+      ),
+    ),
+  async takeBack(id) {
+    await db.write(sql => takeBack(sql, id));
+  },
+  previewTakeBack: id =>
+    preview(db, sql => takeBack(sql, id)).then(({result, ...change}) => ({
+      ...change,
+      kept: result,
+    })),
 });

@@ -1,9 +1,10 @@
 import type {Repositories} from '../../models/app-services';
 import {DamageError, OpenError} from '../../models/errors';
-import type {Connection} from './connection';
-import {createDatabase, onlyRow, type Database, type Sql} from './driver';
+import type {Connection, Sql} from './connection';
+import {createDatabase, type Database} from './driver';
+import {onlyRow} from './rows';
 import {MIGRATIONS, type MigrationStep} from './migrations';
-import {checkEveryPage, isQuickToCheck, watchForQuiet} from './page-check';
+import {checkIntegrity} from './integrity';
 import {createRepositories} from './repositories';
 
 const configure = async (sql: Sql) => {
@@ -11,6 +12,8 @@ const configure = async (sql: Sql) => {
   // A confirmed entry has to outlive a dying battery. FULL alone leaves the commit's last step,
   // deleting the journal, unsynced.
   await sql('PRAGMA synchronous = EXTRA');
+  // On iOS, a plain sync stops short of the flash.
+  await sql('PRAGMA fullfsync = ON');
   // Android has no temporary folder that SQLite can find for large sorts.
   await sql('PRAGMA temp_store = MEMORY');
   // 50,000 logs with their entries take about 40 MB. The cache grows only as it is used.
@@ -36,7 +39,7 @@ type Options = {migrations?: MigrationStep[][]; onDamage?: (damage: DamageError)
 
 /**
  * Resolves once the migrations are done, or rejects with an OpenError or a DamageError and leaves
- * the file alone. Every page is checked first, or in a large file when the clerk next pauses.
+ * the file alone. Every page is checked first.
  */
 export const openRepositories = async (
   connect: () => Promise<Connection>,
@@ -51,19 +54,9 @@ export const openRepositories = async (
     if (version > migrations.length) {
       throw new OpenError('newer-than-app');
     }
-    const checksNow = version < migrations.length || (await opening.read(isQuickToCheck));
-    if (checksNow) {
-      await opening.read(checkEveryPage);
-    }
+    await opening.read(checkIntegrity);
     await migrate(opening, migrations, version);
-
-    // Damage reaches `onDamage`, and no other failure of this check concerns the clerk.
-    const checkLater = () => db.read(checkEveryPage).catch(() => {});
-    const db: Database = createDatabase(
-      checksNow ? connection : watchForQuiet(connection, checkLater),
-      onDamage,
-    );
-    return createRepositories(db);
+    return createRepositories(createDatabase(connection, onDamage));
   } catch (cause) {
     await connection?.close().catch(() => {});
     throw cause instanceof OpenError || cause instanceof DamageError

@@ -1,9 +1,8 @@
 import type {NewLog} from '../../models/entities';
 import {endingKey} from '../../models/log-search';
 import {naturalKey} from '../../models/natural-order';
-import type {Task} from '../../models/task';
-import type {Sql} from './driver';
-import {inPieces} from './in-pieces';
+import type {Sql} from './connection';
+import {inPieces, type OnRows} from './in-pieces';
 import {newId} from './new-id';
 
 // The rows of one statement share a uuid, but for its last three digits, which count them.
@@ -15,6 +14,9 @@ const INSERT_LOGS = `
     value ->> 4, value ->> 5, value ->> 6, ?, ?
   FROM jsonb_each(?)`;
 
+const OVERWRITE_LOGS = `${INSERT_LOGS} WHERE true ON CONFLICT (logNumber) DO UPDATE SET
+  ${['volumeTenThousandths', 'species', 'lengthCm', 'diameterCm', 'importBatchId'].map(column => `${column} = excluded.${column}`).join(', ')}`;
+
 const toRow = (log: NewLog) => [
   log.logNumber,
   endingKey(log.logNumber),
@@ -25,13 +27,21 @@ const toRow = (log: NewLog) => [
   log.diameterCm,
 ];
 
-export const insertLogs = (
-  sql: Sql,
-  batch: {id: string; at: string},
-  logs: NewLog[],
-  onProgress?: Task['onProgress'],
-) =>
-  inPieces(logs, (piece, start) => {
-    onProgress?.(start / logs.length);
-    return sql(INSERT_LOGS, [newId(), batch.id, batch.at, JSON.stringify(piece.map(toRow))]);
-  });
+const logWriter =
+  (statement: string) => (sql: Sql, batchId: string, logs: NewLog[], onRows?: OnRows) =>
+    inPieces(
+      logs,
+      piece =>
+        sql(statement, [
+          newId(),
+          batchId,
+          new Date().toISOString(),
+          JSON.stringify(piece.map(toRow)),
+        ]),
+      onRows,
+    );
+
+/** Fails if one of them is stored already. */
+export const insertLogs = logWriter(INSERT_LOGS);
+
+export const overwriteLogs = logWriter(OVERWRITE_LOGS);

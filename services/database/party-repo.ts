@@ -3,7 +3,9 @@ import {WriteError} from '../../models/errors';
 import {compareNaturally} from '../../models/natural-order';
 import {parsePartyName, partyNameKey} from '../../models/party-name';
 import type {PartyRepo, PartyUsage} from '../../models/repositories';
-import {onlyRow, type Database, type Sql} from './driver';
+import type {Sql} from './connection';
+import type {Database} from './driver';
+import {onlyRow} from './rows';
 import {newId} from './new-id';
 import {isForeignKeyViolation, isUniqueViolation} from './sqlite-errors';
 
@@ -18,17 +20,23 @@ const LAST_USED = {
   unit: 'lastUnitId',
 };
 
-const byName = (a: Party, b: Party) => compareNaturally(a.name, b.name);
+export const byName = (a: Party, b: Party) => compareNaturally(a.name, b.name);
 
 export const listParties = async (sql: Sql, kind: PartyKind) =>
   (await sql<Party>('SELECT id, name FROM Party WHERE kind = ?', [kind])).sort(byName);
 
-export const findOrCreateParty = async (sql: Sql, kind: PartyKind, typed: string) => {
+export const findOrCreateParty = async (
+  sql: Sql,
+  kind: PartyKind,
+  typed: string,
+  batchId: string | null = null,
+) => {
   const name = parsePartyName(typed);
   const key = partyNameKey(name);
   await sql(
-    'INSERT INTO Party (id, kind, name, nameKey) VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING',
-    [newId(), kind, name, key],
+    `INSERT INTO Party (id, kind, name, nameKey, importBatchId) VALUES (?, ?, ?, ?, ?)
+     ON CONFLICT DO NOTHING`,
+    [newId(), kind, name, key, batchId],
   );
   return onlyRow(
     await sql<Party>('SELECT id, name FROM Party WHERE kind = ? AND nameKey = ?', [kind, key]),

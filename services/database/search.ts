@@ -2,7 +2,8 @@ import type {LogMatch, Totals} from '../../models/entities';
 import {normaliseLogNumber, type LogNumber} from '../../models/log-number';
 import {endingKey} from '../../models/log-search';
 import type {SearchRepo} from '../../models/repositories';
-import {onlyRow, type Database} from './driver';
+import type {Database} from './driver';
+import {onlyRow} from './rows';
 import {COUNT_AND_SUM} from './totals';
 
 const MATCH = 'm.logNumber, m.volumeTenThousandths AS volume, m.species';

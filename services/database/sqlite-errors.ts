@@ -1,4 +1,4 @@
-// SQLite's own words are the one thing that op-sqlite's phone and browser builds both pass on.
+// SQLite's own words are the one thing that op-sqlite and the browser's worker both pass on.
 const says = (error: unknown, words: string) => String(error).includes(words);
 
 export const isUniqueViolation = (error: unknown, column: string) =>
@@ -12,6 +12,15 @@ const DAMAGE = [
   'file is not a database',
   'malformed database schema',
   'unsupported file format',
+  // The schema is not that of the file's version.
+  'no such table',
+  'no such column',
+  'no such index',
+  'has no column named',
+  'duplicate column name',
+  'table ImportBatch already exists',
+  'foreign key mismatch',
+  'malformed JSON',
 ];
 
 export const isDamage = (error: unknown) => DAMAGE.some(words => says(error, words));

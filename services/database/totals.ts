@@ -1,31 +1,38 @@
 import type {EntryFilter, Totals} from '../../models/entities';
+import {DamageError} from '../../models/errors';
 import type {LogRepo} from '../../models/repositories';
-import {addTotals, NO_TOTALS} from '../../models/totals';
-import {onlyRow, type Database, type Sql} from './driver';
-import {ENTRIES_WITH_LOGS, whereEntries} from './entry-query';
-import {selectInStretches} from './entry-stretches';
+import type {Sql} from './connection';
+import type {Database} from './driver';
+import {whereEntries} from './entry-query';
+import {onlyRow} from './rows';
 
 export const COUNT_AND_SUM =
   'COUNT(*) AS count, COALESCE(SUM(m.volumeTenThousandths), 0) AS volume';
 
-const sumOf = (where: string) => `SELECT ${COUNT_AND_SUM} FROM ${ENTRIES_WITH_LOGS} ${where}`;
+/** An outer join, so that an entry whose log is lost shows instead of dropping out of the sum. */
+export const ENTRY_TOTALS = `${COUNT_AND_SUM}, COUNT(m.volumeTenThousandths) AS summed
+  FROM LoadEntry e LEFT JOIN MasterLog m ON m.id = e.masterLogId`;
 
-export const readTotals = async (sql: Sql, filter: EntryFilter): Promise<Totals> => {
-  const {where, params} = whereEntries(filter);
-  return onlyRow(await sql<Totals>(sumOf(where), params));
+export type TotalsRow = Totals & {summed: number};
+
+export const toTotals = ({count, volume, summed}: TotalsRow): Totals => {
+  if (summed !== count) {
+    throw new DamageError(`Only ${summed} of ${count} entries have a volume`);
+  }
+  return {count, volume};
 };
 
-type Methods = Pick<LogRepo, 'overview' | 'totals'>;
+export const readTotals = async (sql: Sql, filter: EntryFilter) => {
+  const {where, params} = whereEntries(filter);
+  return toTotals(onlyRow(await sql<TotalsRow>(`SELECT ${ENTRY_TOTALS} ${where}`, params)));
+};
 
-const sumInStretches = async (sql: Sql, filter: EntryFilter) =>
-  (await selectInStretches<Totals>(sql, filter, sumOf)).reduce(addTotals, NO_TOTALS);
-
-export const totalsMethods = (db: Database): Methods => ({
-  totals: filter => db.read(sql => sumInStretches(sql, filter)),
+export const totalsMethods = (db: Database): Pick<LogRepo, 'overview' | 'totals'> => ({
+  totals: filter => db.read(sql => readTotals(sql, filter)),
 
   overview: () =>
     db.read(async sql => ({
       ...onlyRow(await sql<{logCount: number}>('SELECT COUNT(*) AS logCount FROM MasterLog')),
-      loaded: await sumInStretches(sql, {}),
+      loaded: await readTotals(sql, {}),
     })),
 });

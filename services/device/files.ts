@@ -3,8 +3,9 @@ import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type {FileAccess} from '../../models/device';
 import {refuseNoAccess} from '../../models/file-error';
-import {refuseOversized} from '../../models/log-list/sheet';
+import {MAX_FILE_BYTES, refuseOversized} from '../../models/log-list/sheet';
 import {decodeBase64} from '../parsing/base64';
+import {blameFullDisk, refuseFullDisk} from './free-space';
 import {unlessCancelled} from './picker-cancel';
 
 // The picked name may be missing, or be no valid path.
@@ -17,17 +18,21 @@ const acceptedTypes = () =>
 export const files: FileAccess = {
   async pick() {
     const [picked] =
-      (await unlessCancelled(pick({type: acceptedTypes()})).catch(refuseNoAccess)) ?? [];
+      (await unlessCancelled(pick({type: acceptedTypes()}))
+        .catch(error => blameFullDisk(error, MAX_FILE_BYTES))
+        .catch(refuseNoAccess)) ?? [];
     if (!picked) {
       return null;
     }
     refuseOversized(picked.size ?? 0);
+    // On Android, a copy that cannot make its folder crashes the app.
+    await refuseFullDisk(picked.size ?? 0).catch(refuseNoAccess);
     const [copy] = await keepLocalCopy({
       files: [{uri: picked.uri, fileName: COPY_NAME}],
       destination: 'cachesDirectory',
     }).catch(refuseNoAccess);
     if (copy.status === 'error') {
-      return refuseNoAccess(copy.copyError);
+      return blameFullDisk(copy.copyError).catch(refuseNoAccess);
     }
     // The URI is percent-encoded, and blob-util does not decode it.
     const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));

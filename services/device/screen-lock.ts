@@ -1,10 +1,13 @@
 import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
 import type {ScreenLock} from '../../models/screen-lock';
 
+let holders = 0;
+
 // A window flag on Android and the idle timer on iOS. Neither needs a permission.
 export const screenLock: ScreenLock = {
   stayAwake() {
+    holders++;
     activateKeepAwake();
-    return deactivateKeepAwake;
+    return () => --holders === 0 && deactivateKeepAwake();
   },
 };

@@ -2,7 +2,6 @@
 import loadSqlite, {type Database, type SAHPoolUtil} from '@sqlite.org/sqlite-wasm';
 import {describeError} from '../../models/errors';
 import {DATABASE_NAME, type SqlValue} from '../database/connection';
-import {mendLabel} from './pool-label.web';
 
 const POOL = {
   // Stored data is found by this name, so it never changes.
@@ -35,7 +34,6 @@ const installPool = async () => {
   const deadline = performance.now() + FILES_WAIT_MS;
   for (;;) {
     try {
-      await mendLabel(POOL.name, PATH);
       return await sqlite.installOpfsSAHPoolVfs(POOL);
     } catch (error) {
       const isHeld = error instanceof Error && error.name === 'NoModificationAllowedError';

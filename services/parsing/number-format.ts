@@ -2,8 +2,12 @@ import {format, get_table, is_date} from 'ssf';
 import type {Cell, NumberFormat} from '../../models/log-list/sheet';
 import {textCell} from './sheet-builder';
 
-/** What a workbook's cells refer to by index: shared strings, and each style's number format. */
-export type Lookups = {strings: string[]; formats: (NumberFormat | undefined)[]};
+/** What a workbook's cells refer to by index: shared strings, and the traits of each style. */
+export type Lookups = {
+  strings: string[];
+  formats: (NumberFormat | undefined)[];
+  isStruck: boolean[];
+};
 
 const DAY_CODE = 'yyyy-mm-dd';
 

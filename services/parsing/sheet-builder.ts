@@ -1,5 +1,6 @@
 import {FileError} from '../../models/file-error';
 import {unwrapText} from '../../models/formula-guard';
+import {holdsOnlyLeftovers} from '../../models/log-list/cell-shape';
 import {
   isFilled,
   MAX_CELL_LENGTH,
@@ -13,31 +14,12 @@ import {
 export const textCell = (text: string) =>
   unwrapText(text.length > MAX_CELL_LENGTH ? text.slice(0, MAX_CELL_LENGTH) : text);
 
-// The group is a whole number. The rest is a zero, as text or as a dash, or an error value.
-const LEFT_BY_FORMULA = /^\s*(?:-|0*[.,]?0+|(\d+)\.?|#[A-Z/0]+[!?]|#N\/A)\s*$/;
-
-const contentOf = (cells: SheetRow['cells']) => {
-  let content: 'blank' | 'leftovers' = 'blank';
-  let wholeNumbers = 0;
-  for (let column = 0; column < cells.length; column++) {
-    const cell = cells[column];
-    if (cell !== '' && isFilled(cell)) {
-      const leftover = LEFT_BY_FORMULA.exec(String(typeof cell === 'object' ? cell.value : cell));
-      if (!leftover || (leftover[1] !== undefined && ++wholeNumbers > 1)) {
-        return 'data';
-      }
-      content = 'leftovers';
-    }
-  }
-  return content;
-};
-
 /** Collects what any format's reader finds, and stops it as soon as there are too many rows. */
 export const createSheetBuilder = () => {
   const rows: SheetRow[] = [];
-  const merges: MergedRange[] = [];
+  const mergesByRow = new Map<number, MergedRange[]>();
   const hiddenRows: SheetRow[] = [];
-  let dataRows = 0;
+  let usedRows: number | undefined;
   let hasFilter = false;
 
   return {
@@ -46,14 +28,18 @@ export const createSheetBuilder = () => {
       if (row.cells.length > MAX_COLUMNS) {
         row.cells = row.cells.slice(0, MAX_COLUMNS);
       }
-      const content = contentOf(row.cells);
-      if (content === 'blank' || (content === 'leftovers' && rows.length >= MAX_SHEET_ROWS)) {
+      if (!row.cells.some(isFilled)) {
         return false;
       }
-      if (content === 'leftovers') {
-        row.mayBeUnused = true;
-      } else if (++dataRows > MAX_SHEET_ROWS) {
-        throw new FileError({code: 'too-many-rows', cause: 'rows'});
+      // Formulas may be filled far down a form. Its unused rows do not count toward the limit.
+      if (rows.length >= MAX_SHEET_ROWS) {
+        if (holdsOnlyLeftovers(row.cells)) {
+          return false;
+        }
+        usedRows ??= rows.filter(({cells}) => !holdsOnlyLeftovers(cells)).length;
+        if (++usedRows > MAX_SHEET_ROWS) {
+          throw new FileError({code: 'too-many-rows', cause: 'rows'});
+        }
       }
       if (isHidden) {
         hiddenRows.push(row);
@@ -63,6 +49,8 @@ export const createSheetBuilder = () => {
     },
 
     addMerge(merge: MergedRange) {
+      const merges = mergesByRow.get(merge.top) ?? [];
+      mergesByRow.set(merge.top, merges);
       merges.push(merge);
     },
 
@@ -75,7 +63,10 @@ export const createSheetBuilder = () => {
       for (const row of hasFilter ? hiddenRows : []) {
         row.isFilteredOut = true;
       }
-      return {name: null, otherSheets: 0, separator: null, ...facts, rows, merges};
+      for (const row of mergesByRow.size > 0 ? rows : []) {
+        row.merges = mergesByRow.get(row.number);
+      }
+      return {name: null, otherSheets: 0, separator: null, ...facts, rows};
     },
   };
 };

@@ -47,6 +47,9 @@ export const library = {
 
   // It resolves even when it fails, and percent-encodes its URI.
   keepLocalCopy: async ({files: [{uri, fileName}]}) => {
+    if (disk.isFull && Platform.OS === 'android') {
+      throw new Error('The app has crashed');
+    }
     if (picker.copyError) {
       return [{status: 'error', sourceUri: uri, copyError: picker.copyError}];
     }

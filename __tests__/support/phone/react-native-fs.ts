@@ -1,11 +1,12 @@
 import {Platform} from 'react-native';
 import {bytesAt, CACHE, disk, DOCUMENTS, exists, HOME, remove} from './disk';
 
+const madeAt = new Map();
 const parentOf = path => path.slice(0, path.lastIndexOf('/'));
 const fail = (code, message) => Promise.reject(Object.assign(new Error(message), {code}));
 
 const store = async (path, bytes) => {
-  if (!(await exists(parentOf(path)))) {
+  if (parentOf(path) !== CACHE && !(await exists(parentOf(path)))) {
     return fail('ENOENT', `ENOENT: no such file or directory, open '${path}'`);
   }
   if (disk.isFull && bytes.length > 0) {
@@ -30,8 +31,11 @@ export const reactNativeFs = {
   DocumentDirectoryPath: DOCUMENTS,
   LibraryDirectoryPath: `${HOME}/Library`,
   exists,
+  // Android counts the blocks that are kept back for the system.
+  getFSInfo: async () => ({freeSpace: disk.isFull && Platform.OS === 'ios' ? 0 : 2 ** 27}),
   mkdir: async (path, options) => {
     disk.folders.set(path, options);
+    madeAt.set(path, new Date());
   },
   writeFile: (path, text, encoding) => store(path, Buffer.from(text, encoding)),
   appendFile: jest.fn((path, text, encoding) =>
@@ -50,7 +54,13 @@ export const reactNativeFs = {
     return [...new Set(names)].map(name => {
       const path = `${folder}/${name}`;
       const isFile = disk.files.has(path);
-      return {name, path, isFile: () => isFile, isDirectory: () => !isFile};
+      return {
+        name,
+        path,
+        mtime: madeAt.get(path) ?? null,
+        isFile: () => isFile,
+        isDirectory: () => !isFile,
+      };
     });
   },
   // Unlike blob-util's, it rejects when nothing is there.

@@ -1,12 +1,13 @@
-import type {Sql} from '../driver';
+import type {Sql} from '../connection';
 import {VERSION_1} from './version-1';
 import {VERSION_2} from './version-2';
+import {VERSION_3} from './version-3';
 
 /** A statement, or work that SQL alone cannot do. */
 export type MigrationStep = string | ((sql: Sql) => Promise<void>);
 
 /**
  * Migration n takes the database from version n - 1 to n. Released ones never change: add another.
- * One statement per string, since op-sqlite runs only the first on a phone.
+ * Each string is one statement, which is all that a Connection promises to run.
  */
-export const MIGRATIONS: MigrationStep[][] = [VERSION_1, VERSION_2];
+export const MIGRATIONS: MigrationStep[][] = [VERSION_1, VERSION_2, VERSION_3];

@@ -1,7 +1,7 @@
 import type {LogNumber} from '../../../models/log-number';
 import {endingKey} from '../../../models/log-search';
 import {naturalKey} from '../../../models/natural-order';
-import type {Sql} from '../driver';
+import type {Sql} from '../connection';
 
 const fillSearchColumns = async (sql: Sql) => {
   for (let after: string | undefined = ''; after !== undefined;) {
@@ -49,7 +49,8 @@ const markLoaded = (isLoaded: 0 | 1, entry: 'OLD' | 'NEW') =>
 export const VERSION_2 = [
   "ALTER TABLE MasterLog ADD COLUMN endingKey TEXT NOT NULL DEFAULT ''",
   "ALTER TABLE MasterLog ADD COLUMN naturalKey TEXT NOT NULL DEFAULT ''",
-  // Lets a search reach the loadable logs without walking past the loaded ones. It guards nothing.
+  // Lets a search reach the loadable logs without walking past the loaded ones. Take back goes by it,
+  // and an Add checks it against the unique index, which damage could get past.
   'ALTER TABLE MasterLog ADD COLUMN isLoaded INTEGER NOT NULL DEFAULT 0',
   fillSearchColumns,
   'CREATE INDEX MasterLog_prefix ON MasterLog (isLoaded, logNumber)',

@@ -1,6 +1,7 @@
 import {FileError} from '../../../models/file-error';
+import {isRecord} from '../../../models/log-list/cell-shape';
 import {hasKnownHeader} from '../../../models/log-list/header';
-import type {Sheet, SheetRow} from '../../../models/log-list/sheet';
+import type {Sheet} from '../../../models/log-list/sheet';
 import type {Steps} from '../../../models/task';
 import {createSheetBuilder} from '../sheet-builder';
 import {splitRows} from './rows';
@@ -23,18 +24,20 @@ const trialRows = (sample: string, separator: string) => {
   return sheet.finish().rows;
 };
 
-const splitsMost = (rows: SheetRow[]) =>
-  rows.filter(({cells}) => cells.length > 1).length * 2 > rows.length;
-
-/** The separator that brings out a header, or else the first that splits most rows. */
+/** The separator that brings out a header, or else the first that brings out a table's numbers. */
 function* chooseSeparator(text: string): Steps<string> {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const present = SEPARATORS.filter(separator => sample.includes(separator));
   if (present.length <= 1) {
     return present[0] ?? ',';
   }
-  const trials = present.map(separator => ({separator, rows: trialRows(sample, separator)}));
-  const likely = trials.filter(({rows}) => splitsMost(rows));
+  const trials = present.map(separator => {
+    const rows = trialRows(sample, separator);
+    return {separator, rows, records: rows.filter(isRecord).length};
+  });
+  const likely = trials.filter(
+    ({records}) => records > 0 && trials.every(other => records * 3 > other.records),
+  );
   for (const {separator, rows} of new Set([...likely, ...trials])) {
     yield 0;
     if (hasKnownHeader(rows)) {

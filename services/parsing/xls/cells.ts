@@ -26,10 +26,11 @@ const booleanOrError = (value: number, isError: boolean) =>
 /** A reader for each type of cell record. They fill a grid, since cells may come in any order. */
 export const createCellReaders = (
   records: RecordReader,
-  {biff, strings, formats, text}: Globals,
+  {biff, strings, formats, isStruck, text}: Globals,
 ) => {
   const {view, take, u8, u16} = records;
   const grid: Cell[][] = [];
+  const struck: number[][] = [];
   const doubtfulZeros: {row: number; column: number}[] = [];
   let hasResults = false;
   let isUncalculated = false;
@@ -55,6 +56,9 @@ export const createCellReaders = (
   const put = (cell: Cell) => {
     if (column < MAX_COLUMNS) {
       (grid[row] ??= [])[column] = cell;
+      if (isStruck[style]) {
+        (struck[row] ??= []).push(column);
+      }
     }
   };
   const putNumber = (value: number) => put(numberCell(value, formats[style]));
@@ -127,5 +131,5 @@ export const createCellReaders = (
     }
     return grid;
   };
-  return {readers, finish};
+  return {readers, struck, finish};
 };

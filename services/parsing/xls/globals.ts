@@ -13,6 +13,7 @@ import {readBof, RECORD, type RecordReader} from './records';
 
 const ITEMS_PER_STEP = 200;
 const WORKSHEET = 0;
+const STRUCK_OUT = 8;
 const STATE = {mask: 3, hidden: 1, veryHidden: 2};
 // An Excel 2 cell names its number format itself, in six bits.
 export const BIFF2_FORMATS = 64;
@@ -47,6 +48,8 @@ export function* readGlobals(records: RecordReader): Steps<Globals> {
   const strings: string[] = [];
   const customCodes = new Map<number, string>();
   const formatIds = biff === 2 ? [...Array(BIFF2_FORMATS).keys()] : [];
+  const struckFonts: boolean[] = [];
+  const isStruck: boolean[] = [];
   let encoding: string | undefined;
   let date1904 = false;
 
@@ -81,8 +84,13 @@ export function* readGlobals(records: RecordReader): Steps<Globals> {
       customCodes.set(biff < 5 ? customCodes.size : id, text(biff === 8 ? u16() : u8()));
     } else if (type === RECORD.Format2) {
       customCodes.set(customCodes.size, legacyText(u8()));
-    } else if (type === RECORD.XF) {
+    } else if (type === RECORD.Font && records.left() >= 4) {
       take(2);
+      struckFonts.push((u16() & STRUCK_OUT) !== 0);
+    } else if (type === RECORD.XF) {
+      const font = u16();
+      // No font has the index 4.
+      isStruck.push(struckFonts[font > 4 ? font - 1 : font] ?? false);
       formatIds.push(u16());
     } else if (type === RECORD.XF3 || type === RECORD.XF4) {
       take(1);
@@ -100,5 +108,12 @@ export function* readGlobals(records: RecordReader): Steps<Globals> {
       yield 0;
     }
   }
-  return {biff, sheets, strings, text, formats: formatsByIds(formatIds, customCodes, date1904)};
+  return {
+    biff,
+    sheets,
+    strings,
+    text,
+    isStruck,
+    formats: formatsByIds(formatIds, customCodes, date1904),
+  };
 }

@@ -10,6 +10,7 @@ export const RECORD = {
   Date1904: 0x22,
   BoundSheet: 0x85,
   Format: 0x41e,
+  Font: 0x31,
   XF: 0xe0,
   SST: 0xfc,
   LabelSst: 0xfd,

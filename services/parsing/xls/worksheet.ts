@@ -54,7 +54,10 @@ export function* readWorksheet(
   for (let index = 0; index < grid.length; index++) {
     const row = grid[index];
     if (row) {
-      sheet.addRow({number: index + 1, cells: row}, hiddenRows.has(index));
+      sheet.addRow(
+        {number: index + 1, cells: row, struck: cells.struck[index]},
+        hiddenRows.has(index),
+      );
     }
     if (index % ITEMS_PER_STEP === 0) {
       yield records.progress();

@@ -35,7 +35,7 @@ export function* readXlsx(bytes: Uint8Array): Steps<Sheet> {
   yield* walk(workbook.strings, CELL_TAGS, sharedStringsVisitor(strings));
 
   const sheet = createSheetBuilder();
-  const lookups = {strings, formats: styles.formats(workbook.date1904)};
+  const lookups = {strings, formats: styles.formats(workbook.date1904), isStruck: styles.isStruck};
   const worksheet = createWorksheetReader(sheet, lookups, workbook.calculatesOnOpening);
   yield* walk(workbook.sheet, CELL_TAGS, worksheet.visit);
   worksheet.endRow();

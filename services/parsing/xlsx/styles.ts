@@ -1,17 +1,21 @@
 import {formatsByIds} from '../number-format';
 import {refuseTooManyCells} from './strings';
-import {attribute, decodeText, type TagVisitor} from './xml';
+import {attribute, decodeText, isTrue, type TagVisitor} from './xml';
 
-// The other lists hold <xf> and <numFmt> too, for named styles and conditional formats.
-const LISTS = new Set(['numFmts', 'cellXfs', 'cellStyleXfs', 'dxfs']);
+// The other lists hold <xf>, <font> and <numFmt> too, for named styles and conditional formats.
+const LISTS = new Set(['numFmts', 'fonts', 'cellXfs', 'cellStyleXfs', 'dxfs']);
 
 const formatIdOf = attribute('numFmtId');
 const formatCodeOf = attribute('formatCode');
+const fontOf = attribute('fontId');
+const valueOf = attribute('val');
 
-/** Collects the number format of each cell style, by the style's index. */
+/** Collects each cell style's number format, and whether its font is struck through. */
 export const createStylesReader = () => {
   const customCodes = new Map<number, string>();
   const formatIds: number[] = [];
+  const struckFonts: boolean[] = [];
+  const isStruck: boolean[] = [];
   let list = '';
 
   const visit: TagVisitor = (name, attributes) => {
@@ -19,9 +23,18 @@ export const createStylesReader = () => {
       list = name;
     } else if (name === 'numFmt' && list === 'numFmts') {
       customCodes.set(Number(formatIdOf(attributes)), decodeText(formatCodeOf(attributes) ?? ''));
+    } else if (name === 'font' && list === 'fonts') {
+      refuseTooManyCells(struckFonts.push(false));
+    } else if (name === 'strike' && list === 'fonts') {
+      struckFonts[struckFonts.length - 1] = isTrue(valueOf(attributes) ?? '1');
     } else if (name === 'xf' && list === 'cellXfs') {
+      isStruck.push(struckFonts[Number(fontOf(attributes) ?? 0)] ?? false);
       refuseTooManyCells(formatIds.push(Number(formatIdOf(attributes) ?? 0)));
     }
   };
-  return {visit, formats: (date1904: boolean) => formatsByIds(formatIds, customCodes, date1904)};
+  return {
+    visit,
+    isStruck,
+    formats: (date1904: boolean) => formatsByIds(formatIds, customCodes, date1904),
+  };
 };

@@ -63,11 +63,16 @@ export const createWorksheetReader = (
   const columnOf = memoize(columnIndex);
   const readerOf = memoize((attributes: string) => valueReader(attributes, lookups));
   const isHidden = memoize((attributes: string) => isTrue(hiddenOf(attributes)));
+  const hasStruckStyle = lookups.isStruck.includes(true);
+  const isStruck = memoize((attributes: string) => lookups.isStruck[+(styleOf(attributes) ?? 0)]);
 
   const put = (cell: Cell) => {
     if (column >= 0 && column < MAX_COLUMNS) {
       cellsInRow += row.cells[column] === undefined ? 1 : 0;
       row.cells[column] = cell;
+      if (hasStruckStyle && isStruck(cellAttributes)) {
+        (row.struck ??= []).push(column);
+      }
     }
   };
   const endRow = () => {

@@ -37,8 +37,14 @@ export const common = {
     deleteEntryTitle: 'Delete the entry for {{logNumber}}?',
     deleteEntryBody:
       'It was loaded onto {{unit}} on {{date}}. It comes off, and can be loaded again.',
+    searchLog: 'Search log number',
   },
-  party: {route: 'Route', driver: 'Driver', captain: 'Captain', unit: 'Unit'},
+  party: {
+    route: 'Route',
+    driver: 'Driver',
+    captain: 'Captain',
+    unit: 'Unit',
+  },
   partyPicker: {
     name: 'Name',
     use: 'Use this name',

@@ -15,6 +15,7 @@ export const failures = {
     'unexpected-hint': 'Everything that was confirmed is still saved.',
     details: 'Details',
     read: 'Could not read the stored data.',
+    checking: 'Checking the stored data…',
   },
   rescue: {
     readable_one: '{{count}} load entry can still be read.',
@@ -26,9 +27,11 @@ export const failures = {
     saveFile: 'Save a copy of the file',
     fileHint: 'A technician may get more out of the file itself.',
     fresh: 'Start afresh',
-    freshHint: 'Once you have saved what you can, start afresh and import the list again.',
+    freshHint:
+      'Once you have saved what you can, start afresh. Then import the list, and after it the saved entries.',
     freshBody:
-      'This deletes the damaged data with all its logs, load entries and names. Only what you have saved is kept. It cannot be undone.',
+      'This deletes the stored data with all its logs, load entries and names. Only what you have saved is kept. It cannot be undone.',
+    readableOf: '{{count, number}} of {{all, number}} load entries can still be read.',
   },
   writeError: {
     'already-loaded': 'Log {{logNumber}} already loaded on {{date}}, {{unit}}',

@@ -14,5 +14,7 @@ export const files = {
     unpacked: 'The workbook unpacks to more than a phone can hold. Copy the list into a new one.',
     'too-many-rows': 'File has too many rows',
     rows: 'The limit is 50,000 rows. Split the list into smaller files.',
+    'too-many-entries': 'Too many entries for one workbook',
+    range: 'The limit is 10,000. Choose a shorter range of dates, or share one group.',
   },
 };

@@ -30,7 +30,6 @@ export const loadEntry = {
     keepDate: 'Keep {{date}}',
   },
   logsLeft: {
-    search: 'Search log number',
     notInList: 'Not in the list',
     allLoaded: 'No logs left',
     allLoadedHint: 'Every log in the list is loaded.',

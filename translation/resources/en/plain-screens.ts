@@ -1,6 +1,5 @@
 export const plainScreens = {
   results: {
-    search: 'Search log number',
     clearFilters: 'Clear filters',
     note: 'Note',
     deleteEntry: 'Delete entry',
@@ -32,6 +31,8 @@ export const plainScreens = {
     rangeFrom: 'From {{from}}',
     rangeTo: 'Up to {{to}}',
     rangeBoth: '{{from}} to {{to}}',
+    more: 'More',
+    share: 'Share {{name}}',
   },
   export: {
     writing: 'Writing the file…',
@@ -44,7 +45,12 @@ export const plainScreens = {
     allEntries: 'Export the entries first',
   },
   settings: {
-    lists: {route: 'Routes', driver: 'Drivers', captain: 'Captains', unit: 'Units'},
+    lists: {
+      route: 'Routes',
+      driver: 'Drivers',
+      captain: 'Captains',
+      unit: 'Units',
+    },
     emptyList: 'None yet. Add them in Load Entry.',
     showAll: {
       route: 'Show all {{count}} routes',
@@ -78,5 +84,14 @@ export const plainScreens = {
     aboutData: 'Your data lives only on this phone and is not backed up, so export regularly.',
     aboutCredits:
       'The Indonesian text is model-translated. Font: Atkinson Hyperlegible Next, by the Braille Institute of America (SIL Open Font License).',
+  },
+  workbook: {
+    rowsSheet: 'Data',
+    recapSheet: 'Recap',
+    count: 'Logs',
+    groupTotal: 'Total logs and m³',
+    clerk: 'Tally clerk: name and signature',
+    receiver: 'Receiver: name and signature',
+    columns: ['No.', 'Log number', 'Species', 'Length (cm)', 'Diameter (cm)', 'Volume (m³)'],
   },
 };

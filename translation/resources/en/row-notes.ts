@@ -1,8 +1,8 @@
 export const rowNotes = {
   rowNote: {
     'total-row': 'A total row, not a log.',
-    'summary-row': 'A summary under the total, not a log.',
-    'heading-row': 'Repeats the header or a title, not a log.',
+    'summary-row': 'A summary, a price or a page number, not a log.',
+    'heading-row': 'A header or a title, not a log.',
     'text-row': 'A heading or a note, not a log.',
     uncalculated: 'A formula has no result. Open the file in a spreadsheet and save it again.',
     'log-unlike-others': 'This log number is unlike the others. Check that it is a log.',
@@ -22,7 +22,7 @@ export const rowNotes = {
     'date-unreadable': 'The date cannot be read. Write it as year-month-day, such as 2027-01-31.',
     'date-ambiguous':
       'A spreadsheet has rewritten the date, so day and month cannot be told apart. Use the original export.',
-    'name-missing': 'This name is missing. An entry needs a route, driver, captain and unit.',
+    'name-missing': 'A name is missing. An entry needs a route, driver, captain and unit.',
     'name-too-long': 'A name is over 60 characters.',
     'name-garbled': 'A name has an unreadable character. Save the file as CSV UTF-8 or XLSX.',
     'name-changed': 'A spreadsheet has turned a name into a date. Use the original export.',
@@ -35,5 +35,11 @@ export const rowNotes = {
     'diameter-unreadable': 'The diameter is not a number, so it is left out.',
     'may-hide-rows':
       'Quotation marks (") join several lines here. Check that no log is hidden in them.',
+    'carried-row': 'A sum carried between pages, not a log.',
+    outside: 'Looks like a log, but stands outside the table.',
+    'struck-out': 'Its number is struck through.',
+    'log-zero': 'The log number is 0. Check that it is not missing.',
+    'log-like-date': 'This log number looks like a date. A spreadsheet may have changed it.',
+    'log-like-total': 'Its volume is the sum of the logs beside it. Check that it is no total.',
   },
 };

@@ -1,13 +1,12 @@
 export const plainScreens = {
   results: {
-    search: 'Cari nomor kayu',
     clearFilters: 'Hapus filter',
-    note: 'Catatan',
-    deleteEntry: 'Hapus entri',
-    saved: 'Entri {{logNumber}} telah disimpan.',
-    deleted: 'Entri {{logNumber}} telah dihapus.',
+    note: 'Keterangan',
+    deleteEntry: 'Hapus catatan muat',
+    saved: 'Catatan muat {{logNumber}} telah disimpan.',
+    deleted: 'Catatan muat {{logNumber}} telah dihapus.',
     discardTitle: 'Buang perubahan?',
-    discardBody: 'Entri tetap seperti semula.',
+    discardBody: 'Catatan muat tetap seperti semula.',
     discard: 'Buang',
   },
   recap: {
@@ -26,12 +25,14 @@ export const plainScreens = {
       route: 'Rekap muatan per rute',
       driver: 'Rekap muatan per sopir',
       captain: 'Rekap muatan per nakhoda',
-      unit: 'Rekap muatan per unit',
+      unit: 'Rekap muatan per alat angkut',
     },
     allDates: 'Semua tanggal',
     rangeFrom: 'Sejak {{from}}',
     rangeTo: 'Sampai {{to}}',
     rangeBoth: '{{from}} sampai {{to}}',
+    more: 'Lainnya',
+    share: 'Bagikan {{name}}',
   },
   export: {
     writing: 'Menulis file…',
@@ -41,10 +42,15 @@ export const plainScreens = {
     notShared: 'Gagal membagikan.',
     notSharedHint: 'Gunakan Simpan ke perangkat.',
     keptHint: 'Salinannya ada di app File, dalam Timber Log Inventory › Exports.',
-    allEntries: 'Ekspor entri dahulu',
+    allEntries: 'Ekspor catatan muat dahulu',
   },
   settings: {
-    lists: {route: 'Rute', driver: 'Sopir', captain: 'Nakhoda', unit: 'Unit'},
+    lists: {
+      route: 'Rute',
+      driver: 'Sopir',
+      captain: 'Nakhoda',
+      unit: 'Alat angkut',
+    },
     emptyList: 'Belum ada. Tambahkan di Input Muatan.',
     showAll: {
       route: 'Tampilkan semua {{count}} rute',
@@ -54,20 +60,20 @@ export const plainScreens = {
     },
     joinTitle: 'Gabungkan {{name}} dengan {{into}}?',
     joinBody_one:
-      '{{into}} sudah ada dalam daftar ini. {{count}} entri muatan dipindahkan ke sana, dan nama {{name}} dihapus. Tidak dapat dibatalkan.',
+      '{{into}} sudah ada dalam daftar ini. {{count}} catatan muat dipindahkan ke sana, dan nama {{name}} dihapus. Tidak dapat dibatalkan.',
     joinBody_other:
-      '{{into}} sudah ada dalam daftar ini. {{count}} entri muatan dipindahkan ke sana, dan nama {{name}} dihapus. Tidak dapat dibatalkan.',
+      '{{into}} sudah ada dalam daftar ini. {{count}} catatan muat dipindahkan ke sana, dan nama {{name}} dihapus. Tidak dapat dibatalkan.',
     join: 'Gabungkan',
     inUse:
-      '{{name}} tidak dapat dihapus karena dipakai oleh entri muatan. Anda dapat mengubah namanya.',
+      '{{name}} tidak dapat dihapus karena dipakai oleh catatan muat. Anda dapat mengubah namanya.',
     rename: 'Ubah nama {{name}}',
     remove: 'Hapus {{name}}',
     removeTitle: 'Hapus {{name}}?',
-    removeBody: 'Tidak ada entri yang memakai nama ini.',
+    removeBody: 'Tidak ada catatan muat yang memakai nama ini.',
     data: 'Data',
     clear: 'Hapus semua data',
     clearBody:
-      'Ini menghapus semua kayu, entri muatan, nama, dan ekspor yang disimpan aplikasi. Tidak dapat dibatalkan.',
+      'Ini menghapus semua kayu, catatan muat, nama, dan ekspor yang disimpan aplikasi. Tidak dapat dibatalkan.',
     clearField: 'Ketik {{word}} untuk konfirmasi',
     clearConfirm: 'Hapus semuanya',
     cleared: 'Semua data telah dihapus.',
@@ -79,5 +85,14 @@ export const plainScreens = {
       'Data Anda hanya ada di ponsel ini dan tidak dicadangkan, jadi eksporlah secara berkala.',
     aboutCredits:
       'Teks bahasa Indonesia diterjemahkan oleh model AI. Huruf: Atkinson Hyperlegible Next, dari Braille Institute of America (SIL Open Font License).',
+  },
+  workbook: {
+    rowsSheet: 'Data',
+    recapSheet: 'Rekap',
+    count: 'Batang',
+    groupTotal: 'Jumlah batang dan m³',
+    clerk: 'Petugas tally: nama dan tanda tangan',
+    receiver: 'Penerima: nama dan tanda tangan',
+    columns: ['No.', 'Nomor kayu', 'Jenis', 'Panjang (cm)', 'Diameter (cm)', 'Volume (m³)'],
   },
 };

@@ -1,8 +1,8 @@
 export const rowNotes = {
   rowNote: {
     'total-row': 'Baris jumlah, bukan kayu.',
-    'summary-row': 'Rekap di bawah jumlah, bukan kayu.',
-    'heading-row': 'Judul yang diulang, bukan kayu.',
+    'summary-row': 'Rekap, harga, atau nomor halaman, bukan kayu.',
+    'heading-row': 'Judul, bukan kayu.',
     'text-row': 'Judul atau catatan, bukan kayu.',
     uncalculated: 'Ada rumus tanpa hasil. Buka file di spreadsheet, lalu simpan lagi.',
     'log-unlike-others': 'Nomor ini berbeda dari yang lain. Pastikan ini memang kayu.',
@@ -23,7 +23,8 @@ export const rowNotes = {
       'Tanggal tidak terbaca. Tulis sebagai tahun-bulan-hari, misalnya 2027-01-31.',
     'date-ambiguous':
       'Spreadsheet mengubah tulisan tanggal, sehingga hari dan bulan tidak dapat dibedakan. Gunakan ekspor aslinya.',
-    'name-missing': 'Nama ini kosong. Entri memerlukan rute, sopir, nakhoda, dan unit.',
+    'name-missing':
+      'Ada nama yang kosong. Catatan muat memerlukan rute, sopir, nakhoda, dan alat angkut.',
     'name-too-long': 'Ada nama yang lebih dari 60 karakter.',
     'name-garbled':
       'Ada nama dengan karakter yang tidak terbaca. Simpan file sebagai CSV UTF-8 atau XLSX.',
@@ -38,5 +39,12 @@ export const rowNotes = {
     'diameter-unreadable': 'Diameter bukan angka, jadi dikosongkan.',
     'may-hide-rows':
       'Tanda petik (") menyatukan beberapa baris di sini. Pastikan tidak ada kayu yang tersembunyi.',
+    'carried-row': 'Jumlah pindahan antarhalaman, bukan kayu.',
+    outside: 'Mirip data kayu, tetapi berada di luar tabel.',
+    'struck-out': 'Nomornya dicoret.',
+    'log-zero': 'Nomor kayunya 0. Periksa apakah nomornya terlewat.',
+    'log-like-date': 'Nomor ini mirip tanggal. Mungkin diubah oleh spreadsheet.',
+    'log-like-total':
+      'Volumenya sama dengan jumlah kayu di dekatnya. Pastikan ini bukan baris jumlah.',
   },
 };

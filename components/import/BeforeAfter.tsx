@@ -1,0 +1,55 @@
+import {t} from 'i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Totals} from '../../models/entities';
+import type {Tally} from '../../models/repositories';
+import {addTotals, NO_TOTALS} from '../../models/totals';
+import {layout} from '../../stylesheets';
+import {showVolume} from '../../translation/figures';
+import {AppText} from '../ui/AppText';
+import {ListRow} from '../ui/ListRow';
+
+export type Change = {name: string; before: Totals; after: Totals};
+
+/** The grand total and each unit whose total changes, or nothing if none does. */
+export const unitChanges = (before: Tally['units'], after: Tally['units']): Change[] => {
+  const [was, now] = [before, after].map(units => new Map(units.map(unit => [unit.name, unit])));
+  const changed = [...new Set([...before, ...after].map(({name}) => name))]
+    .map(name => ({name, before: was?.get(name) ?? NO_TOTALS, after: now?.get(name) ?? NO_TOTALS}))
+    .filter(
+      unit => unit.before.count !== unit.after.count || unit.before.volume !== unit.after.volume,
+    );
+  const sum = (units: Totals[]) => units.reduce(addTotals, NO_TOTALS);
+  return changed.length > 0
+    ? [{name: t('recap.grandTotal'), before: sum(before), after: sum(after)}, ...changed]
+    : [];
+};
+
+const styles = StyleSheet.create({figures: {justifyContent: 'space-between', rowGap: 0}});
+
+const FromTo = ({from, to, unit}: Record<'from' | 'to' | 'unit', string | number>) => (
+  <AppText aria-label={`${t('volumes.fromTo', {from, to})} ${unit}`} tone="muted">
+    {from} → <AppText size="bold">{to}</AppText> {unit}
+  </AppText>
+);
+
+/** The one view of any change to a loaded total. */
+export const BeforeAfter = ({name, before, after}: Change) => (
+  <ListRow
+    title={<AppText size="bold">{name}</AppText>}
+    description={
+      <View style={[layout.wrap, styles.figures]}>
+        <FromTo
+          from={before.count}
+          to={after.count}
+          unit={t('common.logsUnit', {count: after.count})}
+        />
+        <FromTo from={showVolume(before.volume)} to={showVolume(after.volume)} unit="m³" />
+      </View>
+    }
+  />
+);
+
+export const asList = (items: Change[]) => ({
+  items,
+  renderItem: (item: Change) => <BeforeAfter {...item} />,
+});

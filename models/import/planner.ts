@@ -1,0 +1,52 @@
+import type {ImportMode} from '../entities';
+import {checkRows, type CheckedRows} from '../log-list/check-rows';
+import type {LogList} from '../log-list/log-list';
+import {isComplete, type Mapping} from '../log-list/mapping';
+import {checkExport, findExportColumns} from '../own-export/check-export';
+import type {ImportRepo} from '../repositories';
+import type {Task} from '../task';
+import {chosenHeadings, mapLikeStored} from './known-columns';
+import {planImport, type Overrides} from './plan';
+
+type Choices = {mode: ImportMode; mapping?: Mapping; overrides?: Overrides; isLogsOnly?: boolean};
+
+/** Plans a file's import. It keeps what it has read and checked for the clerk's next choice. */
+export const createPlanner = (list: LogList) => {
+  const exportColumns = findExportColumns(list);
+  const readStored = async (logs: ImportRepo, task: Task) => {
+    const stored = await logs.storedList();
+    const knownEntries = exportColumns && (await logs.knownEntries());
+    return {
+      stored,
+      knownEntries,
+      usual: exportColumns?.mapping ?? (await mapLikeStored(list, stored, task)),
+    };
+  };
+  let known: Awaited<ReturnType<typeof readStored>> | undefined;
+  const checks = new WeakMap<object, CheckedRows>();
+
+  /** There is no plan until the columns are chosen. */
+  const plan = async (logs: ImportRepo, choices: Choices, task: Task = {}) => {
+    const {signal} = task;
+    const {usual, ...stored} = (known ??= await readStored(logs, {signal}));
+    const asExport = choices.isLogsOnly ? undefined : exportColumns;
+    const mapping = asExport?.mapping ?? choices.mapping ?? usual;
+    if (!isComplete(mapping)) {
+      return {mapping};
+    }
+    const checked =
+      checks.get(asExport ?? mapping) ??
+      (await (asExport ? checkExport(list, asExport, task) : checkRows(list, mapping, task)));
+    checks.set(asExport ?? mapping, checked);
+    const headings = chosenHeadings(list, mapping);
+    return {
+      mapping,
+      plan: await planImport(
+        checked,
+        {...choices, ...stored, headings, sheet: list.sheet},
+        {signal},
+      ),
+    };
+  };
+  return {plan, isExport: !!exportColumns, forgetStored: () => (known = undefined)};
+};
