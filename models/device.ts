@@ -60,4 +60,5 @@ export type TextFieldWriter = {
   mayDropWrites: boolean;
   /** Replaces the text, selected from `selectFrom` to its end. `eventCount` is the input's latest. */
   write(input: object, text: string, selectFrom: number, eventCount: number): void;
+  select(input: object, from: number, to: number, eventCount: number): void;
 };

@@ -14,7 +14,7 @@ export type NewLog = {
 
 export type LoadedOn = {date: Day; unit: string};
 
-export type LogMatch = Pick<NewLog, 'logNumber' | 'volume' | 'species'> & {
+export type LogMatch = NewLog & {
   /** The unit that the log is on, or null while it is available. */
   unit: string | null;
 };
@@ -32,7 +32,7 @@ export type Session = Parties & {date: Day};
 /** The session as last left, which lacks parties until the clerk has picked all four. */
 export type Preferences = Partial<Parties> & {
   date: Day;
-  /** When the clerk last chose or kept `date`, in milliseconds since 1970. */
+  /** When the clerk last chose or kept `date`, in milliseconds since 1970. A new unit unsets it. */
   dateChosenAt: number | null;
   usesNumberPad: boolean;
 };
@@ -43,7 +43,11 @@ export type LoadEntry = Session & {
   position: number;
   logNumber: LogNumber;
   volume: Volume;
+  species: string | null;
   note: string | null;
+  /** An ISO time: of its recording, or of the import that brought it. */
+  createdAt: string;
+  importBatchId: string | null;
 };
 
 export type Totals = {count: number; volume: Volume};
@@ -52,8 +56,9 @@ export type Overview = {logCount: number; loaded: Totals};
 
 export type SessionFigures = {
   session: Totals;
-  /** The session's unit over all dates. */
+  /** The session's unit over all dates, and the first of them. */
   unit: Totals;
+  unitSince: Day | null;
   /** The session's last few entries, newest first. */
   latest: LoadEntry[];
 };

@@ -1,9 +1,10 @@
-import type {LoadedOn} from './entities';
+import type {LoadedOn, LoadEntry} from './entities';
 
 /** Why a write was refused or failed. Either way nothing was changed. */
 export type WriteFault =
-  | {code: 'already-loaded'; logNumber: string; loadedOn: LoadedOn}
-  | {code: 'log-not-found' | 'entry-not-found' | 'no-logs'}
+  | {code: 'already-loaded'; logNumber: string; loadedOn: LoadedOn; entryId: string}
+  | {code: 'log-not-found'; hasMatches: boolean}
+  | {code: 'entry-not-found' | 'no-logs'}
   | {code: 'name-invalid' | 'name-taken' | 'party-in-use'}
   | {code: 'disk-full' | 'failed'};
 
@@ -15,6 +16,14 @@ export class WriteError extends Error {
     super(fault.code, options);
   }
 }
+
+export const alreadyLoaded = ({id, logNumber, date, unit}: LoadEntry) =>
+  new WriteError({
+    code: 'already-loaded',
+    logNumber,
+    loadedOn: {date, unit: unit.name},
+    entryId: id,
+  });
 
 export type OpenFault = 'cannot-open' | 'newer-than-app' | 'open-elsewhere';
 

@@ -8,3 +8,7 @@ declare const normalised: unique symbol;
 export type LogNumber = string & {readonly [normalised]: true};
 
 export const normaliseLogNumber = (text: string) => tidyText(text.toUpperCase()) as LogNumber;
+
+/** People read a long number by its ending. */
+export const isLongNumber = (text: string) => text.length > 12;
+export const ENDING_LENGTH = 6;

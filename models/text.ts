@@ -10,3 +10,6 @@ export const tidyText = (text: string) =>
 
 /** Stands where a file's bytes were not UTF-8. */
 export const LOST_CHARACTER = '\uFFFD';
+
+export const shorten = (text: string, length = 120) =>
+  text.length > length ? `${text.slice(0, length)}…` : text;

@@ -11,11 +11,12 @@ import {
 } from '../models/errors';
 import {FileError, type FileFault} from '../models/file-error';
 import {formatDay} from './dates';
+import {keepEnding} from './figures';
 
 const wordWriteFault = (fault: WriteFault) =>
   fault.code === 'already-loaded'
     ? t('writeError.already-loaded', {
-        logNumber: fault.logNumber,
+        logNumber: keepEnding(fault.logNumber),
         date: formatDay(fault.loadedOn.date),
         unit: fault.loadedOn.unit,
       })

@@ -8,7 +8,7 @@ const fixture = version =>
   sqliteOnFile(readFileSync(join(__dirname, `../fixtures/databases/version-${version}.sqlite`)));
 
 const found = async (logs, typed) =>
-  (await logs.suggest(typed, 10)).map(({logNumber, unit}) => [logNumber, unit]);
+  (await logs.suggest(typed, 10)).matches.map(({logNumber, unit}) => [logNumber, unit]);
 
 test('version 1’s logs are found by their endings, and known to be loaded or left', async () => {
   const {logs} = await openDatabase(fixture(1));

@@ -128,7 +128,7 @@ test.each([1, 2, 3, 4, 5, 6])(
         });
       },
 
-      /** Records a free log, or edits its entry. Either makes the entry the clerk's own. */
+      /** Records a free log, or changes its entry. Either makes the entry the clerk's own. */
       async record(n = oneOf([...now.logs.keys()]), session = oneOf(SESSIONS)) {
         const before = now.entries.get(n);
         const note = before ? oneOf(['', 'split, "bad"\nend', '=1+1', '0012']) : '';
@@ -136,6 +136,8 @@ test.each([1, 2, 3, 4, 5, 6])(
           await (before
             ? logs.editEntry(idOf(n), {logNumber: n, session: await sessionOf(session), note})
             : logs.addEntry(n, await sessionOf(session)));
+        }
+        if (n && (before?.session !== session || (before.note ?? '') !== note)) {
           events.push({
             apply(state) {
               takeOff(state, n, before?.session === session ? '' : (before?.session ?? ''));

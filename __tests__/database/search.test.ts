@@ -9,7 +9,7 @@ const listOf = async (numbers, loaded = []) => {
     await database.logs.addEntry(logNumber, session);
   }
   const found = async typed =>
-    (await database.logs.suggest(typed, 10)).map(
+    (await database.logs.suggest(typed, 10)).matches.map(
       ({logNumber, unit}) => logNumber + (unit ? '*' : ''),
     );
   return {...database, found};
@@ -30,6 +30,8 @@ test.each([
   ['é1', 'LG-É.1', 'É.1'],
   ['𠮷7', 'A𠮷-7', '𠮷-7'],
   ['lg-0', 'LG-001', 'LG-0'],
+  [']C0LG-001', 'LG-001', 'LG-001'],
+  ['0590123', '590123', '590123'],
 ])('%s finds %s, and marks %s', async (typed, logNumber, marked) => {
   const {found} = await listOf([logNumber, 'OTHER-9']);
   expect(await found(typed)).toEqual([logNumber]);
@@ -66,4 +68,28 @@ test('the logs left follow every add, edit and delete, in natural order', async 
     'B-1',
   ]);
   expect(await logs.leftTotals()).toEqual({count: 5, volume: 50_250});
+});
+
+test('a tag that ends like the start that all share comes first', async () => {
+  const tag = n => `1903A13ABCD${String(n).padStart(16, '0')}`;
+  const {found} = await listOf(Array.from({length: 30}, (_, at) => tag(at + 1)));
+  expect((await found('19'))[0]).toBe(tag(19));
+});
+
+test('prefix matches come as people count, and a list that is cut short says so', async () => {
+  const {found, logs} = await listOf(Object.keys(manyLogs(1200, 'LG-')));
+  expect((await found('LG-1')).map(number => +number.slice(3))).toEqual([
+    1, 10, 11, 12, 13, 14, 15, 16, 17, 18,
+  ]);
+  expect(await Promise.all(['LG-1', 'LG-120'].map(typed => logs.suggest(typed, 10)))).toMatchObject(
+    [{hasMore: true}, {hasMore: false}],
+  );
+});
+
+test('a search of the entries has the exact match first, and needs no punctuation', async () => {
+  const numbers = ['LG-3', ...Object.keys(manyLogs(60, 'LG-3'))];
+  const {logs} = await listOf(numbers, numbers);
+  const entries = await logs.listEntries({search: 'lg3'}, {limit: 3});
+  expect(entries.map(({logNumber}) => logNumber)).toEqual(['LG-3', 'LG-360', 'LG-359']);
+  expect((await logs.totals({search: 'lg3'})).count).toBe(61);
 });

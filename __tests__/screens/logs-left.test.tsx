@@ -22,10 +22,11 @@ test('Home opens the logs that are left, whose search also knows loaded and unkn
   await see('Not in the list');
 });
 
-test('scrolling reaches the last log', async () => {
-  await openLogsLeft(manyLogs(250), []);
+test.each(['', 'a13'])('scrolling reaches the last log, with the search %j', async search => {
+  await openLogsLeft(manyLogs(250, '1903A13-'), []);
+  await fill('Search log number', search);
   const list = () => screen.root.queryAll(({props}) => props.data)[0];
-  for (const length of [100, 200, 250, 250]) {
+  for (const length of [50, 100, 200, 250, 250]) {
     expect(list().props.data).toHaveLength(length);
     await fireEvent(list(), 'endReached');
     await settle();

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import i18next from 'i18next';
 import {today} from '../../models/day';
+import {endingKey} from '../../models/log-search';
 import {
   choose,
   expectFigures,
@@ -179,7 +180,7 @@ describe('Input Results', () => {
     await expectListed(['A2']);
     await expectResults(1, '1.01');
     // X may have begun before the database became busy.
-    expect([...searched].filter(search => search !== 'X')).toEqual(['A2']);
+    expect([...searched].filter(search => search !== 'X')).toEqual([endingKey('A2')]);
   });
 
   test('leaving a changed entry asks first', async () => {
@@ -225,6 +226,14 @@ describe('Recap', () => {
     await pickDay(/^From/, '2027-01-06');
     await see('The From date is after the To date.');
     expect(screen.queryByRole('button', {name: 'Export'})).toBeNull();
+  });
+
+  test('the To calendar opens on the month of From', async () => {
+    await open('Recap');
+    await pickDay('From', '2025-03-04');
+    await tap('To');
+    const [calendar] = screen.root.queryAll(({type}) => type === 'Calendar');
+    expect(calendar.props.date.toDateString()).toBe('Tue Mar 04 2025');
   });
 
   test('a long block starts folded, and its numbers are read only when it is opened', async () => {
@@ -298,7 +307,7 @@ describe('Settings', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a long list starts with its first names, in natural order', async () => {
+  test('a long list starts with its first names, in natural order, and hides no new name', async () => {
     const {parties} = await prepare({A1: 1});
     for (let truck = 12; truck > 0; truck--) {
       await parties.findOrCreate('unit', `Truck ${truck}`);
@@ -308,8 +317,14 @@ describe('Settings', () => {
     const trucks = () =>
       screen.getAllByText(/^Truck/).map(text => Number(text.children[0].slice(6)));
     expect(trucks()).toEqual([1, 2, 3, 4]);
+    await tap('Rename Truck 2');
+    await fill('Name', 'Truck 20');
+    await tapId('confirm');
+    expect(trucks()).toContain(20);
+    await goBack();
+    await tap('Settings');
     await tap('Show all 13 units');
-    expect(trucks()).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
+    expect(trucks()).toEqual([1, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 20]);
   });
 
   test('an unused name is deleted after a confirmation', async () => {

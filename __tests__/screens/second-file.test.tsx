@@ -155,9 +155,9 @@ describe('a second list', () => {
       [3],
     );
     await startApp();
-    await takeBack(1, '12.00 → 20.00 m³'.replace('12.00', '16.00'), '1.20 → 2.00 m³');
+    await takeBack(1, '16.00 → 20.00 m³', '1.20 → 2.00 m³');
     await expectHome(10, 1, '2.00');
-    expect(await logs.suggest('LG-4', 1)).toMatchObject([{volume: 20_000, species: 'Ulin'}]);
+    expect(await logs.listLeft(1, 'LG-4')).toMatchObject([{volume: 20_000, species: 'Ulin'}]);
   });
 });
 

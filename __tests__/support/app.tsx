@@ -29,8 +29,14 @@ export const startApp = async () => {
 };
 
 const press = async element => {
+  const field = () => screen.root.queryAll(({props}) => props.nativeID === 'log-number')[0];
+  const before = field();
   await fireEvent.press(element);
   await settle();
+  if (field() && !before) {
+    nativeInput.layOut();
+    await deliverEvents();
+  }
 };
 export const tap = async name => press(await screen.findByRole('button', {name}));
 export const tapId = async id => press(await screen.findByTestId(id));
@@ -88,10 +94,12 @@ export const deliverEvents = async () => {
   const handlers = {
     change: props.onChange,
     submitEditing: props.onSubmitEditing,
+    selectionChange: props.onSelectionChange,
+    layout: props.onLayout,
   };
   await act(async () =>
     nativeInput.events.splice(0).forEach(([name, nativeEvent]) => {
-      handlers[name]({nativeEvent});
+      handlers[name]?.({nativeEvent});
     }),
   );
 };

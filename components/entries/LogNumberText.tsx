@@ -1,12 +1,8 @@
 import {StyleSheet, Text, View} from 'react-native';
+import {ENDING_LENGTH, isLongNumber} from '../../models/log-number';
 import type {Span} from '../../models/log-search';
 import {layout, themedStyles} from '../../stylesheets';
 import {AppText, type Tone} from '../ui/AppText';
-
-const LONGEST_IN_ONE_SIZE = 12;
-const ENDING_LENGTH = 6;
-
-export const isLongNumber = (text: string) => text.length > LONGEST_IN_ONE_SIZE;
 
 type Props = {
   text: string;

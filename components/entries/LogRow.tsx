@@ -1,12 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {isLongNumber} from '../../models/log-number';
 import type {Span} from '../../models/log-search';
 import type {Volume} from '../../models/volume';
 import {showLogVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {AppText, type Tone} from '../ui/AppText';
 import {ListRow} from '../ui/ListRow';
-import {isLongNumber, LogNumberText} from './LogNumberText';
+import {LogNumberText} from './LogNumberText';
 
 type Props = {
   logNumber: string;
@@ -23,11 +24,11 @@ type Props = {
 
 const styles = StyleSheet.create({
   compact: {paddingVertical: 1},
-  line: {justifyContent: 'space-between', rowGap: 0},
+  line: {justifyContent: 'space-between'},
   details: {alignItems: 'flex-start'},
 });
 
-/** A log in any list. A long number has its line to itself, and the volume goes under it. */
+/** A log in any list. The volume keeps to the right: of a long number's detail, if it has one. */
 export const LogRow = ({
   logNumber,
   marked,
@@ -39,25 +40,25 @@ export const LogRow = ({
 }: Props) => {
   const shownVolume = volume === undefined ? undefined : showLogVolume(volume);
   const figure = !!shownVolume && <AppText>{shownVolume}</AppText>;
-  const isLong = isLongNumber(logNumber);
+  const isBesideDetail = !!detail && isLongNumber(logNumber);
   return (
     <ListRow
       {...row}
       aria-label={[logNumber, shownVolume, detail].filter(Boolean).join(', ')}
       style={isCompact && styles.compact}
       title={
-        <View style={[layout.wrap, styles.line]}>
+        <View style={[layout.row, styles.line]}>
           <LogNumberText text={logNumber} marked={marked} />
-          {!isLong && figure}
+          {!isBesideDetail && figure}
         </View>
       }
       description={
-        (!!detail || isLong) && (
+        !!detail && (
           <View style={[layout.row, styles.details]}>
             <AppText size="small" tone={tone} style={layout.fill}>
               {detail}
             </AppText>
-            {isLong && figure}
+            {isBesideDetail && figure}
           </View>
         )
       }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {LogMatch} from '../../models/entities';
 import type {LogNumber} from '../../models/log-number';
 import {matchedSpan} from '../../models/log-search';
+import {showNumber} from '../../translation/figures';
 import {LogRow} from './LogRow';
 
 type Props = Pick<ComponentProps<typeof LogRow>, 'isCompact' | 'onPress' | 'action'> & {
@@ -10,16 +11,23 @@ type Props = Pick<ComponentProps<typeof LogRow>, 'isCompact' | 'onPress' | 'acti
   query: LogNumber;
 };
 
-/** A log of the list, with the typed part marked, and its unit if it is loaded. */
-export const MatchRow = ({match: {logNumber, volume, species, unit}, query, ...row}: Props) => {
+/** A log of the list, with the typed part marked, and what the clerk can know it by. */
+export const MatchRow = ({match, query, ...row}: Props) => {
   const {t} = useTranslation();
+  const {logNumber, volume, species, lengthCm, diameterCm, unit} = match;
+  const looks = [
+    unit !== null && t('common.loadedOn', {unit}),
+    species,
+    lengthCm && `${showNumber(Math.round(lengthCm) / 100)}\u00A0m`,
+    diameterCm && `Ø\u00A0${showNumber(diameterCm)}\u00A0cm`,
+  ];
   return (
     <LogRow
       {...row}
       logNumber={logNumber}
       marked={matchedSpan(logNumber, query)}
       volume={volume}
-      detail={unit === null ? species : t('common.loadedOn', {unit})}
+      detail={looks.filter(Boolean).join(' · ')}
       tone={unit === null ? 'muted' : 'error'}
     />
   );

@@ -2,7 +2,7 @@ import {useCallback, useEffect, useMemo, useRef, useState, type ComponentRef} fr
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
 import type {Party, PartyKind} from '../../models/entities';
-import {caseless, NONE_KEY, partyNameKey} from '../../models/party-name';
+import {caseless, NONE_KEY, parsePartyName, partyNameKey} from '../../models/party-name';
 import {tidyText} from '../../models/text';
 import {layout} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
@@ -12,6 +12,8 @@ import {useWrite} from '../app/use-write';
 import {ActionButton} from '../ui/ActionButton';
 import {AppDialog, inPortal} from '../ui/AppDialog';
 import {AppText} from '../ui/AppText';
+import {buzz} from '../ui/buzz';
+import {Notice} from '../ui/Notice';
 import {OptionRow} from '../ui/OptionRow';
 import {TextField} from '../ui/TextField';
 
@@ -22,17 +24,23 @@ type Props = {
   onPick: (party: Party) => Promise<void> | void;
   /** Makes it a filter's picker, which offers All and creates no name. */
   onClear?: () => void;
+  /** A new name comes without an id, to be stored with the edit that it is for. */
+  isDraft?: boolean;
+  /** Enter has ended a text that is no name, and so may be a scan. */
+  onMiss?: (text: string) => void;
   onDismiss: () => void;
 };
 
 const isNone = (name: string) => partyNameKey(name) === NONE_KEY;
 
-export const PartyPicker = inPortal(({kind, current, onPick, onClear, onDismiss}: Props) => {
+export const PartyPicker = inPortal((props: Props) => {
+  const {kind, current, isDraft, onPick, onClear, onMiss, onDismiss} = props;
   const {t} = useTranslation();
   const {parties} = useServices();
   const {data: known, ...status} = useRead(useCallback(repos => repos.parties.list(kind), [kind]));
   const {run, isBusy, error} = useWrite();
   const [typed, setTyped] = useState('');
+  const [missed, setMissed] = useState<string>();
   const canCreate = !onClear;
   const isFirst = canCreate && known?.length === 0;
 
@@ -56,9 +64,11 @@ export const PartyPicker = inPortal(({kind, current, onPick, onClear, onDismiss}
   const pick = (name: string) =>
     run(async () => {
       const stored = known?.find(party => partyNameKey(party.name) === partyNameKey(name));
-      const party = stored ?? (await parties.findOrCreate(kind, name));
+      const party =
+        stored ??
+        (isDraft ? {id: '', name: parsePartyName(name)} : await parties.findOrCreate(kind, name));
       // The one None is called by the word of the language in which it was last picked.
-      if (none && isNone(name) && party.name !== none) {
+      if (none && party.id && isNone(name) && party.name !== none) {
         await parties.rename(party.id, none);
         return onPick({...party, name: none});
       }
@@ -68,10 +78,16 @@ export const PartyPicker = inPortal(({kind, current, onPick, onClear, onDismiss}
   const typedName = tidyText(typed);
   const typedInFull = names.find(name => partyNameKey(name) === partyNameKey(typed));
   const enter = () => {
-    const name = isFirst
-      ? typedName
-      : (typedInFull ?? (typedName && matches.length === 1 && matches[0]));
-    return name && pick(name);
+    const name = isFirst ? typedName : typedInFull;
+    if (name) {
+      return pick(name);
+    }
+    if (typedName) {
+      buzz('refused');
+      // A second scan lands behind the first.
+      onMiss?.(missed && typed.startsWith(missed) ? typed.slice(missed.length) : typed);
+      setMissed(typed);
+    }
   };
   const save = canCreate && (
     <ActionButton
@@ -106,6 +122,12 @@ export const PartyPicker = inPortal(({kind, current, onPick, onClear, onDismiss}
           onChangeText={setTyped}
           onSubmitEditing={enter}
         />
+        {missed === typed && (
+          <Notice
+            kind="error"
+            text={t(canCreate ? 'partyPicker.pickOrCreate' : 'partyPicker.pick')}
+          />
+        )}
         {known && (isFirst || matches.length === 0) && (
           <AppText tone="muted">{t(isFirst ? 'partyPicker.hint' : 'partyPicker.noMatch')}</AppText>
         )}

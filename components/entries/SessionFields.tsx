@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useState, type ComponentProps, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {today} from '../../models/day';
 import {PARTY_KINDS, type Day, type PartyKind, type Session} from '../../models/entities';
@@ -8,27 +8,31 @@ import {SelectRow} from '../ui/SelectRow';
 import {DayPicker} from './DayPicker';
 import {PartyPicker} from './PartyPicker';
 
-type Props = {
+type Props = Pick<ComponentProps<typeof PartyPicker>, 'isDraft' | 'onMiss'> & {
   session: Partial<Session> & {date: Day};
   /** If it rejects, the picker stays open and says why. */
   onChange: (change: Partial<Session>) => Promise<void>;
-  onPickingChange?: (isPicking: boolean) => void;
+  onPickingChange?: (picker: Picker) => void;
+  /** Shown under the unit. */
+  children?: ReactNode;
 };
+
+export type Picker = 'name' | 'date' | undefined;
 
 type Picking = {kind: PartyKind} | {futureDate: Day} | 'date';
 
-/** The date, route, driver, captain and unit, each with its picker. */
-export const SessionFields = ({session, onChange, onPickingChange}: Props) => {
+/** The unit, which changes most often, and then the date and the other names, each with its picker. */
+export const SessionFields = ({session, onChange, onPickingChange, children, ...picker}: Props) => {
   const {t} = useTranslation();
   const [picking, setPicking] = useState<Picking>();
   const close = () => setPicking(undefined);
   const change = (changed: Partial<Session>) => onChange(changed).then(close);
 
-  const isPicking = !!picking;
+  const opened = picking && (typeof picking === 'object' && 'kind' in picking ? 'name' : 'date');
   useEffect(() => {
-    onPickingChange?.(isPicking);
-    return () => onPickingChange?.(false);
-  }, [isPicking, onPickingChange]);
+    onPickingChange?.(opened);
+    return () => onPickingChange?.(undefined);
+  }, [opened, onPickingChange]);
 
   const dialogFor = (open: Picking) => {
     if (open === 'date') {
@@ -42,6 +46,7 @@ export const SessionFields = ({session, onChange, onPickingChange}: Props) => {
       const {kind} = open;
       return (
         <PartyPicker
+          {...picker}
           kind={kind}
           current={session[kind]}
           onPick={party => change({[kind]: party})}
@@ -61,24 +66,27 @@ export const SessionFields = ({session, onChange, onPickingChange}: Props) => {
     );
   };
 
+  const partyRow = (kind: PartyKind) => (
+    <SelectRow
+      key={kind}
+      testID={`pick-${kind}`}
+      label={t(`party.${kind}`)}
+      value={session[kind]?.name ?? t('common.notChosen')}
+      tone={session[kind] ? 'text' : 'accent'}
+      onPress={() => setPicking({kind})}
+    />
+  );
   return (
     <>
+      {partyRow('unit')}
+      {children}
       <SelectRow
         testID="pick-date"
         label={t('common.date')}
         value={formatDay(session.date)}
         onPress={() => setPicking('date')}
       />
-      {PARTY_KINDS.map(kind => (
-        <SelectRow
-          key={kind}
-          testID={`pick-${kind}`}
-          label={t(`party.${kind}`)}
-          value={session[kind]?.name ?? t('common.notChosen')}
-          tone={session[kind] ? 'text' : 'accent'}
-          onPress={() => setPicking({kind})}
-        />
-      ))}
+      {PARTY_KINDS.filter(kind => kind !== 'unit').map(partyRow)}
       {picking && dialogFor(picking)}
     </>
   );

@@ -4,6 +4,7 @@ import {hasOtherVolume, type PlanRow} from '../../models/import/plan';
 import {cellText} from '../../models/log-list/cell-text';
 import {rowText} from '../../models/log-list/row';
 import type {NamedSession} from '../../models/repositories';
+import {shorten} from '../../models/text';
 import {layout} from '../../stylesheets';
 import {showLogVolume} from '../../translation/figures';
 import {describeSession} from '../entries/describe-session';
@@ -11,7 +12,6 @@ import {LogNumberText} from '../entries/LogNumberText';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
 import {ListRow} from '../ui/ListRow';
-import {shorten} from './column-labels';
 
 export type OnOverride = (rows: PlanRow[], isWanted: boolean) => void;
 

@@ -4,16 +4,12 @@ import {readLogNumber} from '../../models/log-list/log-number-cell';
 import type {LogList} from '../../models/log-list/log-list';
 import type {Mapping} from '../../models/log-list/mapping';
 import {isFilled, type SheetRow} from '../../models/log-list/sheet';
+import {shorten} from '../../models/text';
 
 export const PREVIEW_ROWS = 20;
 const SAMPLES = 3;
-const LONGEST_TEXT = 120;
 const LONGEST_CELL = 28;
 const ENDING = 16;
-
-/** A stray cell can hold a whole page. */
-export const shorten = (text: string) =>
-  text.length > LONGEST_TEXT ? `${text.slice(0, LONGEST_TEXT)}…` : text;
 
 /** Keeps the ending, by which people tell long numbers apart. */
 export const shortenMiddle = (text: string) =>

@@ -2,9 +2,13 @@ import {usePreventRemove, type NavigationAction} from '@react-navigation/native'
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {PARTY_KINDS, type Session} from '../../models/entities';
+import type {LoadEntry, Session} from '../../models/entities';
 import {normaliseLogNumber} from '../../models/log-number';
+import {isSameSession} from '../../models/session';
 import {layout} from '../../stylesheets';
+import {formatMoment} from '../../translation/dates';
+import {showLogVolume} from '../../translation/figures';
+import {AppText} from '../ui/AppText';
 import {ActionButton} from '../ui/ActionButton';
 import {ConfirmDialog} from '../app/ConfirmDialog';
 import {DeleteEntryDialog} from '../entries/DeleteEntryDialog';
@@ -16,6 +20,10 @@ import {Screen} from '../ui/Screen';
 import {useServices} from '../app/services-context';
 import {TextField} from '../ui/TextField';
 import {useWrite} from '../app/use-write';
+import {MoveFollowing} from './MoveFollowing';
+
+/** Import reads no more of a cell. */
+const MAX_NOTE_LENGTH = 2000;
 
 const styles = StyleSheet.create({note: {minHeight: 88}});
 
@@ -27,16 +35,15 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
   const [logNumber, setLogNumber] = useState<string>(entry.logNumber);
   const [note, setNote] = useState(entry.note ?? '');
   const [session, setSession] = useState<Session>(entry);
+  const [lastToMove, setLastToMove] = useState<LoadEntry>();
   const [isDeleting, setDeleting] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction>();
   const [isDone, setDone] = useState(false);
 
-  const isChanged =
-    logNumber !== entry.logNumber ||
-    note !== (entry.note ?? '') ||
-    session.date !== entry.date ||
-    PARTY_KINDS.some(kind => session[kind].id !== entry[kind].id);
-  usePreventRemove(isChanged && !isDone, ({data}) => setLeaving(data.action));
+  const isMoved = !isSameSession(session, entry);
+  const isChanged = isMoved || logNumber !== entry.logNumber || note !== (entry.note ?? '');
+  // A save that has begun cannot be discarded.
+  usePreventRemove(isChanged && !isDone, ({data}) => isBusy || setLeaving(data.action));
   useEffect(() => {
     if (isDone) {
       navigation.goBack();
@@ -49,7 +56,7 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
   };
   const save = () =>
     run(async () => {
-      await logs.editEntry(entry.id, {logNumber, session, note});
+      await logs.editEntry(entry.id, {logNumber, session, note, movesUpTo: lastToMove?.position});
       finish('saved', logNumber);
     });
 
@@ -63,6 +70,16 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
     <Screen footer={footer}>
       <ScrollView keyboardShouldPersistTaps="handled">
         <View style={layout.block}>
+          <View accessible>
+            <AppText size="title">
+              {[`${showLogVolume(entry.volume)} m³`, entry.species].filter(Boolean).join(' · ')}
+            </AppText>
+            <AppText tone="muted">
+              {t(entry.importBatchId ? 'results.imported' : 'results.recorded', {
+                at: formatMoment(entry.createdAt),
+              })}
+            </AppText>
+          </View>
           <TextField
             label={t('common.logNumber')}
             autoCapitalize="characters"
@@ -76,6 +93,7 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
             label={t('results.note')}
             autoCorrect
             multiline
+            maxLength={MAX_NOTE_LENGTH}
             numberOfLines={3}
             contentStyle={styles.note}
             value={note}
@@ -85,12 +103,15 @@ export const EditEntryScreen = ({navigation, route}: ScreenProps<'EditEntry'>) =
         <SessionFields
           session={session}
           onChange={async change => setSession({...session, ...change})}
-        />
+          isDraft>
+          {isMoved && <MoveFollowing entry={entry} last={lastToMove} onChange={setLastToMove} />}
+        </SessionFields>
         <View style={layout.block}>
           <ActionButton
             kind="danger"
             icon="delete-outline"
             label={t('results.deleteEntry')}
+            disabled={isBusy}
             onPress={() => setDeleting(true)}
           />
         </View>

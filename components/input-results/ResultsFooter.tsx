@@ -2,6 +2,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {EntryFilter} from '../../models/entities';
+import {keepEnding} from '../../translation/figures';
 import {ReadStatus} from '../app/ReadStatus';
 import {useRead} from '../app/use-read';
 import {useResultsStore} from '../entries/results-store';
@@ -15,18 +16,20 @@ export const ResultsFooter = ({filter, isActive}: {filter: EntryFilter; isActive
   const {t} = useTranslation();
   const edit = useResultsStore(state => state.lastEdit);
   const {data, ...status} = useRead(
-    useCallback(async ({logs}) => ({filter, totals: await logs.totals(filter)}), [filter]),
+    useCallback(({logs}) => logs.totals(filter), [filter]),
     isActive,
   );
-  const isOutdated = data?.filter !== filter;
   return (
     <>
       {edit && (
-        <Notice kind="success" text={t(`results.${edit.kind}`, {logNumber: edit.logNumber})} />
+        <Notice
+          kind="success"
+          text={t(`results.${edit.kind}`, {logNumber: keepEnding(edit.logNumber)})}
+        />
       )}
       {data ? (
-        <View aria-busy={isOutdated} style={isOutdated && styles.outdated}>
-          <TotalsLine totals={data.totals} countID="results-count" volumeID="results-volume" />
+        <View aria-busy={status.isStale} style={status.isStale && styles.outdated}>
+          <TotalsLine totals={data} countID="results-count" volumeID="results-volume" />
         </View>
       ) : (
         <ReadStatus {...status} />

@@ -3,22 +3,26 @@ import {memo, useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import type {LoadEntry} from '../../models/entities';
+import {shorten, tidyText} from '../../models/text';
 import {describeSession} from '../entries/describe-session';
 import {EmptyHint} from '../ui/EmptyHint';
 import {LogRow} from '../entries/LogRow';
+import {usePages} from '../app/use-pages';
 import {ReadStatus} from '../app/ReadStatus';
 import type {ScreenProps} from '../app/routes';
 import {Screen} from '../ui/Screen';
 import {changeFilter, setLastEdit, useResultsStore} from '../entries/results-store';
 import {Filters} from './Filters';
 import {ResultsFooter} from './ResultsFooter';
-import {useEntries} from './use-entries';
 
 const EntryRow = memo(({entry, onOpen}: {entry: LoadEntry; onOpen: (entry: LoadEntry) => void}) => (
   <LogRow
     logNumber={entry.logNumber}
     volume={entry.volume}
-    detail={[`${entry.unit.name} · ${describeSession(entry)}`, entry.note]
+    detail={[
+      `${entry.unit.name} · ${describeSession(entry)}`,
+      shorten(tidyText(entry.note ?? ''), 60),
+    ]
       .filter(Boolean)
       .join('\n')}
     onPress={() => onOpen(entry)}
@@ -29,7 +33,14 @@ export const InputResultsScreen = ({navigation}: ScreenProps<'InputResults'>) =>
   const {t} = useTranslation();
   const filter = useResultsStore(state => state.filter);
   const isFocused = useIsFocused();
-  const {entries, loadMore, ...status} = useEntries(filter, isFocused);
+  const {
+    data: entries,
+    loadMore,
+    ...status
+  } = usePages(
+    useCallback(({logs}, limit) => logs.listEntries(filter, {limit}), [filter]),
+    isFocused,
+  );
   const open = useCallback(
     (entry: LoadEntry) => {
       setLastEdit();
@@ -54,7 +65,7 @@ export const InputResultsScreen = ({navigation}: ScreenProps<'InputResults'>) =>
         ListEmptyComponent={
           entries && <EmptyHint title={t('common.noEntries')} hint={t('common.noEntriesHint')} />
         }
-        ListFooterComponent={!entries || status.error ? <ReadStatus {...status} /> : undefined}
+        ListFooterComponent={!entries ? <ReadStatus {...status} /> : undefined}
       />
     </Screen>
   );

@@ -1,20 +1,20 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {today} from '../../models/day';
 import type {Day} from '../../models/entities';
 import {layout} from '../../stylesheets';
 import {formatDay} from '../../translation/dates';
 import {useWrite} from '../app/use-write';
-import {LogRow} from '../entries/LogRow';
 import {ActionButton} from '../ui/ActionButton';
 import {AppDialog, inPortal} from '../ui/AppDialog';
 import {AppText} from '../ui/AppText';
 import {Notice} from '../ui/Notice';
-import type {Scan} from './store';
 import {useActions} from './use-load-entry';
 
-export const DateQuestion = inPortal((props: {date: Day; waiting: Scan[]}) => {
+const NOTICE_HEIGHT = 64;
+
+export const DateQuestion = inPortal((props: {date: Day; waiting: number}) => {
   const {waiting} = props;
   // The answer shows on the screen behind before it is saved.
   const [date] = useState(props.date);
@@ -36,20 +36,20 @@ export const DateQuestion = inPortal((props: {date: Day; waiting: Scan[]}) => {
       />
     </>
   );
-  const renderItem = ({logNumber}: Scan) => <LogRow isCompact logNumber={logNumber} />;
+  // Held from the start, so that no button moves under the thumb as scans arrive.
+  const room = {height: NOTICE_HEIGHT * useWindowDimensions().fontScale ** 2};
   return (
     <AppDialog
       title={t('loadEntry.dateTitle')}
       {...{error, isBusy, actions}}
-      list={{items: waiting, renderItem}}
       onDismiss={() => answer(null)}>
       <View style={layout.block}>
         <AppText>
           {t('loadEntry.dateBody', {date: formatDay(date), today: formatDay(today())})}
         </AppText>
-        {waiting.length > 0 && (
-          <Notice kind="info" text={t('loadEntry.waiting', {count: waiting.length})} />
-        )}
+        <View style={room}>
+          {waiting > 0 && <Notice kind="info" text={t('loadEntry.waiting', {count: waiting})} />}
+        </View>
       </View>
     </AppDialog>
   );

@@ -59,15 +59,18 @@ export const NumberEntry = ({focusRule, panel, children}: Props) => {
   const styles = useStyles();
   const input: InputRef = useRef(null);
   const field = useNumberField(input);
-  const {handlers, focus} = useFieldFocus(input, focusRule, field.addTyped);
+  const {handlers, focus} = useFieldFocus(input, focusRule, {
+    onTab: field.addTyped,
+    onCaretKey: field.allowCaret,
+  });
   const usesNumberPad = useLoadEntry(state => !!state.preferences?.usesNumberPad);
   const {changePreferences} = useActions();
   const switching = useWrite();
-  const isRefused = useLoadEntry(state => state.result?.status === 'refused');
+  const hasResult = useLoadEntry(state => !!state.result);
   const isTyping = field.query !== '';
 
   const fill = (logNumber: LogNumber) => {
-    field.show(logNumber);
+    field.fill(logNumber);
     focus();
   };
 
@@ -88,10 +91,10 @@ export const NumberEntry = ({focusRule, panel, children}: Props) => {
               ref={input}
               {...field.handlers}
               {...handlers}
-              // MainActivity.kt turns Tab into Enter for the field of this id.
+              // MainActivity.kt handles Tab and Enter for the field of this id.
               nativeID="log-number"
               aria-label={t('common.logNumber')}
-              inputMode={usesNumberPad ? 'numeric' : 'text'}
+              inputMode={focusRule.isSilent ? 'none' : usesNumberPad ? 'numeric' : 'text'}
               autoCapitalize="characters"
               autoComplete="off"
               autoCorrect={false}
@@ -103,6 +106,9 @@ export const NumberEntry = ({focusRule, panel, children}: Props) => {
               style={styles.input}
             />
           </View>
+          {isTyping && (
+            <IconButton icon="close" label={t('loadEntry.clear')} onPress={field.clear} />
+          )}
           <IconButton
             icon={usesNumberPad ? 'keyboard-outline' : 'dialpad'}
             label={t(usesNumberPad ? 'loadEntry.fullKeyboard' : 'loadEntry.numberPad')}
@@ -117,7 +123,7 @@ export const NumberEntry = ({focusRule, panel, children}: Props) => {
       {panel ||
         (isTyping && <Suggestions query={field.query} onPick={fill} onAdd={field.addSuggested} />)}
       {/* Hidden, not unmounted: it comes back after every log. */}
-      <View style={((isTyping && !isRefused) || !!panel) && styles.hidden}>{children}</View>
+      <View style={((isTyping && !hasResult) || !!panel) && styles.hidden}>{children}</View>
     </>
   );
 };

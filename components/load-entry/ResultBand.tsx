@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {isLongNumber} from '../../models/log-number';
 import {GUTTER, layout, themedStyles} from '../../stylesheets';
-import {isLongNumber, LogNumberText} from '../entries/LogNumberText';
+import {keepEnding} from '../../translation/figures';
+import {LogNumberText} from '../entries/LogNumberText';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
 import {wordOutcome} from './outcome';
@@ -11,33 +13,44 @@ const ICONS = {added: 'check-circle', refused: 'alert-circle', undone: 'undo'} a
 
 const useStyles = themedStyles(colors => ({
   // It keeps its height while empty, so that the field does not move under the thumb.
-  band: {minHeight: 44, paddingHorizontal: GUTTER, paddingVertical: 0},
+  band: {
+    minHeight: 44,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 4,
+    backgroundColor: colors.page,
+  },
   added: {backgroundColor: colors.success},
   refused: {backgroundColor: colors.error},
   undone: {backgroundColor: colors.accent},
   words: {rowGap: 0},
 }));
 
-export const ResultBand = () => {
+export const ResultBand = ({testID}: {testID?: string}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const result = useLoadEntry(state => state.result);
-  if (!result) {
+  const count = useLoadEntry(state => state.unsaved);
+  const saving = count > 0 && t('loadEntry.saving', {count});
+  // Never green while a scan could still be lost.
+  if (!result || (saving && result.status !== 'refused')) {
     return (
-      <View testID="last-result" style={[layout.row, styles.band]}>
-        <AppText tone="muted" style={layout.shrink}>
-          {t('loadEntry.ready')}
+      <View testID={testID} style={[layout.row, styles.band]}>
+        <AppText
+          size={saving ? 'bold' : 'body'}
+          tone={saving ? 'accent' : 'muted'}
+          style={layout.shrink}>
+          {saving || t('loadEntry.ready')}
         </AppText>
       </View>
     );
   }
 
-  const {title} = wordOutcome(result);
+  const {title, hint} = wordOutcome(result);
   const {logNumber} = result.status === 'refused' ? result : result.entry;
   return (
     <View
       accessible
-      testID="last-result"
+      testID={testID}
       role="alert"
       style={[layout.row, styles.band, styles[result.status]]}>
       <Icon name={ICONS[result.status]} tone="page" />
@@ -45,7 +58,10 @@ export const ResultBand = () => {
         <AppText size={isLongNumber(logNumber) ? 'bold' : 'band'} tone="page" style={layout.shrink}>
           {title}
         </AppText>
-        {!title.includes(logNumber) && <LogNumberText text={logNumber} size="body" tone="page" />}
+        {!title.includes(keepEnding(logNumber)) && (
+          <LogNumberText text={logNumber} size="body" tone="page" />
+        )}
+        {!!(saving || hint) && <AppText tone="page">{saving || hint}</AppText>}
       </View>
     </View>
   );

@@ -13,24 +13,23 @@ import {OptionRow} from '../ui/OptionRow';
 import {Subheading} from '../ui/Subheading';
 import {useActions} from './use-load-entry';
 
-const RECENT = 4;
-
 type Props = {
   preferences: Preferences;
-  onPickingChange: (isPicking: boolean) => void;
   onDone: () => void;
 };
 
-/** The last few combinations, one tap each, over the session's own fields. */
-export const SessionPanel = ({preferences, onPickingChange, onDone}: Props) => {
+/** The session's fields, and under its unit the day's other units, one tap each. */
+export const SessionPanel = ({preferences, onDone}: Props) => {
   const {t} = useTranslation();
-  const {changePreferences} = useActions();
-  const recent = useRead(useCallback(({logs}) => logs.recentParties(RECENT + 1), []));
+  const {changePreferences, setPicker, refuseIfLog} = useActions();
+  const recent = useRead(
+    useCallback(({logs}) => logs.recentParties(preferences.date), [preferences.date]),
+  );
   const {run, error} = useWrite();
   const session = completeSession(preferences);
-  const others = (recent.data ?? [])
-    .filter(parties => !session || !hasSameParties(parties, session))
-    .slice(0, RECENT);
+  const others = (recent.data ?? []).filter(
+    parties => !session || !hasSameParties(parties, session),
+  );
   const switchTo = (parties: Parties) => run(() => changePreferences(parties).then(onDone));
 
   const label = (text: string) => others.length > 0 && <Subheading title={text} />;
@@ -41,22 +40,23 @@ export const SessionPanel = ({preferences, onPickingChange, onDone}: Props) => {
         <View style={layout.gutters}>
           <ErrorNotice error={error ?? recent.error} />
         </View>
-        {label(t('loadEntry.recent'))}
-        {others.map((parties, index) => (
-          <OptionRow
-            key={index}
-            label={parties.unit.name}
-            detail={describeParties(parties)}
-            isChosen={false}
-            onPress={() => switchTo(parties)}
-          />
-        ))}
-        {label(t('loadEntry.thisSession'))}
         <SessionFields
           session={preferences}
           onChange={changePreferences}
-          onPickingChange={onPickingChange}
-        />
+          onPickingChange={setPicker}
+          onMiss={refuseIfLog}>
+          {label(t('loadEntry.recent'))}
+          {others.map((parties, index) => (
+            <OptionRow
+              key={index}
+              label={parties.unit.name}
+              detail={describeParties(parties)}
+              isChosen={false}
+              onPress={() => switchTo(parties)}
+            />
+          ))}
+          {label(t('loadEntry.thisSession'))}
+        </SessionFields>
       </>
     )
   );

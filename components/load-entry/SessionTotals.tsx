@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {formatDay} from '../../translation/dates';
 import {showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
@@ -21,12 +22,15 @@ export const SessionTotals = () => {
       {figures && (
         <>
           <TotalsLine totals={figures.session} countID="session-count" volumeID="session-volume" />
-          <AppText size="small" tone="muted" style={layout.centredText}>
-            {t('loadEntry.unitTotal', {
-              count: figures.unit.count,
-              volume: showVolume(figures.unit.volume),
-            })}
-          </AppText>
+          {figures.unitSince && figures.unit.count > figures.session.count && (
+            <AppText size="small" tone="muted" style={layout.centredText}>
+              {t('loadEntry.unitTotal', {
+                date: formatDay(figures.unitSince),
+                count: figures.unit.count,
+                volume: showVolume(figures.unit.volume),
+              })}
+            </AppText>
+          )}
         </>
       )}
     </View>

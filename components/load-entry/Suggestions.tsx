@@ -6,8 +6,9 @@ import {layout} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
 import {useRead} from '../app/use-read';
 import {MatchRow} from '../entries/MatchRow';
-import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
+import {IconButton} from '../ui/IconButton';
+import {useLoadEntry} from './use-load-entry';
 
 const MAX_SUGGESTIONS = 10;
 
@@ -19,10 +20,12 @@ type Props = {
 
 export const Suggestions = ({query, onPick, onAdd}: Props) => {
   const {t} = useTranslation();
+  const figures = useLoadEntry(state => state.figures);
   const {data: found, ...status} = useRead(
     useCallback(
-      async ({logs}) => ({query, matches: await logs.suggest(query, MAX_SUGGESTIONS)}),
-      [query],
+      // Read again with the figures, since an Undo frees a log.
+      async ({logs}) => ({query, figures, ...(await logs.suggest(query, MAX_SUGGESTIONS))}),
+      [query, figures],
     ),
   );
 
@@ -37,11 +40,9 @@ export const Suggestions = ({query, onPick, onAdd}: Props) => {
       {found?.matches.map(match => {
         const {logNumber, unit} = match;
         const add = (
-          <ActionButton
-            kind="plain"
-            icon="plus"
-            label={t('loadEntry.add')}
-            aria-label={t('loadEntry.addLog', {logNumber})}
+          <IconButton
+            icon="plus-circle"
+            label={t('loadEntry.addLog', {logNumber})}
             onPress={() => onAdd(logNumber)}
           />
         );
@@ -57,6 +58,11 @@ export const Suggestions = ({query, onPick, onAdd}: Props) => {
           />
         );
       })}
+      {found?.hasMore && (
+        <AppText tone="muted" style={layout.block}>
+          {t('loadEntry.moreMatches')}
+        </AppText>
+      )}
     </View>
   );
 };

@@ -1,7 +1,9 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useCallback, useRef, useState, type ComponentRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Portal} from 'react-native-paper';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import type {LoadEntry, Preferences} from '../../models/entities';
 import {completeSession} from '../../models/session';
 import {layout} from '../../stylesheets';
@@ -31,49 +33,59 @@ const Recording = ({preferences}: {preferences: Preferences}) => {
   const waiting = useLoadEntry(state => state.waiting);
   const {undo} = useActions();
   const [isChanging, setChanging] = useState(false);
-  const [isPicking, setPicking] = useState(false);
+  const picker = useLoadEntry(state => state.picker);
+  const isRefused = useLoadEntry(state => state.result?.status === 'refused');
   const [dialog, setDialog] = useState<'refusals' | LoadEntry>();
   const closeDialog = () => setDialog(undefined);
+  const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
   const isTall = useWindowDimensions().height >= TALL_FROM;
   const session = completeSession(preferences);
 
   const panel = (
     <SessionPanel
       preferences={preferences}
-      onPickingChange={setPicking}
-      onDone={() => setChanging(false)}
+      onDone={() => {
+        setChanging(false);
+        scroll.current?.scrollTo({y: 0, animated: false});
+      }}
     />
   );
-  const focusRule = isPicking ? 'release' : dialog || waiting ? 'share' : 'hold';
+  const focusRule = {holds: !dialog && !waiting && picker !== 'name', isSilent: !!picker};
 
   return (
     <Screen>
-      <ScrollView keyboardShouldPersistTaps="always">
-        {session ? (
-          <>
-            <SessionBar
-              session={session}
-              isChanging={isChanging}
-              onToggle={() => setChanging(!isChanging)}
-            />
-            <View style={[layout.row, layout.gutters, isTall && styles.roomy]}>
-              <SessionTotals />
-              <RefusalCount onPress={() => setDialog('refusals')} />
-            </View>
-            <View style={isTall && styles.above}>
-              <ResultBand />
-            </View>
-            <NumberEntry focusRule={focusRule} panel={isChanging && panel}>
-              <LatestEntries onUndo={setDialog} />
-            </NumberEntry>
-          </>
-        ) : (
-          <>
-            <Heading title={t('loadEntry.chooseSession')} />
-            {panel}
-          </>
-        )}
-      </ScrollView>
+      {session ? (
+        // The result stays in sight while the panel is scrolled.
+        <ScrollView ref={scroll} keyboardShouldPersistTaps="always" stickyHeaderIndices={[2]}>
+          <SessionBar
+            session={session}
+            isChanging={isChanging}
+            onToggle={() => setChanging(!isChanging)}
+          />
+          <View style={[layout.row, layout.gutters, isTall && styles.roomy]}>
+            <SessionTotals />
+            <RefusalCount onPress={() => setDialog('refusals')} />
+          </View>
+          <View style={isTall && styles.above}>
+            <ResultBand testID="last-result" />
+          </View>
+          <NumberEntry focusRule={focusRule} panel={isChanging && panel}>
+            <LatestEntries onUndo={setDialog} />
+          </NumberEntry>
+        </ScrollView>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="always">
+          <Heading title={t('loadEntry.chooseSession')} />
+          {panel}
+        </ScrollView>
+      )}
+      {picker && isRefused && (
+        <Portal>
+          <SafeAreaView aria-hidden style={layout.untouchable}>
+            <ResultBand />
+          </SafeAreaView>
+        </Portal>
+      )}
       {dialog === 'refusals' && <RefusalsDialog onDismiss={closeDialog} />}
       {typeof dialog === 'object' && (
         <DeleteEntryDialog
@@ -83,7 +95,7 @@ const Recording = ({preferences}: {preferences: Preferences}) => {
           onDismiss={closeDialog}
         />
       )}
-      {waiting && <DateQuestion date={preferences.date} waiting={waiting} />}
+      {waiting && <DateQuestion date={preferences.date} waiting={waiting.length} />}
     </Screen>
   );
 };

@@ -1,12 +1,17 @@
 import {createStore} from 'zustand';
 import type {Repositories} from '../../models/app-services';
 import type {Day, LoadEntry, Preferences, Session, SessionFigures} from '../../models/entities';
-import {WriteError} from '../../models/errors';
-import type {LogNumber} from '../../models/log-number';
+import {normaliseLogNumber, type LogNumber} from '../../models/log-number';
 import {completeSession, isDateInDoubt, isSameSession} from '../../models/session';
-import type {Outcome, Refusal} from './outcome';
+import type {Picker} from '../entries/SessionFields';
+import {faultOf, whileTrue, type Outcome, type Refusal} from './outcome';
 
-export type Scan = {logNumber: LogNumber; isUnclear?: boolean};
+export type Scan = {
+  logNumber: LogNumber;
+  isUnclear?: boolean;
+  /** The refused text that it tries again, or for which it was suggested. */
+  answers?: LogNumber;
+};
 
 /** A scan with the session that was on screen when it was submitted. */
 type BoundScan = Scan & {session: Session; settle: (isRecorded: boolean) => void};
@@ -20,9 +25,12 @@ export type State = {
   readError: unknown;
   /** While the date question is open, the scans that wait for its answer. */
   waiting: BoundScan[] | null;
+  /** How many scans the database has yet to answer. */
+  unsaved: number;
+  picker: Picker;
   /** The last outcome, until the next number is typed. */
   result: Outcome | null;
-  /** Newest first. They outlive the screen, and only the clerk or the log's loading removes one. */
+  /** Newest first. They outlive the screen, for as long as they are true. */
   refusals: Refusal[];
 };
 
@@ -39,6 +47,9 @@ export type Actions = {
   answerDate(date: Day | null): Promise<void>;
   undo(entry: LoadEntry): Promise<void>;
   readFigures(): Promise<void>;
+  setPicker(picker: Picker): void;
+  /** For text that went into a picker's own field. */
+  refuseIfLog(text: string): Promise<void>;
   dismissResult(): void;
   clearRefusals(): void;
 };
@@ -82,28 +93,55 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
       }
     };
 
-    const forgetRefusals = (isSettled: (refusal: Refusal) => boolean) =>
-      set(({refusals}) => ({refusals: refusals.filter(refusal => !isSettled(refusal))}));
+    /** Holds the refusals of these logs against the entries that the logs have. */
+    const checkRefusals = (logNumbers: LogNumber[], entries: LoadEntry[]) =>
+      set(({refusals}) => ({
+        refusals: refusals.flatMap(refusal =>
+          logNumbers.includes(refusal.logNumber)
+            ? whileTrue(
+                refusal,
+                entries.find(({logNumber}) => logNumber === refusal.logNumber),
+              )
+            : refusal,
+        ),
+      }));
 
-    const refuse = ({logNumber, settle}: Omit<BoundScan, 'session'>, reason: Refusal['reason']) => {
-      const refusal: Refusal = {status: 'refused', logNumber, reason, at: Date.now()};
-      set(({refusals}) => ({result: refusal, refusals: [refusal, ...refusals]}));
+    const refuse = (
+      {logNumber, answers, settle}: Scan & Partial<BoundScan>,
+      reason: Refusal['reason'],
+    ) => {
+      const refusal: Refusal = {status: 'refused', logNumber, reason};
+      // A number that came back and was sent again, as by a scanner's second Enter, counts once.
+      const earlier =
+        answers === logNumber && get().refusals.find(other => other.logNumber === logNumber);
+      set({
+        result: refusal,
+        refusals: [refusal, ...get().refusals.filter(other => other !== earlier)],
+      });
       onOutcome(refusal);
-      settle(false);
+      settle?.(false);
     };
 
-    const record = (scan: BoundScan) =>
-      repos.logs.addEntry(scan.logNumber, scan.session).then(
-        ({entry, figures}) => {
-          const result: Outcome = {status: 'added', entry};
-          lastEntryAt = Date.now();
-          forgetRefusals(({logNumber}) => logNumber === entry.logNumber);
-          showFor(scan.session, {figures, readError: undefined, result});
-          onOutcome(result);
-          scan.settle(true);
-        },
-        (error: unknown) => refuse(scan, {error}),
-      );
+    const record = (scan: BoundScan) => {
+      set({unsaved: get().unsaved + 1});
+      return repos.logs
+        .addEntry(scan.logNumber, scan.session)
+        .finally(() => set({unsaved: get().unsaved - 1}))
+        .then(
+          ({entry, figures}) => {
+            const result: Outcome = {status: 'added', entry};
+            lastEntryAt = Date.now();
+            const isAnswered = (refusal: Refusal) =>
+              refusal.logNumber === scan.answers && faultOf(refusal)?.code !== 'already-loaded';
+            set({refusals: get().refusals.filter(refusal => !isAnswered(refusal))});
+            checkRefusals([entry.logNumber], [entry]);
+            showFor(scan.session, {figures, readError: undefined, result});
+            onOutcome(result);
+            scan.settle(true);
+          },
+          (error: unknown) => refuse(scan, {error}),
+        );
+    };
 
     const endDateQuestion = (date: Day | null) => {
       const {waiting} = get();
@@ -116,24 +154,26 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
     return {
       ...CLOSED,
       hasLogs: false,
+      unsaved: 0,
+      picker: undefined,
       refusals: [],
 
       async open() {
         get().close();
         const {signal} = (visit = new AbortController());
         const {logs, prefs} = repos.until(signal);
+        const refused = get().refusals.map(({logNumber}) => logNumber);
         try {
-          const [preferences, hasLogs, entryTime, loadedAt] = await Promise.all([
+          const [preferences, hasLogs, entryTime, entries] = await Promise.all([
             prefs.load(),
             logs.hasLogs(),
             logs.lastEntryAt(),
-            logs.loadedAt(get().refusals.map(({logNumber}) => logNumber)),
+            logs.entriesOf(refused),
           ]);
           if (!signal.aborted) {
             saved = preferences;
             lastEntryAt = entryTime;
-            // An edit or an import may have loaded a refused log meanwhile.
-            forgetRefusals(({logNumber, at}) => (loadedAt.get(logNumber) ?? 0) > at);
+            checkRefusals(refused, entries);
             set({hasLogs});
             showPreferences(preferences);
             get().checkDate();
@@ -156,7 +196,10 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
         if (!preferences) {
           return;
         }
-        const changed = {...preferences, ...change, ...(change.date && {dateChosenAt: Date.now()})};
+        const changed = {...preferences, ...change};
+        if (change.date || (preferences.unit && preferences.unit.id !== changed.unit?.id)) {
+          changed.dateChosenAt = change.date ? Date.now() : null;
+        }
         // A scan may follow at once. Before there is a field, the picker stays until it is saved.
         if (shownSession()) {
           showPreferences(changed);
@@ -178,9 +221,9 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
       submit: submitted =>
         new Promise(settle => {
           const session = shownSession();
-          if (!session || submitted.isUnclear) {
-            const reason = session ? 'unclear' : {error: new WriteError({code: 'failed'})};
-            return refuse({...submitted, settle}, reason);
+          // Under an open picker, nobody can tell whether the log is for the old truck or the new.
+          if (!session || get().picker || submitted.isUnclear) {
+            return refuse({...submitted, settle}, submitted.isUnclear ? 'unclear' : 'picking');
           }
           const scan = {...submitted, session, settle};
           get().checkDate();
@@ -207,6 +250,8 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
         const result: Outcome = {status: 'undone', entry};
         showFor(entry, {result});
         onOutcome(result);
+        // The entry has gone, whether or not the figures can be read.
+        checkRefusals([entry.logNumber], []);
         await get().readFigures();
       },
 
@@ -217,6 +262,18 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
             figures => showFor(session, {figures, readError: undefined}),
             (readError: unknown) => showFor(session, {figures: null, readError}),
           );
+        }
+      },
+
+      setPicker: picker => set(picker ? {picker, result: null} : {picker}),
+
+      async refuseIfLog(text) {
+        const logNumber = normaliseLogNumber(text);
+        const {matches} = await repos.logs
+          .suggest(logNumber, 1)
+          .catch(() => ({matches: [{logNumber}]}));
+        if (matches[0]?.logNumber === logNumber) {
+          refuse({logNumber}, 'picking');
         }
       },
 

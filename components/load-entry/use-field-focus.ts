@@ -5,12 +5,12 @@ import type {ScreenProps} from '../app/routes';
 
 export type InputRef = RefObject<ComponentRef<typeof TextInput> | null>;
 
-/**
- * `hold`: the field takes the focus back whenever it loses it, so that no scan goes elsewhere.
- * `share`: behind a question, it keeps the focus until the clerk moves it.
- * `release`: a picker has the keys.
- */
-export type FocusRule = 'hold' | 'share' | 'release';
+export type FocusRule = {
+  /** The field takes the focus back whenever it loses it. Otherwise it lets a dialog have it. */
+  holds: boolean;
+  /** Under a picker, the field takes a scanner's keys without raising the keyboard. */
+  isSilent: boolean;
+};
 
 // A browser adds the modifier keys to the event.
 type Key = {key: string; shiftKey?: boolean};
@@ -20,15 +20,21 @@ const focusOn = (input: RefObject<{focus(options: object): void} | null>) =>
   input.current?.focus({preventScroll: true});
 
 /** The one owner of the log number field's focus. */
-export const useFieldFocus = (input: InputRef, rule: FocusRule, onTab: () => void) => {
+export const useFieldFocus = (
+  input: InputRef,
+  {holds, isSilent}: FocusRule,
+  keys: {onTab: () => void; onCaretKey: () => void},
+) => {
   const navigation = useNavigation<ScreenProps<'LoadEntry'>['navigation']>();
   const mayLeave = useRef(false);
+  const wasSilent = useRef(false);
 
   useEffect(() => {
-    if (rule === 'release') {
+    // Only a new focus raises or lowers the keyboard.
+    if (isSilent || wasSilent.current) {
       input.current?.blur();
-      return;
     }
+    wasSilent.current = isSilent;
     focusOn(input);
     // Android may not raise the keyboard during a transition, and ignores a second focus().
     return navigation.addListener('transitionEnd', ({data}) => {
@@ -37,7 +43,7 @@ export const useFieldFocus = (input: InputRef, rule: FocusRule, onTab: () => voi
         focusOn(input);
       }
     });
-  }, [input, rule, navigation]);
+  }, [input, holds, isSilent, navigation]);
 
   const handlers: TextInputProps = {
     // Tab ends a scan. Shift+Tab stays a keyboard user's way out of the field.
@@ -46,11 +52,13 @@ export const useFieldFocus = (input: InputRef, rule: FocusRule, onTab: () => voi
       mayLeave.current = key === 'Tab' && !!shiftKey;
       if (key === 'Tab' && !shiftKey) {
         event.preventDefault();
-        onTab();
+        keys.onTab();
+      } else if (/^(?:Arrow|Home|End)/.test(key)) {
+        keys.onCaretKey();
       }
     },
     onBlur: () => {
-      if (rule === 'hold' && !mayLeave.current && navigation.isFocused()) {
+      if (holds && !mayLeave.current && navigation.isFocused()) {
         focusOn(input);
       }
       mayLeave.current = false;

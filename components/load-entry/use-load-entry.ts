@@ -1,17 +1,14 @@
-import {AccessibilityInfo, Platform, Vibration} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import {useStore, type StoreApi} from 'zustand';
 import type {Services} from '../../models/app-services';
 import {useServices} from '../app/services-context';
+import {buzz} from '../ui/buzz';
 import {wordOutcome, type Outcome} from './outcome';
 import {createLoadEntryStore, type Actions, type State} from './store';
 
-// One buzz or three, since iOS has only one length. There, each number is a wait before a buzz.
-const ONE_BUZZ = 40;
-const THREE_BUZZES = Platform.OS === 'ios' ? [0, 600, 600] : [0, 150, 300, 150, 300, 150];
-
 const signalOutcome = (outcome: Outcome) => {
   if (outcome.status !== 'undone') {
-    Vibration.vibrate(outcome.status === 'added' ? ONE_BUZZ : THREE_BUZZES);
+    buzz(outcome.status);
   }
   AccessibilityInfo.announceForAccessibility(wordOutcome(outcome).title);
 };

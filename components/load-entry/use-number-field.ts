@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {TextInputProps} from 'react-native';
 import {normaliseLogNumber, type LogNumber} from '../../models/log-number';
 import {useServices} from '../app/services-context';
@@ -20,14 +20,17 @@ export const useNumberField = (input: InputRef) => {
     const typed = createTypedNumber(textField.mayDropWrites);
     let eventCount = 0;
     let edits = 0;
+    /** The text that the app has put in the field, while it is untouched, and what that stands for. */
+    let given: {start: number; end: number; answers?: LogNumber; isTapped?: boolean} | undefined;
 
     const edited = () => {
       edits++;
       setQuery(typed.current());
     };
     /** Selected, so that the next number replaces it. */
-    const show = (number: string) => {
+    const show = (number: string, answers?: LogNumber) => {
       const {text, start} = typed.overwrite(number);
+      given = number ? {start, end: text.length, answers} : undefined;
       if (input.current) {
         textField.write(input.current, text, start, eventCount);
       }
@@ -38,19 +41,20 @@ export const useNumberField = (input: InputRef) => {
       const editsAtSubmit = edits;
       // A refused number comes back, but never over something typed since.
       if (!(await submitScan(scan)) && edits === editsAtSubmit) {
-        show(scan.logNumber);
+        show(scan.logNumber, scan.logNumber);
       }
     };
-    const clearAndSubmit = (scan: Scan | undefined) => {
+    const clearAndSubmit = (scan: Scan | undefined, answers = given?.answers) => {
       if (scan) {
         show('');
-        void submit(scan);
+        void submit({...scan, answers});
       }
     };
 
     const handlers: TextInputProps = {
       onChange: ({nativeEvent}) => {
         eventCount = nativeEvent.eventCount;
+        given = undefined;
         const scans = typed.change(nativeEvent.text);
         if (scans.length > 0 && typed.current() === '') {
           show('');
@@ -61,19 +65,34 @@ export const useNumberField = (input: InputRef) => {
         }
         scans.forEach(submit);
       },
+      // A tap must not make the next scan join the number. A second tap places the caret.
+      onSelectionChange: ({nativeEvent: {selection}}) => {
+        if (
+          given &&
+          !given.isTapped &&
+          selection.start === selection.end &&
+          selection.start >= given.start &&
+          input.current
+        ) {
+          given.isTapped = true;
+          textField.select(input.current, given.start, given.end, eventCount);
+        }
+      },
+      // Gives a phone's field its first mark. Android may wipe what is written before its layout.
+      onLayout: () => edits === 0 && show(''),
       onSubmitEditing: ({nativeEvent}) => clearAndSubmit(typed.toSubmit(nativeEvent.text)),
     };
 
     return {
       handlers,
-      show,
+      clear: () => show(''),
+      fill: (logNumber: LogNumber) => show(logNumber, given?.answers ?? typed.current()),
+      allowCaret: () => given && (given.isTapped = true),
       addTyped: () => clearAndSubmit(typed.toSubmit()),
-      addSuggested: (logNumber: LogNumber) => clearAndSubmit({logNumber}),
+      addSuggested: (logNumber: LogNumber) =>
+        clearAndSubmit({logNumber}, given?.answers ?? typed.current()),
     };
   }, [input, textField, submitScan, dismissResult]);
-
-  // Gives a phone's field its first mark.
-  useEffect(() => field.show(''), [field]);
 
   return {query, ...field};
 };

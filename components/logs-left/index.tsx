@@ -4,18 +4,23 @@ import {FlatList, View} from 'react-native';
 import {normaliseLogNumber} from '../../models/log-number';
 import {layout} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
+import {usePages} from '../app/use-pages';
 import {useRead} from '../app/use-read';
 import {MatchRow} from '../entries/MatchRow';
 import {TotalsLine} from '../entries/TotalsLine';
 import {EmptyHint} from '../ui/EmptyHint';
 import {Screen} from '../ui/Screen';
 import {SearchField} from '../ui/SearchField';
-import {useLogsLeft} from './use-logs-left';
 
 export const LogsLeftScreen = () => {
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
-  const {found, loadMore, ...status} = useLogsLeft(normaliseLogNumber(search));
+  const query = normaliseLogNumber(search);
+  const {
+    data: found,
+    loadMore,
+    ...status
+  } = usePages(useCallback(({logs}, limit) => logs.listLeft(limit, query), [query]));
   const totals = useRead(useCallback(({logs}) => logs.leftTotals(), []));
 
   const footer = totals.data ? (
@@ -23,8 +28,8 @@ export const LogsLeftScreen = () => {
   ) : (
     totals.hasFailed && <ReadStatus {...totals} />
   );
-  const empty = found?.query ? (
-    <EmptyHint title={t('logsLeft.notInList')} hint={t('loadEntry.noMatch')} />
+  const empty = query ? (
+    <EmptyHint title={t('logsLeft.notInList')} hint={t('logsLeft.noMatch')} />
   ) : (
     <EmptyHint title={t('logsLeft.allLoaded')} hint={t('logsLeft.allLoadedHint')} />
   );
@@ -37,14 +42,14 @@ export const LogsLeftScreen = () => {
       {found ? (
         <FlatList
           // A new search starts at the top.
-          key={found.query}
-          data={found.matches}
+          key={query}
+          data={found}
           keyExtractor={({logNumber}) => logNumber}
-          renderItem={({item}) => <MatchRow match={item} query={found.query} />}
+          renderItem={({item}) => <MatchRow match={item} query={query} />}
           onEndReached={loadMore}
           windowSize={5}
           tabIndex={0}
-          ListEmptyComponent={empty}
+          ListEmptyComponent={status.isStale ? undefined : empty}
         />
       ) : (
         <ReadStatus {...status} />

@@ -1,4 +1,5 @@
 import type {
+  Day,
   EntryFilter,
   LoadEntry,
   Overview,
@@ -8,10 +9,14 @@ import type {
   Totals,
 } from '../entities';
 
-export type EntryEdit = {logNumber: string; session: Session; note: string};
-
-/** Entries recorded before `before` (a position), newest first. */
-export type Page = {limit: number; before?: number};
+export type EntryEdit = {
+  logNumber: string;
+  /** A party without an id is created. */
+  session: Session;
+  note: string;
+  /** The position of the last of its following entries that moves to the session too. */
+  movesUpTo?: number;
+};
 
 export type EntryRepo = {
   addEntry(
@@ -20,10 +25,15 @@ export type EntryRepo = {
   ): Promise<{entry: LoadEntry; figures: SessionFigures}>;
   editEntry(id: string, edit: EntryEdit): Promise<void>;
   deleteEntry(id: string): Promise<void>;
-  listEntries(filter: EntryFilter, page: Page): Promise<LoadEntry[]>;
-  /** The combinations that entries were last recorded under, newest first. */
-  recentParties(limit: number): Promise<Parties[]>;
-  /** When the newest entry was recorded, in milliseconds since 1970. */
+  /** Newest first, after a search's exact match. */
+  listEntries(filter: EntryFilter, page: {limit: number}): Promise<LoadEntry[]>;
+  /** The entries of those of these logs that are loaded. */
+  entriesOf(logNumbers: string[]): Promise<LoadEntry[]>;
+  /** Those recorded on this phone after it, up to the next one of another session. */
+  followingEntries(entry: LoadEntry): Promise<LoadEntry[]>;
+  /** Each unit of this day and of the last day with entries before it, with its latest names. */
+  recentParties(day: Day): Promise<Parties[]>;
+  /** When the newest entry was recorded on this phone, in milliseconds since 1970. */
   lastEntryAt(): Promise<number | null>;
 
   overview(): Promise<Overview>;

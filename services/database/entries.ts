@@ -1,14 +1,17 @@
-import {PARTY_KINDS, type LoadedOn, type Session} from '../../models/entities';
-import {DamageError, WriteError} from '../../models/errors';
+import {PARTY_KINDS, type Session} from '../../models/entities';
+import {alreadyLoaded, DamageError, WriteError} from '../../models/errors';
 import {normaliseLogNumber, type LogNumber} from '../../models/log-number';
 import type {EntryRepo} from '../../models/repositories';
 import {isSameSession} from '../../models/session';
 import type {Sql} from './connection';
 import type {Database} from './driver';
 import {onlyRow} from './rows';
-import {entryListMethods, readEntries, readSessionFigures} from './entry-lists';
+import {entryListMethods, readEntries, readSessionFigures, whereFollowing} from './entry-lists';
+import {sessionColumns} from './entry-query';
 import {dismissEntries} from './entry-records';
 import {newId} from './new-id';
+import {findOrCreateParty} from './party-repo';
+import {readSuggestions} from './search';
 import {isUniqueViolation} from './sqlite-errors';
 
 // Through the index to the log's own row, so that a damaged index cannot pass one log for another.
@@ -16,10 +19,6 @@ const FIND_LOG = `
   SELECT m.id, m.logNumber, m.isLoaded
   FROM MasterLog indexed_log CROSS JOIN MasterLog m ON m.id = indexed_log.id
   WHERE indexed_log.logNumber = ?`;
-
-const LOADED_ON = `
-  SELECT e.date, unit.name AS unit FROM LoadEntry e JOIN Party unit ON unit.id = e.unitId
-  WHERE e.masterLogId = ?`;
 
 const INSERT_ENTRY = `
   INSERT INTO LoadEntry
@@ -31,6 +30,10 @@ const UPDATE_ENTRY = `
   SET (masterLogId, logNumber, date, routeId, driverId, captainId, unitId, note, updatedAt, isEdited)
     = (?, ?, ?, ?, ?, ?, ?, ?, ?, 1)
   WHERE id = ?`;
+
+const MOVE_ENTRIES = `
+  UPDATE LoadEntry AS e
+  SET (date, routeId, driverId, captainId, unitId, updatedAt, isEdited) = (?8, ?9, ?10, ?11, ?12, ?13, 1)`;
 
 type Entry = {
   id: string;
@@ -54,18 +57,19 @@ const writeEntry = async (
     logNumber,
   ]);
   if (!log) {
-    throw new WriteError({code: 'log-not-found'});
+    throw new WriteError({
+      code: 'log-not-found',
+      hasMatches: (await readSuggestions(sql, logNumber, 1)).matches.length > 0,
+    });
   }
   if (log.logNumber !== logNumber) {
     throw new DamageError(`Asked for ${logNumber}, found ${log.logNumber}`);
   }
-  const parties = PARTY_KINDS.map(kind => session[kind].id);
   try {
     await sql(statement, [
       log.id,
       logNumber,
-      session.date,
-      ...parties,
+      ...sessionColumns(session),
       note,
       new Date().toISOString(),
       id,
@@ -74,8 +78,7 @@ const writeEntry = async (
     if (!isUniqueViolation(error, 'LoadEntry.masterLogId')) {
       throw error;
     }
-    const {date, unit} = onlyRow(await sql<LoadedOn>(LOADED_ON, [log.id]));
-    throw new WriteError({code: 'already-loaded', logNumber, loadedOn: {date, unit}});
+    throw alreadyLoaded(onlyRow(await readEntries(sql, 'WHERE e.masterLogId = ?', [log.id])));
   }
   if (log.isLoaded && logNumber !== heldNumber) {
     throw new DamageError(`The index let ${logNumber} be loaded twice`);
@@ -104,19 +107,31 @@ export const entryMethods = (db: Database): Omit<EntryRepo, 'overview' | 'totals
       figures: await readSessionFigures(sql, session),
     })),
 
-  editEntry: (id, {logNumber: typed, session, note}) =>
+  editEntry: (id, {logNumber: typed, movesUpTo, ...edit}) =>
     db.write(async sql => {
       const entry = existing(await readEntries(sql, 'WHERE e.id = ?', [id]));
-      if (!isSameSession(entry, session) || normaliseLogNumber(typed) !== entry.logNumber) {
-        await dismissEntries(sql, 'WHERE e.id = ?', [id]);
+      const session = {...edit.session};
+      for (const kind of PARTY_KINDS.filter(one => !session[one].id)) {
+        session[kind] = await findOrCreateParty(sql, kind, session[kind].name);
       }
-      await writeEntry(sql, UPDATE_ENTRY, {
-        id,
-        typed,
-        session,
-        note: note.trim() || null,
-        heldNumber: entry.logNumber,
-      });
+      const note = edit.note.trim() || null;
+      const isMoved = !isSameSession(entry, session);
+      if (isMoved && movesUpTo) {
+        const {where, params} = whereFollowing(entry, movesUpTo);
+        await dismissEntries(sql, where, params);
+        await sql(`${MOVE_ENTRIES} ${where}`, [
+          ...params,
+          ...sessionColumns(session),
+          new Date().toISOString(),
+        ]);
+      }
+      if (isMoved || normaliseLogNumber(typed) !== entry.logNumber) {
+        await dismissEntries(sql, 'WHERE e.id = ?', [id]);
+      } else if (note === entry.note) {
+        // Saving it as it is does not make an imported entry the clerk's own.
+        return;
+      }
+      await writeEntry(sql, UPDATE_ENTRY, {id, typed, session, note, heldNumber: entry.logNumber});
     }),
 
   deleteEntry: id =>

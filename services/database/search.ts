@@ -1,44 +1,60 @@
 import type {LogMatch, Totals} from '../../models/entities';
 import {normaliseLogNumber, type LogNumber} from '../../models/log-number';
-import {endingKey} from '../../models/log-search';
+import {endingKey, rankSuggestions} from '../../models/log-search';
 import type {SearchRepo} from '../../models/repositories';
+import type {Sql} from './connection';
 import type {Database} from './driver';
 import {onlyRow} from './rows';
 import {COUNT_AND_SUM} from './totals';
 
-const MATCH = 'm.logNumber, m.volumeTenThousandths AS volume, m.species';
+const matches = (ids: string) => `
+  SELECT m.logNumber, m.volumeTenThousandths AS volume, species, lengthCm, diameterCm, unit.name AS unit
+  FROM (${ids}) found CROSS JOIN MasterLog m ON m.id = found.id
+  LEFT JOIN LoadEntry e ON e.masterLogId = m.id
+  LEFT JOIN Party unit ON unit.id = e.unitId`;
 
 // Ranges use an index, and have no wildcards to escape as LIKE would.
-const startingWith = (column: string, text: string, index: string, isLoaded: 0 | 1) => `
+const startsWith = (column: string, text: string) =>
+  `${column} >= ${text} AND ${column} < ${text} || char(0x10FFFF)`;
+
+// One range for each length, so that LG-11 comes before LG-100.
+const prefixes = (isLoaded: 0 | 1) => `
   SELECT * FROM (
-    SELECT id FROM MasterLog INDEXED BY ${index}
-    WHERE isLoaded = ${isLoaded} AND ${column} >= ${text} AND ${column} < ${text} || char(0x10FFFF)
-    ORDER BY ${column} LIMIT ?3
+    WITH RECURSIVE sizes(size) AS (
+      SELECT length(?1) UNION ALL
+      SELECT (SELECT MIN(length(logNumber)) FROM MasterLog WHERE isLoaded = ${isLoaded} AND length(logNumber) > size)
+      FROM sizes WHERE size IS NOT NULL
+    )
+    SELECT id FROM sizes CROSS JOIN MasterLog INDEXED BY MasterLog_prefix
+    WHERE isLoaded = ${isLoaded} AND length(logNumber) = size AND ${startsWith('logNumber', '?1')} LIMIT ?3
   )`;
 
-// ?1 is the typed number and ?2 its ending key. Each range gives no more rows than could be shown.
-const SUGGEST = `
-  SELECT ${MATCH}, unit.name AS unit
-  FROM (
-    SELECT id FROM MasterLog WHERE logNumber = ?1
-    UNION ${startingWith('logNumber', '?1', 'MasterLog_prefix', 0)}
-    UNION ${startingWith('logNumber', '?1', 'MasterLog_prefix', 1)}
-    UNION ${startingWith('endingKey', '?2', 'MasterLog_ending', 0)}
-    UNION ${startingWith('endingKey', '?2', 'MasterLog_ending', 1)}
-  ) found
-  CROSS JOIN MasterLog m ON m.id = found.id
-  LEFT JOIN LoadEntry e ON e.masterLogId = m.id
-  LEFT JOIN Party unit ON unit.id = e.unitId
-  ORDER BY m.logNumber = ?1 DESC, m.isLoaded, m.endingKey = ?2 DESC, m.naturalKey, m.logNumber`;
+const endings = (isLoaded: 0 | 1) => `
+  SELECT * FROM (
+    SELECT id FROM MasterLog INDEXED BY MasterLog_ending
+    WHERE isLoaded = ${isLoaded} AND ${startsWith('endingKey', '?2')} ORDER BY endingKey LIMIT ?3
+  )`;
 
-const LOADED_AT = `
-  SELECT m.logNumber, e.updatedAt FROM MasterLog m CROSS JOIN LoadEntry e ON e.masterLogId = m.id
-  WHERE m.logNumber IN (SELECT value FROM json_each(?))`;
+// ?1 is the typed number, ?2 its ending key and ?4 its tails. Each range is cut short.
+const SUGGEST = `
+  ${matches(`
+    SELECT id FROM MasterLog WHERE logNumber IN (SELECT value FROM json_each(?4))
+    UNION ${prefixes(0)} UNION ${prefixes(1)} UNION ${endings(0)} UNION ${endings(1)}`)}
+  ORDER BY m.isLoaded, m.endingKey = ?2 DESC, m.naturalKey, m.logNumber`;
+
+export const readSuggestions = async (sql: Sql, typed: LogNumber, limit: number) => {
+  const tails = Array.from(typed.slice(-100), (_, at) => typed.slice(-1 - at));
+  const params = [typed, endingKey(typed) || null, limit + 1, JSON.stringify(tails)];
+  return rankSuggestions(await sql<LogMatch>(SUGGEST, params), typed, limit);
+};
 
 // Sorted on demand: an index for this one list would slow every import.
+const LEFT_ORDER = 'ORDER BY m.endingKey = ?2 DESC, m.isLoaded, m.naturalKey, m.logNumber';
 const LEFT = `
-  SELECT ${MATCH}, NULL AS unit FROM MasterLog m
-  WHERE +m.isLoaded = 0 ORDER BY m.naturalKey, m.logNumber LIMIT ?`;
+  ${matches(`
+    SELECT id FROM MasterLog m
+    WHERE iif(?1 = '', NOT isLoaded, instr(logNumber, ?1) OR instr(endingKey, ?2)) ${LEFT_ORDER} LIMIT ?3`)}
+  ${LEFT_ORDER}`;
 
 const LEFT_TOTALS = `
   SELECT ${COUNT_AND_SUM} FROM MasterLog m INDEXED BY MasterLog_batch WHERE m.isLoaded = 0`;
@@ -46,26 +62,12 @@ const LEFT_TOTALS = `
 export const searchMethods = (db: Database): SearchRepo => ({
   hasLogs: () => db.read(async sql => (await sql('SELECT 1 FROM MasterLog LIMIT 1')).length > 0),
 
-  suggest: (text, limit) =>
-    db.read(async sql => {
-      const typed = normaliseLogNumber(text);
-      const found = await sql<LogMatch>(SUGGEST, [typed, endingKey(typed) || null, limit]);
-      const prefixes = found.filter(({logNumber}) => logNumber.startsWith(typed));
-      const endings = found.filter(({logNumber}) => !logNumber.startsWith(typed));
-      // A start that the whole list shares must not crowd out the endings.
-      const room = limit - Math.min(endings.length, Math.floor(limit / 2));
-      return [...prefixes.slice(0, room), ...endings].slice(0, limit);
-    }),
+  suggest: (text, limit) => db.read(sql => readSuggestions(sql, normaliseLogNumber(text), limit)),
 
-  loadedAt: logNumbers =>
-    db.read(async sql => {
-      const rows = await sql<{logNumber: LogNumber; updatedAt: string}>(LOADED_AT, [
-        JSON.stringify(logNumbers),
-      ]);
-      return new Map(rows.map(({logNumber, updatedAt}) => [logNumber, Date.parse(updatedAt)]));
-    }),
-
-  listLeft: limit => db.read(sql => sql<LogMatch>(LEFT, [limit])),
+  listLeft(limit, search = '') {
+    const typed = normaliseLogNumber(search);
+    return db.read(sql => sql<LogMatch>(LEFT, [typed, endingKey(typed) || null, limit]));
+  },
 
   leftTotals: () => db.read(async sql => onlyRow(await sql<Totals>(LEFT_TOTALS))),
 });

@@ -12,6 +12,8 @@ export const VERSION_3 = [
   'ALTER TABLE Party ADD COLUMN importBatchId TEXT REFERENCES ImportBatch ON DELETE SET NULL',
   'ALTER TABLE LoadEntry ADD COLUMN importBatchId TEXT REFERENCES ImportBatch',
   'ALTER TABLE LoadEntry ADD COLUMN isEdited INTEGER NOT NULL DEFAULT 0',
+  'DROP INDEX MasterLog_prefix',
+  'CREATE INDEX MasterLog_prefix ON MasterLog (isLoaded, length(logNumber), logNumber)',
 
   // What a file did to a log. The file that added it gets a record only once the log is changed.
   `CREATE TABLE LogRecord (

@@ -52,6 +52,8 @@ export const common = {
     noMatch: 'No name matches.',
     none: 'None',
     hint: 'Type a name to add it.',
+    pick: 'No name is exactly this. Tap one below.',
+    pickOrCreate: 'No name is exactly this. Tap one below, or Create this name.',
   },
   calendar: {
     futureTitle: 'A date in the future?',

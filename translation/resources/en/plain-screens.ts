@@ -8,6 +8,12 @@ export const plainScreens = {
     discardTitle: 'Discard your changes?',
     discardBody: 'The entry stays as it was.',
     discard: 'Discard',
+    recorded: 'Recorded on {{at}}',
+    imported: 'Imported on {{at}}',
+    moveFollowing_one: 'Move the {{count}} following entry too',
+    moveFollowing_other: 'Move the {{count}} following entries too',
+    following: '{{volume}} m³, up to {{upTo}}',
+    lastToMove: 'Last one to move',
   },
   recap: {
     groupBy: 'Group by',

@@ -52,6 +52,8 @@ export const common = {
     noMatch: 'Tidak ada nama yang cocok.',
     none: 'Tidak ada',
     hint: 'Ketik nama untuk menambahkannya.',
+    pick: 'Tidak ada nama yang persis sama. Ketuk salah satu di bawah.',
+    pickOrCreate: 'Tidak ada nama yang persis sama. Ketuk salah satu di bawah, atau Buat nama ini.',
   },
   calendar: {
     futureTitle: 'Tanggal di masa depan?',

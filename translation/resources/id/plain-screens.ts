@@ -8,6 +8,12 @@ export const plainScreens = {
     discardTitle: 'Buang perubahan?',
     discardBody: 'Catatan muat tetap seperti semula.',
     discard: 'Buang',
+    recorded: 'Dicatat {{at}}',
+    imported: 'Diimpor {{at}}',
+    moveFollowing_one: 'Pindahkan juga {{count}} catatan sesudahnya',
+    moveFollowing_other: 'Pindahkan juga {{count}} catatan sesudahnya',
+    following: '{{volume}} m³, sampai {{upTo}}',
+    lastToMove: 'Yang terakhir dipindahkan',
   },
   recap: {
     groupBy: 'Kelompokkan menurut',
