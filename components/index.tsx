@@ -32,6 +32,9 @@ const homeTitle = () => <HomeTitle />;
 
 export const Screens = () => {
   const {t} = useTranslation();
+  const titled = (name: Uncapitalize<Exclude<keyof Routes, 'Home'>>) => ({
+    options: {title: t(`screens.${name}`)},
+  });
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen
@@ -39,33 +42,17 @@ export const Screens = () => {
         component={HomeScreen}
         options={{title: t('appName'), headerTitle: homeTitle}}
       />
-      <Stack.Screen name="Import" component={ImportScreen} options={{title: t('screens.import')}} />
-      <Stack.Screen
-        name="LoadEntry"
-        component={LoadEntryScreen}
-        options={{title: t('screens.loadEntry')}}
-      />
-      <Stack.Screen
-        name="LogsLeft"
-        component={LogsLeftScreen}
-        options={{title: t('screens.logsLeft')}}
-      />
+      <Stack.Screen name="Import" component={ImportScreen} {...titled('import')} />
+      <Stack.Screen name="LoadEntry" component={LoadEntryScreen} {...titled('loadEntry')} />
+      <Stack.Screen name="LogsLeft" component={LogsLeftScreen} {...titled('logsLeft')} />
       <Stack.Screen
         name="InputResults"
         component={InputResultsScreen}
-        options={{title: t('screens.inputResults')}}
+        {...titled('inputResults')}
       />
-      <Stack.Screen
-        name="EditEntry"
-        component={EditEntryScreen}
-        options={{title: t('screens.editEntry')}}
-      />
-      <Stack.Screen name="Recap" component={RecapScreen} options={{title: t('screens.recap')}} />
-      <Stack.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={{title: t('screens.settings')}}
-      />
+      <Stack.Screen name="EditEntry" component={EditEntryScreen} {...titled('editEntry')} />
+      <Stack.Screen name="Recap" component={RecapScreen} {...titled('recap')} />
+      <Stack.Screen name="Settings" component={SettingsScreen} {...titled('settings')} />
     </Stack.Navigator>
   );
 };

@@ -1,6 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import {read, utils} from '@e965/xlsx';
 import {today} from '../models/day';
+import {clerkAt} from '../scripts/support/clerk';
+import {id} from '../translation/resources/id';
 import {expect, numberedList, range, test, totalOf} from './support/test';
 
 /** Logs P1 to P20 on BG Sinar 8, and then one on each of the trucks. Ends at Home. */
@@ -37,9 +39,26 @@ test('Recap shows every total at once, and its workbook downloads offline', asyn
   await clerk.byId('export-excel').click();
   const download = await downloading;
   expect(download.suggestedFilename()).toBe(`recap-by-unit-all-dates-exported-${today()}.xlsx`);
-  const rows = utils.sheet_to_json(read(await readFile(await download.path())).Sheets.Recap);
+  const rows = utils.sheet_to_json(read(await readFile(await download.path())).Sheets.Data);
   expect(rows).toHaveLength(22);
   expect(rows.at(-1)).toMatchObject({logNumber: 'P30', volumeM3: 1.008, unit: 'Truck 10'});
+});
+
+test.describe('in Indonesian on a small phone', () => {
+  test.use({locale: 'id-ID', viewport: {width: 360, height: 640}});
+
+  test('Recap has a group in sight, with a decimal comma', async ({page, clerk: {byId}}) => {
+    const clerk = clerkAt(page, id);
+    await clerk.importList(numberedList(5, 'P'));
+    await clerk.startSession();
+    await clerk.scan('P1');
+    await clerk.expectSession(1, '1,01');
+    await clerk.back();
+    await clerk.tap(id.screens.recap);
+    for (const part of [byId('recap-group'), byId('export-excel'), clerk.button(id.recap.export)]) {
+      await expect(part).toBeInViewport({ratio: 1});
+    }
+  });
 });
 
 test('Settings keeps Clear all data near, and shows a refusal from the lowest row', async ({

@@ -39,7 +39,7 @@ for (const [width, height, colorScheme, locale, text] of [
         await page.addInitScript(doubleText);
         await page.reload();
       }
-      await clerk.expectHome(0, 0, '0.00');
+      await clerk.expectHome(0, 0, locale === 'id' ? '0,00' : '0.00');
       const check = async view => {
         const {violations} = await new AxeBuilder({page})
           .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])

@@ -1,9 +1,8 @@
-import type {Exporter, FileAccess, OutgoingFile, TextFieldWriter} from './device';
+import type {Exporter, FileAccess, OutgoingFile, ScreenLock, TextFieldWriter} from './device';
 import type {DamageError} from './errors';
 import type {LogList} from './log-list/log-list';
 import type {CsvEntry} from './recap-files';
 import type {LogRepo, PartyRepo, PrefsRepo} from './repositories';
-import type {ScreenLock} from './screen-lock';
 import type {Task} from './task';
 
 export type FileParser = {

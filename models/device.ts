@@ -60,5 +60,8 @@ export type TextFieldWriter = {
   mayDropWrites: boolean;
   /** Replaces the text, selected from `selectFrom` to its end. `eventCount` is the input's latest. */
   write(input: object, text: string, selectFrom: number, eventCount: number): void;
-  select(input: object, from: number, to: number, eventCount: number): void;
+  select?(input: object, from: number, to: number, eventCount: number): void;
 };
+
+/** Keeps the screen on, until the function that it returns is called. */
+export type ScreenLock = {stayAwake(): () => void};

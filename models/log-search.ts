@@ -9,7 +9,7 @@ const withoutPunctuation = (text: string) => text.replace(PUNCTUATION, '');
 
 /** Backwards, so that an index finds endings as prefixes. It is stored, so a change needs a migration. */
 export const endingKey = (logNumber: LogNumber) =>
-  Array.from(withoutPunctuation(logNumber)).reverse().join('');
+  [...withoutPunctuation(logNumber)].reverse().join('');
 
 /** The exact match, prefixes, endings, and the number that the text ends with, each in the order found. */
 export const rankSuggestions = (found: LogMatch[], typed: LogNumber, limit: number) => {

@@ -11,9 +11,7 @@ export const naturalKey = (text: string) => text.replace(DIGITS, byLength);
 
 /** Without regard to case, and with an accented letter beside its plain one. */
 export const compareNaturally = (a: string, b: string) => {
-  const [first, second] = [a, b].map(text => naturalKey(text.toLowerCase().normalize('NFD'))) as [
-    string,
-    string,
-  ];
+  const keyOf = (text: string) => naturalKey(text.toLowerCase().normalize('NFD'));
+  const [first, second] = [keyOf(a), keyOf(b)];
   return Number(first > second) - Number(first < second);
 };

@@ -4,7 +4,7 @@ const ITEMS_PER_STEP = 50;
 
 type Visit<Item> = (item: Item, index: number) => unknown;
 
-function* visitAll<Item>(items: readonly Item[], visit: Visit<Item>): Steps {
+export function* visitAll<Item>(items: readonly Item[], visit: Visit<Item>): Steps {
   for (let index = 0; index < items.length; index++) {
     visit(items[index] as Item, index);
     if (index % ITEMS_PER_STEP === 0) {

@@ -1,7 +1,6 @@
 import {csvParseRows} from 'd3-dsv';
 import {recapParcel} from '../../components/entries/recap-parcel';
 import {today} from '../../models/day';
-import {csvFile} from '../../models/recap-files';
 import '../../translation';
 import {openDatabase} from '../support/database';
 import {bytesOf} from '../support/exports';

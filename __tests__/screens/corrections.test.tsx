@@ -135,8 +135,9 @@ B2,0.5000,05/01/2027,Km 9,Agus,Eko,Rakit 3`;
 
   const expectClash = async () => {
     await see('1 log is counted twice');
-    await screen.findAllByText('Here: BG Sinar 8 · 6 Jan 2027 · Km 12 · Budi · Hasan');
-    await see('In the file: Rakit 3 · 5 Jan 2027 · Km 9 · Agus · Eko');
+    await see(
+      'Here: BG Sinar 8 · 6 Jan 2027 · Km 12 · Budi · Hasan\nIn the file: Rakit 3 · 5 Jan 2027 · Km 9 · Agus · Eko',
+    );
   };
 
   test('brings its entries back by default, and shows a log that was counted twice', async () => {

@@ -42,7 +42,7 @@ test.each([
     async () => {
       await tapId('move-following');
       await tap('Last one to move: L5');
-      await tap(/^L4, 1.0004, \d/);
+      await tap(/^L4/);
       await see('2.00 m³, up to L4');
     },
     'L1B L2T L3T L8B L4T L5B L6R L7B',

@@ -190,10 +190,10 @@ A3,2.25
 A1,1.6
 A4,abc
 Total,5.35`;
-const DOUBTS = `1.60 m³ short of the list’s own total of 5.35 m³ (row 7)
-1 invalid: row 6
-1 repeated with another volume: row 5 · 1.60 m³
-1 with a warning: row 3`;
+const DOUBTS = `• 1.60 m³ short of the list’s own total of 5.35 m³ (row 7)
+• 1 invalid: row 6
+• 1 repeated with another volume: row 5 · 1.60 m³
+• 1 with a warning: row 3`;
 
 test('the top says what decides: the first numbers and the verdict, which stays to the end', async () => {
   await openImport();
@@ -231,7 +231,7 @@ test('the clerk leaves out a warned row and imports one taken for no log, and ca
   await chooseFile('form.csv', FORM);
   await tap('Leave out: Row 3');
   await expectPlan(2, '3.75', 1, 1);
-  await see('Left out.');
+  await see(/^Left out\./);
   await tap('Put back: Row 3');
   await expectPlan(3, '3.75', 1, 1);
   await tap('Leave out: Row 3');
@@ -286,7 +286,7 @@ test('rows that a filter hides are in doubt, until all are left out', async () =
       ),
     );
   await chooseFile('ten-logs.csv');
-  await see('2 hidden by a filter: rows 2, 3 · 3.33 m³');
+  await see('• 2 hidden by a filter: rows 2, 3 · 3.33 m³');
   await tap('Leave out all 2');
   await expectPlan(8, '18.75', 0, 0);
   await see(/^Not checked/);

@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {
   choose,
   chooseFile,
+  expectFigures,
   expectHome,
   goBack,
   importFile,
@@ -81,6 +82,20 @@ describe('a second list', () => {
     await importFile('revision.csv', revision);
     await see('Added 1');
     await see(`Skipped ${skipped}`);
+  });
+
+  test('is read by the usual column again once the clerk has gone back to it', async () => {
+    for (const [n, heading] of [
+      [1, /^B · Barcode/],
+      [2, /^A · Log No/],
+    ]) {
+      await preview(tagged([n], 1.2));
+      await tapId('map-logNumber');
+      await tap(heading);
+      await finish(n, 0, '0.00');
+    }
+    await preview(tagged([3], 1.2));
+    await expectFigures({'plan-first-logs': 'LG-3'});
   });
 
   test('keeps to one column, or to two, as the stored list has them', async () => {

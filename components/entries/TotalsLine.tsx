@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Totals} from '../../models/entities';
-import {showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
+import {showVolume} from '../../translation/figures';
 import {AppText} from '../ui/AppText';
 
 type Props = {totals: Totals; countID: string; volumeID: string};

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Overview} from '../../models/entities';
-import {showVolume} from '../../translation/figures';
 import {layout} from '../../stylesheets';
+import {showVolume} from '../../translation/figures';
 import {ActionButton} from '../ui/ActionButton';
 import {Figures} from '../ui/Figures';
 import {Meter} from '../ui/Meter';

@@ -3,12 +3,15 @@ import {StyleSheet, View} from 'react-native';
 import type {Totals} from '../../models/entities';
 import type {Tally} from '../../models/repositories';
 import {addTotals, NO_TOTALS} from '../../models/totals';
+import type {Volume} from '../../models/volume';
 import {layout} from '../../stylesheets';
 import {showVolume} from '../../translation/figures';
+import {LogRow} from '../entries/LogRow';
 import {AppText} from '../ui/AppText';
 import {ListRow} from '../ui/ListRow';
 
 export type Change = {name: string; before: Totals; after: Totals};
+export type LogNote = {logNumber: string; volume?: Volume; detail: string | null};
 
 /** The grand total and each unit whose total changes, or nothing if none does. */
 export const unitChanges = (before: Tally['units'], after: Tally['units']): Change[] => {
@@ -33,7 +36,7 @@ const FromTo = ({from, to, unit}: Record<'from' | 'to' | 'unit', string | number
 );
 
 /** The one view of any change to a loaded total. */
-export const BeforeAfter = ({name, before, after}: Change) => (
+const BeforeAfter = ({name, before, after}: Change) => (
   <ListRow
     title={<AppText size="bold">{name}</AppText>}
     description={
@@ -49,7 +52,7 @@ export const BeforeAfter = ({name, before, after}: Change) => (
   />
 );
 
-export const asList = (items: Change[]) => ({
-  items,
-  renderItem: (item: Change) => <BeforeAfter {...item} />,
-});
+export const renderChange = (item: Change | LogNote) =>
+  'before' in item ? <BeforeAfter {...item} /> : <LogRow {...item} />;
+
+export const asList = (items: (Change | LogNote)[]) => ({items, renderItem: renderChange});

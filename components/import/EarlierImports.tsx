@@ -1,49 +1,20 @@
-import {useCallback, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import type {Repositories} from '../../models/app-services';
 import type {EarlierImport} from '../../models/repositories';
-import {showVolume} from '../../translation/figures';
 import {formatMoment} from '../../translation/dates';
-import {Confirmation} from '../app/ConfirmDialog';
+import {showVolume} from '../../translation/figures';
 import {ReadStatus} from '../app/ReadStatus';
 import {useServices} from '../app/services-context';
 import {useRead} from '../app/use-read';
 import {ActionButton} from '../ui/ActionButton';
-import {inPortal} from '../ui/AppDialog';
 import {AppText} from '../ui/AppText';
 import {Heading} from '../ui/Heading';
 import {ListRow} from '../ui/ListRow';
-import {asList, unitChanges} from './BeforeAfter';
+import {PreviewDialog, type Question} from './PreviewDialog';
 
 const readImports = ({logs}: Repositories) => logs.earlierImports();
-
-type DialogProps = {earlier: EarlierImport; onDone: () => void; onDismiss: () => void};
-
-const TakeBackDialog = inPortal(
-  ({earlier: {id, fileName, mode}, onDone, onDismiss}: DialogProps) => {
-    const {t} = useTranslation();
-    const {logs} = useServices();
-    const {data, ...status} = useRead(useCallback(repos => repos.logs.previewTakeBack(id), [id]));
-    const changes = data && [
-      {name: t('takeBack.list'), before: data.before.logs, after: data.after.logs},
-      ...unitChanges(data.before.units, data.after.units),
-    ];
-    return (
-      <Confirmation
-        title={t('takeBack.title', {file: fileName})}
-        body={t(`takeBack.${mode}Body`)}
-        list={asList(changes ?? [])}
-        confirmLabel={t('takeBack.action')}
-        canConfirm={!!data}
-        onConfirm={() => logs.takeBack(id).then(onDone)}
-        onDismiss={onDismiss}>
-        {!data && <ReadStatus {...status} />}
-        {!!data?.kept && <AppText size="bold">{t('takeBack.staying', {count: data.kept})}</AppText>}
-      </Confirmation>
-    );
-  },
-);
 
 type Props = {isShown: boolean; onTakenBack: (fileName: string) => void; children: ReactNode};
 
@@ -51,13 +22,22 @@ type Props = {isShown: boolean; onTakenBack: (fileName: string) => void; childre
 export const EarlierImports = ({isShown, onTakenBack, children}: Props) => {
   const {t} = useTranslation();
   const {data = [], error, reload} = useRead(readImports, isShown);
-  const [asking, setAsking] = useState<EarlierImport>();
+  const services = useServices();
+  const [asking, setAsking] = useState<Question>();
 
-  const onDone = () => {
-    onTakenBack(asking?.fileName ?? '');
-    setAsking(undefined);
-    reload();
-  };
+  const ask = ({id, fileName, mode}: EarlierImport) =>
+    setAsking({
+      title: t('takeBack.title', {file: fileName}),
+      body: t(`takeBack.${mode}Body`),
+      confirmLabel: t('takeBack.action'),
+      preview: ({logs}) => logs.previewTakeBack(id),
+      async onConfirm() {
+        await services.logs.takeBack(id);
+        onTakenBack(fileName);
+        setAsking(undefined);
+        reload();
+      },
+    });
   const describe = ({logs, entries, updated, removed}: EarlierImport) =>
     [
       entries > 0 && t('common.entries', {count: entries}),
@@ -68,10 +48,11 @@ export const EarlierImports = ({isShown, onTakenBack, children}: Props) => {
     ]
       .filter(Boolean)
       .join(' · ');
-  const above = isShown && (
+  const header = (
     <>
-      {error !== undefined && <ReadStatus error={error} reload={reload} />}
-      {data.length > 0 && <Heading title={t('takeBack.heading')} />}
+      {children}
+      {isShown && error !== undefined && <ReadStatus error={error} reload={reload} />}
+      {isShown && data.length > 0 && <Heading title={t('takeBack.heading')} />}
     </>
   );
 
@@ -80,35 +61,24 @@ export const EarlierImports = ({isShown, onTakenBack, children}: Props) => {
       <FlatList
         tabIndex={0}
         data={isShown ? data : []}
-        ListHeaderComponent={
-          <>
-            {children}
-            {above}
-          </>
-        }
+        ListHeaderComponent={header}
         renderItem={({item}) => (
           <ListRow
             title={<AppText size="bold">{item.fileName}</AppText>}
-            description={
-              <AppText size="small" tone="muted">
-                {`${formatMoment(item.at)}\n${describe(item)}`}
-              </AppText>
-            }
+            detail={`${formatMoment(item.at)}\n${describe(item)}`}
             action={
               <ActionButton
                 testID="take-back"
                 kind="plain"
                 label={t('takeBack.action')}
                 aria-label={t('takeBack.actionFor', {file: item.fileName})}
-                onPress={() => setAsking(item)}
+                onPress={() => ask(item)}
               />
             }
           />
         )}
       />
-      {asking && (
-        <TakeBackDialog earlier={asking} onDone={onDone} onDismiss={() => setAsking(undefined)} />
-      )}
+      {asking && <PreviewDialog {...asking} onDismiss={() => setAsking(undefined)} />}
     </>
   );
 };

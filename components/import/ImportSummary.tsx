@@ -26,7 +26,10 @@ export const ImportSummary = ({draft, plan: written, onChange, onDone}: Props) =
   const leftOut = withStatus(plan, 'left-out').length;
   const repeats = skipped.filter(row => row.repeats).length;
   const whySkipped = [
-    skipped.length > repeats && t('import.knownCount', {count: skipped.length - repeats}),
+    skipped.length > repeats &&
+      t(plan.hasEntries ? 'ownExport.loadedCount' : 'import.knownCount', {
+        count: skipped.length - repeats,
+      }),
     repeats > 0 && t('import.repeatCount', {count: repeats}),
   ].filter(Boolean);
   const settle = (step: string) =>

@@ -15,7 +15,6 @@ import {ColumnMapping} from './ColumnMapping';
 import {Corrections} from './Corrections';
 import {EntryFindings, LogsOnlyToggle, VolumeChoice} from './EntryFindings';
 import {FileFacts} from './FileFacts';
-import {HeaderRow} from './HeaderRow';
 import type {OnOverride} from './NoteRow';
 import {PlanFigures} from './PlanFigures';
 import {PreviewTable} from './PreviewTable';
@@ -109,13 +108,7 @@ export const ListReview = ({draft, mode, onChange, onImported, ...props}: Props)
   const columns = mapping && (
     <>
       {isExport && <LogsOnlyToggle {...{draft, onChange}} />}
-      {(!isExport || draft.isLogsOnly) && (
-        <>
-          <Heading title={t('import.columns')} />
-          {hasRows && <ColumnMapping {...{list, mapping, onChange}} />}
-          <HeaderRow {...{list, onChange}} />
-        </>
-      )}
+      {(!isExport || draft.isLogsOnly) && <ColumnMapping {...{list, mapping, onChange}} />}
       {hasRows && (
         <>
           <Heading title={t('import.preview')} />

@@ -75,11 +75,7 @@ export const NoteRow = ({row, onOverride}: {row: PlanRow; onOverride?: OnOverrid
           )}
         </View>
       }
-      description={linesOf(row).map((line, at) => (
-        <AppText key={at} size="small" tone="muted">
-          {line}
-        </AppText>
-      ))}
+      detail={linesOf(row).join('\n')}
       action={
         onOverride &&
         canOverride(row) && (

@@ -1,12 +1,12 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {isLongNumber} from '../../models/log-number';
 import {addedTotals, type VolumeSource} from '../../models/import/batches';
 import {withStatus, type ImportPlan} from '../../models/import/plan';
 import {isLog, type Row} from '../../models/log-list/row';
-import {showVolume} from '../../translation/figures';
+import {isLongNumber} from '../../models/log-number';
 import {layout} from '../../stylesheets';
+import {showVolume} from '../../translation/figures';
 import {LogNumberText} from '../entries/LogNumberText';
 import {AppText} from '../ui/AppText';
 import {Figures} from '../ui/Figures';

@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {FIELDS} from '../../models/log-list/column-words';
 import type {ImportPlan} from '../../models/import/plan';
+import {FIELDS} from '../../models/log-list/column-words';
 import type {LogList} from '../../models/log-list/log-list';
 import type {Mapping} from '../../models/log-list/mapping';
 import {themedStyles} from '../../stylesheets';

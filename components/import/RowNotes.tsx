@@ -4,13 +4,12 @@ import {SectionList, View} from 'react-native';
 import type {VolumeSource} from '../../models/import/batches';
 import type {ImportPlan, PlanRow} from '../../models/import/plan';
 import {layout, themedStyles} from '../../stylesheets';
-import {LogRow} from '../entries/LogRow';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
 import {CountPill} from '../ui/CountPill';
 import {Icon} from '../ui/Icon';
 import {ListRow} from '../ui/ListRow';
-import {BeforeAfter} from './BeforeAfter';
+import {renderChange} from './BeforeAfter';
 import {noteSections, type Note, type NoteSection} from './note-sections';
 import {canOverride, isTaken, NoteRow, type OnOverride} from './NoteRow';
 
@@ -85,15 +84,8 @@ type Props = {
 };
 
 /** Every row that needs the clerk's eye, under `children`. Virtualised: there may be 50,000. */
-export const RowNotes = ({
-  plan,
-  volumes,
-  opened = [],
-  onOverride,
-  testID,
-  children,
-  below,
-}: Props) => {
+export const RowNotes = (props: Props) => {
+  const {plan, volumes, opened = [], onOverride, testID, children, below} = props;
   const [open, setOpen] = useState(opened);
   const all = useMemo(() => (plan ? noteSections(plan, volumes) : []), [plan, volumes]);
   const sections = all.map(section => ({
@@ -104,12 +96,8 @@ export const RowNotes = ({
   }));
   const toggle = (key: Key) =>
     setOpen(open.includes(key) ? open.filter(other => other !== key) : [...open, key]);
-  const renderItem = ({item}: {item: Note}) => {
-    if ('source' in item) {
-      return <NoteRow row={item} onOverride={onOverride} />;
-    }
-    return 'before' in item ? <BeforeAfter {...item} /> : <LogRow {...item} />;
-  };
+  const renderItem = ({item}: {item: Note}) =>
+    'source' in item ? <NoteRow row={item} onOverride={onOverride} /> : renderChange(item);
 
   return (
     <SectionList<Note, NoteSection>

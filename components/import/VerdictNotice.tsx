@@ -41,5 +41,5 @@ export const VerdictNotice = (verdict: Verdict) => {
     ...(verdict.total?.matches === false ? [wordTotal(verdict)] : []),
     ...verdict.doubts.map(wordDoubt),
   ];
-  return <Notice kind="error" text={t('verdict.doubt')} hint={causes.join('\n')} />;
+  return <Notice kind="error" text={t('verdict.doubt')} hint={`• ${causes.join('\n• ')}`} />;
 };

@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import {cellText, columnLetter} from '../../models/log-list/cell-text';
-import {readLogNumber} from '../../models/log-list/log-number-cell';
 import type {LogList} from '../../models/log-list/log-list';
+import {readLogNumber} from '../../models/log-list/log-number-cell';
 import type {Mapping} from '../../models/log-list/mapping';
 import {isFilled, type SheetRow} from '../../models/log-list/sheet';
 import {shorten} from '../../models/text';

@@ -2,12 +2,11 @@ import {t} from 'i18next';
 import {groupBy} from '../../models/group-by';
 import {unitsAfter, type VolumeSource} from '../../models/import/batches';
 import {hasOtherVolume, type ImportPlan, type PlanRow} from '../../models/import/plan';
-import type {Volume} from '../../models/volume';
-import {unitChanges, type Change} from './BeforeAfter';
+import {unitChanges, type Change, type LogNote} from './BeforeAfter';
 import {wholeSession} from './NoteRow';
 
 /** A row of the file, a change of a total, or a log that the file lacks. */
-export type Note = PlanRow | Change | {logNumber: string; volume?: Volume; detail: string | null};
+export type Note = PlanRow | Change | LogNote;
 
 const ORDER = [
   'clash',

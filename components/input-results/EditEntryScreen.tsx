@@ -8,18 +8,18 @@ import {isSameSession} from '../../models/session';
 import {layout} from '../../stylesheets';
 import {formatMoment} from '../../translation/dates';
 import {showLogVolume} from '../../translation/figures';
-import {AppText} from '../ui/AppText';
-import {ActionButton} from '../ui/ActionButton';
 import {ConfirmDialog} from '../app/ConfirmDialog';
-import {DeleteEntryDialog} from '../entries/DeleteEntryDialog';
-import {SessionFields} from '../entries/SessionFields';
-import {setLastEdit, type LastEdit} from '../entries/results-store';
-import {ErrorNotice} from '../ui/ErrorNotice';
 import type {ScreenProps} from '../app/routes';
-import {Screen} from '../ui/Screen';
 import {useServices} from '../app/services-context';
-import {TextField} from '../ui/TextField';
 import {useWrite} from '../app/use-write';
+import {DeleteEntryDialog} from '../entries/DeleteEntryDialog';
+import {setLastEdit, type LastEdit} from '../entries/results-store';
+import {SessionFields} from '../entries/SessionFields';
+import {ActionButton} from '../ui/ActionButton';
+import {AppText} from '../ui/AppText';
+import {ErrorNotice} from '../ui/ErrorNotice';
+import {Screen} from '../ui/Screen';
+import {TextField} from '../ui/TextField';
 import {MoveFollowing} from './MoveFollowing';
 
 /** Import reads no more of a cell. */

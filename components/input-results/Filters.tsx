@@ -1,16 +1,23 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {PARTY_KINDS} from '../../models/entities';
+import {PARTY_KINDS, type Party, type PartyKind} from '../../models/entities';
 import {layout} from '../../stylesheets';
-import {ActionButton} from '../ui/ActionButton';
-import {SearchField} from '../ui/SearchField';
 import {DayFilter} from '../entries/DayFilter';
+import {PartyPicker} from '../entries/PartyPicker';
 import {changeFilter, resetResultsStore, useResultsStore} from '../entries/results-store';
-import {PartyFilter} from './PartyFilter';
+import {ActionButton} from '../ui/ActionButton';
+import {Chip} from '../ui/Chip';
+import {SearchField} from '../ui/SearchField';
 
 export const Filters = () => {
   const {t} = useTranslation();
   const filter = useResultsStore(state => state.filter);
+  const [picking, setPicking] = useState<PartyKind>();
+  const pick = (party?: Party) => {
+    changeFilter(picking ? {[picking]: party} : {});
+    setPicking(undefined);
+  };
   return (
     <View style={layout.block}>
       <SearchField
@@ -20,11 +27,11 @@ export const Filters = () => {
       />
       <View style={layout.wrap}>
         {PARTY_KINDS.map(kind => (
-          <PartyFilter
+          <Chip
             key={kind}
-            kind={kind}
-            party={filter[kind]}
-            onChange={party => changeFilter({[kind]: party})}
+            label={[t(`party.${kind}`), filter[kind]?.name].filter(Boolean).join(': ')}
+            isOn={!!filter[kind]}
+            onPress={() => setPicking(kind)}
           />
         ))}
       </View>
@@ -42,6 +49,15 @@ export const Filters = () => {
           />
         )}
       </View>
+      {picking && (
+        <PartyPicker
+          kind={picking}
+          current={filter[picking]}
+          onPick={pick}
+          onClear={() => pick()}
+          onDismiss={() => setPicking(undefined)}
+        />
+      )}
     </View>
   );
 };

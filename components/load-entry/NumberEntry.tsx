@@ -1,7 +1,7 @@
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
-import type {LogNumber} from '../../models/log-number';
+import {isLongNumber, type LogNumber} from '../../models/log-number';
 import {fonts, GUTTER, layout, RADIUS, TARGET, themedStyles} from '../../stylesheets';
 import {useWrite} from '../app/use-write';
 import {ActionButton} from '../ui/ActionButton';
@@ -59,10 +59,7 @@ export const NumberEntry = ({focusRule, panel, children}: Props) => {
   const styles = useStyles();
   const input: InputRef = useRef(null);
   const field = useNumberField(input);
-  const {handlers, focus} = useFieldFocus(input, focusRule, {
-    onTab: field.addTyped,
-    onCaretKey: field.allowCaret,
-  });
+  const {handlers, focus} = useFieldFocus(input, focusRule, field.addTyped);
   const usesNumberPad = useLoadEntry(state => !!state.preferences?.usesNumberPad);
   const {changePreferences} = useActions();
   const switching = useWrite();
@@ -109,11 +106,16 @@ export const NumberEntry = ({focusRule, panel, children}: Props) => {
           {isTyping && (
             <IconButton icon="close" label={t('loadEntry.clear')} onPress={field.clear} />
           )}
-          <IconButton
-            icon={usesNumberPad ? 'keyboard-outline' : 'dialpad'}
-            label={t(usesNumberPad ? 'loadEntry.fullKeyboard' : 'loadEntry.numberPad')}
-            onPress={() => switching.run(() => changePreferences({usesNumberPad: !usesNumberPad}))}
-          />
+          {/* A long number that has come back needs the room. */}
+          {!(hasResult && isLongNumber(field.query)) && (
+            <IconButton
+              icon={usesNumberPad ? 'keyboard-outline' : 'dialpad'}
+              label={t(usesNumberPad ? 'loadEntry.fullKeyboard' : 'loadEntry.numberPad')}
+              onPress={() =>
+                switching.run(() => changePreferences({usesNumberPad: !usesNumberPad}))
+              }
+            />
+          )}
         </View>
         <ActionButton label={t('loadEntry.add')} style={styles.add} onPress={field.addTyped} />
       </View>

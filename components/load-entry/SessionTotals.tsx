@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {layout} from '../../stylesheets';
 import {formatDay} from '../../translation/dates';
 import {showVolume} from '../../translation/figures';
-import {layout} from '../../stylesheets';
 import {ReadStatus} from '../app/ReadStatus';
 import {TotalsLine} from '../entries/TotalsLine';
 import {AppText} from '../ui/AppText';

@@ -20,11 +20,7 @@ const focusOn = (input: RefObject<{focus(options: object): void} | null>) =>
   input.current?.focus({preventScroll: true});
 
 /** The one owner of the log number field's focus. */
-export const useFieldFocus = (
-  input: InputRef,
-  {holds, isSilent}: FocusRule,
-  keys: {onTab: () => void; onCaretKey: () => void},
-) => {
+export const useFieldFocus = (input: InputRef, {holds, isSilent}: FocusRule, onTab: () => void) => {
   const navigation = useNavigation<ScreenProps<'LoadEntry'>['navigation']>();
   const mayLeave = useRef(false);
   const wasSilent = useRef(false);
@@ -52,9 +48,7 @@ export const useFieldFocus = (
       mayLeave.current = key === 'Tab' && !!shiftKey;
       if (key === 'Tab' && !shiftKey) {
         event.preventDefault();
-        keys.onTab();
-      } else if (/^(?:Arrow|Home|End)/.test(key)) {
-        keys.onCaretKey();
+        onTab();
       }
     },
     onBlur: () => {

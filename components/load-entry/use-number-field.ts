@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo, useState, type SyntheticEvent} from 'react';
 import type {TextInputProps} from 'react-native';
 import {normaliseLogNumber, type LogNumber} from '../../models/log-number';
 import {useServices} from '../app/services-context';
@@ -51,7 +51,10 @@ export const useNumberField = (input: InputRef) => {
       }
     };
 
-    const handlers: TextInputProps = {
+    /** It keeps the number selected, or the next scan would join it. A second tap places the caret. */
+    const isFirstTap = () => !!given && !given.isTapped && (given.isTapped = true);
+
+    const handlers: TextInputProps & {onMouseDown(event: SyntheticEvent): void} = {
       onChange: ({nativeEvent}) => {
         eventCount = nativeEvent.eventCount;
         given = undefined;
@@ -65,17 +68,12 @@ export const useNumberField = (input: InputRef) => {
         }
         scans.forEach(submit);
       },
-      // A tap must not make the next scan join the number. A second tap places the caret.
+      // A browser can be stopped from moving the caret. A phone only tells that it has.
+      onMouseDown: event => isFirstTap() && event.preventDefault(),
       onSelectionChange: ({nativeEvent: {selection}}) => {
-        if (
-          given &&
-          !given.isTapped &&
-          selection.start === selection.end &&
-          selection.start >= given.start &&
-          input.current
-        ) {
-          given.isTapped = true;
-          textField.select(input.current, given.start, given.end, eventCount);
+        const {start, end} = selection;
+        if (given && input.current && start === end && start >= given.start && isFirstTap()) {
+          textField.select?.(input.current, given.start, given.end, eventCount);
         }
       },
       // Gives a phone's field its first mark. Android may wipe what is written before its layout.
@@ -87,7 +85,6 @@ export const useNumberField = (input: InputRef) => {
       handlers,
       clear: () => show(''),
       fill: (logNumber: LogNumber) => show(logNumber, given?.answers ?? typed.current()),
-      allowCaret: () => given && (given.isTapped = true),
       addTyped: () => clearAndSubmit(typed.toSubmit()),
       addSuggested: (logNumber: LogNumber) =>
         clearAndSubmit({logNumber}, given?.answers ?? typed.current()),

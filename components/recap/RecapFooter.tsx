@@ -1,42 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Recap, RecapGroup} from '../../models/repositories';
+import type {Recap} from '../../models/repositories';
 import {layout} from '../../stylesheets';
 import {TotalsLine} from '../entries/TotalsLine';
 import {ActionButton} from '../ui/ActionButton';
-import {AppDialog, inPortal} from '../ui/AppDialog';
 import {AppText} from '../ui/AppText';
 import {IconButton} from '../ui/IconButton';
-import {OptionRow} from '../ui/OptionRow';
+import {OptionDialog} from '../ui/Select';
 import type {useRecapExport} from './use-recap-export';
 
 type Props = {recap: Recap; exporting: ReturnType<typeof useRecapExport>};
 
 const ACTIONS = ['excel', 'export', 'summary', 'saveToDevice'] as const;
-
-/** For a group, every way to share it. For the whole recap, those that the footer lacks. */
-const ShareDialog = inPortal(
-  ({recap, exporting: {actionsFor, choose}, group}: Props & {group?: RecapGroup}) => {
-    const {t} = useTranslation();
-    const close = () => choose(undefined);
-    return (
-      <AppDialog
-        title={group ? t('recap.share', {name: group.party.name}) : t('recap.more')}
-        onDismiss={close}>
-        {ACTIONS.slice(group ? 0 : 2).map(action => (
-          <OptionRow
-            key={action}
-            label={t(`recap.${action}`)}
-            onPress={() => {
-              close();
-              return actionsFor(recap, group)[action]();
-            }}
-          />
-        ))}
-      </AppDialog>
-    );
-  },
-);
 
 /** The grand total, and the export of what it covers. */
 export const RecapFooter = ({recap, exporting}: Props) => {
@@ -55,6 +30,12 @@ export const RecapFooter = ({recap, exporting}: Props) => {
       onPress={actions[action]}
     />
   );
+  const group = choosingFor === 'all' ? undefined : choosingFor;
+  // For a group, every way to share it. For the whole recap, those that have no button.
+  const options = ACTIONS.slice(group ? 0 : 2).map(action => ({
+    label: t(`recap.${action}`),
+    onPress: exporting.actionsFor(recap, group)[action],
+  }));
 
   return (
     <>
@@ -75,9 +56,10 @@ export const RecapFooter = ({recap, exporting}: Props) => {
         />
       </View>
       {choosingFor && (
-        <ShareDialog
-          {...{recap, exporting}}
-          group={choosingFor === 'all' ? undefined : choosingFor}
+        <OptionDialog
+          title={group ? t('recap.share', {name: group.party.name}) : t('recap.more')}
+          options={options}
+          onDismiss={() => exporting.choose(undefined)}
         />
       )}
     </>

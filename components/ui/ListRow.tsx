@@ -2,10 +2,13 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {List} from 'react-native-paper';
 import {GUTTER, layout, TARGET, themedStyles} from '../../stylesheets';
+import {AppText} from './AppText';
 import {useTapProps, type TapProps} from './Touchable';
 
 type Props = TapProps & {
   title: ReactNode;
+  /** Small print under the title. */
+  detail?: string;
   description?: ReactNode;
   left?: ReactNode;
   right?: ReactNode;
@@ -30,16 +33,24 @@ const useStyles = themedStyles(colors => ({
 }));
 
 /** Paper's list item on a hairline, with text that wraps. */
-export const ListRow = ({title, description, left, right, action, style, ...props}: Props) => {
+export const ListRow = ({title, detail, description, left, right, action, ...props}: Props) => {
   const styles = useStyles();
-  const itemStyle = [styles.item, !!action && styles.beforeAction, style];
+  const itemStyle = [styles.item, !!action && styles.beforeAction, props.style];
   const tap = useTapProps({...props, style: itemStyle});
   return (
     <View style={[layout.row, styles.row]}>
       <List.Item
         {...(props.onPress ? tap : {style: itemStyle, testID: props.testID, accessible: false})}
         title={() => title}
-        description={() => description}
+        description={() =>
+          detail ? (
+            <AppText size="small" tone="muted">
+              {detail}
+            </AppText>
+          ) : (
+            description
+          )
+        }
         left={() => left}
         right={() => right}
         containerStyle={styles.parts}

@@ -12,7 +12,7 @@ type Props = {
 };
 
 /** A labelled value that opens its picker. */
-export const SelectRow = ({label, value, tone, detail, ...props}: Props) => (
+export const SelectRow = ({label, value, tone, ...props}: Props) => (
   <ListRow
     aria-label={`${label}: ${value}`}
     title={
@@ -24,13 +24,6 @@ export const SelectRow = ({label, value, tone, detail, ...props}: Props) => (
           {value}
         </AppText>
       </>
-    }
-    description={
-      !!detail && (
-        <AppText size="small" tone="muted">
-          {detail}
-        </AppText>
-      )
     }
     right={<Icon name="chevron-down" />}
     {...props}

@@ -13,12 +13,17 @@ const headingIds = ({header: {headings}}: LogList) =>
     .map(({key, column}) => key || `after ${headings[column - 1]?.key}`)
     .map((id, column, ids) => `${id} ${ids.slice(0, column).filter(other => other === id).length}`);
 
-export const chosenHeadings = (list: LogList, {columns}: Mapping): ChosenHeadings => {
-  const suggested = suggestMapping(list).columns;
+/** `offered` is the mapping that the clerk was shown at first. */
+export const chosenHeadings = (
+  list: LogList,
+  {columns}: Mapping,
+  offered: Mapping,
+): ChosenHeadings => {
+  const others = [suggestMapping(list).columns, offered.columns];
   const ids = headingIds(list);
-  const chosen = FIELDS.filter(field => columns[field] !== suggested[field]).flatMap(field =>
-    field.startsWith('log') ? (['logNumber', 'logPart'] as const) : field,
-  );
+  const chosen = FIELDS.filter(field =>
+    others.some(other => other[field] !== columns[field]),
+  ).flatMap(field => (field.startsWith('log') ? (['logNumber', 'logPart'] as const) : field));
   return Object.fromEntries(chosen.map(field => [field, ids[columns[field] ?? -1]]));
 };
 

@@ -16,11 +16,8 @@ export const createPlanner = (list: LogList) => {
   const readStored = async (logs: ImportRepo, task: Task) => {
     const stored = await logs.storedList();
     const knownEntries = exportColumns && (await logs.knownEntries());
-    return {
-      stored,
-      knownEntries,
-      usual: exportColumns?.mapping ?? (await mapLikeStored(list, stored, task)),
-    };
+    const usual = exportColumns?.mapping ?? (await mapLikeStored(list, stored, task));
+    return {stored, knownEntries, usual};
   };
   let known: Awaited<ReturnType<typeof readStored>> | undefined;
   const checks = new WeakMap<object, CheckedRows>();
@@ -38,15 +35,9 @@ export const createPlanner = (list: LogList) => {
       checks.get(asExport ?? mapping) ??
       (await (asExport ? checkExport(list, asExport, task) : checkRows(list, mapping, task)));
     checks.set(asExport ?? mapping, checked);
-    const headings = chosenHeadings(list, mapping);
-    return {
-      mapping,
-      plan: await planImport(
-        checked,
-        {...choices, ...stored, headings, sheet: list.sheet},
-        {signal},
-      ),
-    };
+    const headings = chosenHeadings(list, mapping, usual);
+    const input = {...choices, ...stored, headings, sheet: list.sheet};
+    return {mapping, plan: await planImport(checked, input, {signal})};
   };
   return {plan, isExport: !!exportColumns, forgetStored: () => (known = undefined)};
 };

@@ -1,5 +1,5 @@
-import {forEachPaced} from '../paced';
-import {partOf, type Task} from '../task';
+import {forEachPaced, visitAll} from '../paced';
+import {createPacer, partOf, runPaced, type Task} from '../task';
 import type {Volume} from '../volume';
 import {holdsOnlyLeftovers} from './cell-shape';
 import {createLikeness} from './likeness';
@@ -22,6 +22,26 @@ export type CheckedRows<Any = Row> = {rows: Any[]; totals: PrintedTotal[]};
 const isUnused = (row: Row) =>
   !row.volume && !/[1-9#]/.test(row.logNumber) && holdsOnlyLeftovers(cellsOf(row));
 
+function* readTables(tables: Table[], separator: string | null) {
+  const count = tables.reduce((sum, table) => sum + table.headerRows.length + table.rows.length, 0);
+  const rows: Row[] = [];
+  const rowsByTable = new Map<Table, Row[]>();
+  for (const table of tables) {
+    const read = createLogReader(table, separator);
+    table.headerRows.forEach(one => rows.push({...read(one, rows.length), status: 'not-log'}));
+    const start = rows.length;
+    const steps = visitAll(table.rows, source => {
+      const row = read(source, rows.length);
+      return isUnused(row) || rows.push(row);
+    });
+    while (!steps.next().done) {
+      yield rows.length / count;
+    }
+    rowsByTable.set(table, rows.slice(start));
+  }
+  return {rows, rowsByTable};
+}
+
 /** Reads each row of each table as a log, then judges it beside the rows around it. */
 export const checkRows = async (
   list: LogList,
@@ -30,48 +50,25 @@ export const checkRows = async (
 ): Promise<CheckedRows> => {
   const {sheet, header} = list;
   const {tables, margins} = await findTables(list, mapping, partOf(task, 0, 0.1));
-  const rows: Row[] = [];
-  const rowsByTable = new Map<Table, Row[]>();
-  for (const [at, table] of tables.entries()) {
-    const read = createLogReader(table, sheet.separator);
-    table.headerRows.forEach(source =>
-      rows.push({...read(source, rows.length), status: 'not-log'}),
-    );
-    const start = rows.length;
-    const share = partOf(partOf(task, 0.1, 0.7), at / tables.length, (at + 1) / tables.length);
-    await forEachPaced(table.rows, share, source => {
-      const row = read(source, rows.length);
-      return isUnused(row) || rows.push(row);
-    });
-    rowsByTable.set(table, rows.slice(start));
-  }
-
+  const reading = readTables(tables, sheet.separator);
+  const {rows, rowsByTable} = await runPaced(reading, createPacer(partOf(task, 0.1, 0.7)));
   const likeness = createLikeness(rows, rowsByTable);
   const judge = createRowJudge(rows, likeness, sheet.rows.slice(0, header.end));
   await forEachPaced(rows, partOf(task, 0.7, 1), judge);
 
   const totals: PrintedTotal[] = [];
   const {signal} = task;
-  await forEachPaced(
-    rows.filter(({status}) => status === 'not-log'),
-    {signal},
-    row => {
-      const {reason, source, table, index} = row;
-      const volume = (reason === 'total-row' || reason === 'carried-row') && figureOf(row);
-      if (volume) {
-        totals.push({volume, row: source.number, index});
-      } else if (
-        reason === 'text-row' ||
-        (reason === 'heading-row' && !table.headerRows.includes(source))
-      ) {
-        const isOwn = (column: number) => column >= table.left && column < table.right;
-        margins.push({
-          ...source,
-          cells: source.cells.map((cell, column) => (isOwn(column) ? cell : '')),
-        });
-      }
-    },
-  );
+  const notLogs = rows.filter(({status}) => status === 'not-log');
+  await forEachPaced(notLogs, {signal}, row => {
+    const {reason, source, table, index} = row;
+    const volume = (reason === 'total-row' || reason === 'carried-row') && figureOf(row);
+    const isTitle = reason === 'heading-row' && !table.headerRows.includes(source);
+    if (volume) {
+      totals.push({volume, row: source.number, index});
+    } else if (reason === 'text-row' || isTitle) {
+      margins.push({...source, cells: source.cells.slice(0, table.right).fill('', 0, table.left)});
+    }
+  });
   const findStray = createStrayFinder(tables[0] as Table, likeness);
   await forEachPaced(margins, {signal}, source => {
     const stray = findStray(source, rows.length);

@@ -1,8 +1,8 @@
+import {maxBy} from '../ranking';
 import {hasDigit, isRecord} from './cell-shape';
 import {cellText} from './cell-text';
 import type {Field} from './column-words';
 import {claimOf, namesLog, type Heading, type HeadingKind} from './headings';
-import {maxBy} from '../ranking';
 import type {SheetRow} from './sheet';
 
 /** Counted from 0. */

@@ -1,8 +1,8 @@
+import {commonest, maxBy} from '../ranking';
 import {filledTexts, hasDigit, isNumber, isRecord} from './cell-shape';
 import {cellText} from './cell-text';
 import {headerFrom, valueColumns, type Header} from './header-rows';
 import {namesLog} from './headings';
-import {commonest, maxBy} from '../ranking';
 import {HEADER_SEARCH_ROWS, isFilled, type SheetRow} from './sheet';
 
 /** Enough to see the table under the last row that may start a header. */

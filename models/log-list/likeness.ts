@@ -1,8 +1,8 @@
 import {memoize} from '../memoize';
+import {commonest} from '../ranking';
 import {filledTexts, hasDigit, isNumber, shapeOf} from './cell-shape';
 import {SAMPLE} from './choose-columns';
 import {labelIn} from './label-words';
-import {commonest} from '../ranking';
 import {cellsOf, type Row} from './row';
 import type {Cell} from './sheet';
 import type {Table} from './tables';

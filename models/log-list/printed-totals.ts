@@ -15,26 +15,21 @@ const FIGURE =
 export const labelledVolumes = (cells: SheetRow['cells']): Volume[] => {
   const text = filledTexts(cells).join('  ');
   let [from, label] = [0, ''];
-  return [...text.matchAll(FIGURE)].flatMap(
-    ({0: whole, 1: figure, 2: decimals, 3: unit, index}) => {
-      // A label serves each of the figures after it.
-      label =
-        text
-          .slice(from, index)
-          .split('  ')
-          .filter(part => /[^ :=]/.test(part))
-          .pop() ?? label;
-      const words = meaningsOf(label);
-      const isTotal = labelIn(label) === 'total';
-      from = index + whole.length;
-      // A whole number is more often a count or a barge's capacity.
-      const isVolume = decimals
-        ? !!unit || namesVolume(words) || (isTotal && !words.includes('length'))
-        : (!!unit || namesVolume(words)) && (isTotal || !words.includes('unknown'));
-      const isOther = words.includes('other') || labelIn(label) === 'summary';
-      return (isVolume && !isOther && readTotalVolume(figure)) || [];
-    },
-  );
+  return [...text.matchAll(FIGURE)].flatMap(match => {
+    const [whole, figure, decimals, unit] = match;
+    const before = text.slice(from, match.index).split('  ');
+    // A label serves each of the figures after it.
+    label = before.filter(part => /[^ :=]/.test(part)).pop() ?? label;
+    const words = meaningsOf(label);
+    const isTotal = labelIn(label) === 'total';
+    from = match.index + whole.length;
+    // A whole number is more often a count or a barge's capacity.
+    const isVolume = decimals
+      ? !!unit || namesVolume(words) || (isTotal && !words.includes('length'))
+      : (!!unit || namesVolume(words)) && (isTotal || !words.includes('unknown'));
+    const isOther = words.includes('other') || labelIn(label) === 'summary';
+    return (isVolume && !isOther && readTotalVolume(figure)) || [];
+  });
 };
 
 /** A total's figure: in the volume's column, merged over it, or else within its label. */

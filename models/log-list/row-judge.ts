@@ -15,6 +15,10 @@ const withoutNumbers = ({cells}: SheetRow) =>
     .join()
     .replace(/[\d.,]+/g, '');
 
+// Some tags count in letters too: AB123CD, AB123CE.
+const withoutLetters = ({logNumber}: Row) =>
+  /^(?=.*\d)\w+$/.test(logNumber) ? logNumber.replace(/\D/g, 'a').replace(/\d/g, '9') : logNumber;
+
 /** Tells logs from other rows. Hand it each row, in order. `top` are the titles and the header. */
 export const createRowJudge = (
   rows: Row[],
@@ -32,7 +36,7 @@ export const createRowJudge = (
   /** How many rows from here on split the whole list's volume by species, grade or size. */
   const summaryLength = ({index}: Row) => {
     let counted = 0;
-    const {length} = runOf(above.volume, rows, index, row => {
+    const length = runOf(above.volume, rows, index, row => {
       const {look, count, isAlike, isFull} = traitsOf(row, above.count);
       const isUnlike = count ? above.run === 0 : !isAlike && (!isFull || look === 'words');
       const belongs = isUnlike && !sums.summedBy(row.volume ?? 0)?.isWhole;
@@ -80,7 +84,7 @@ export const createRowJudge = (
     if (warning) {
       warn(row, warning);
     } else if (row.isValid) {
-      patterns.add(patternOf(row));
+      patterns.add(patternOf(row)).add(withoutLetters(row));
       series.add(seriesOf(row.logNumber));
     }
     return undefined;
@@ -93,7 +97,7 @@ export const createRowJudge = (
       volume > 0 &&
       volume < above.run * 0.7 &&
       row.logNumber !== '0' &&
-      patterns.has(patternOf(row));
+      (patterns.has(patternOf(row)) || patterns.has(withoutLetters(row)));
     const reason = row.status === 'not-log' ? 'heading-row' : isPlain ? undefined : whyNoLog(row);
     if (reason) {
       Object.assign(row, {status: 'not-log', reason});

@@ -41,7 +41,7 @@ const logsSummedBelow = ({row, rows, volume = 0, look}: Case) => {
   const isLog = (other: Row) =>
     look === 'code' ? patternOf(other) === patternOf(next) : lookOf(other.logNumber) === 'code';
   return patternOf(next) !== patternOf(row) && hasDigit(next.logNumber)
-    ? runOf(volume, rows, next.index, isLog).length
+    ? runOf(volume, rows, next.index, isLog)
     : 0;
 };
 

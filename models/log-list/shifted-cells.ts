@@ -1,8 +1,8 @@
+import {commonest} from '../ranking';
 import {isNumber, shapeOf} from './cell-shape';
 import {cellText} from './cell-text';
 import {SAMPLE} from './choose-columns';
 import {namesLog} from './headings';
-import {commonest} from '../ranking';
 import {isFilled, type SheetRow} from './sheet';
 import type {Table} from './tables';
 

@@ -9,12 +9,21 @@ import type {Table} from './tables';
 
 const NO_COLUMNS = {logPart: null, species: null, length: null, diameter: null};
 
+const startsWithLabel = ({cells}: SheetRow) =>
+  filledTexts(cells).some((text, at) => at < 2 && (text.includes(':') || labelIn(text)));
+
 /** Finds what looks like a log in cells that no table reads: a number like theirs, and a volume. */
 export const createStrayFinder = (first: Table, {model, series, traitsOf}: Likeness) => {
   const {logNumber: ownColumn, volume: ownVolume} = first.columns;
   const readInPlace = createLogReader(first, null);
   const isLikeModel = (text: string) =>
     Math.abs(text.length - model.length) <= 1 && series.has(seriesOf(text));
+
+  const looksLikeLog = (row: Row) => {
+    const {look, isAlike, isSparse, isFull} = traitsOf(row);
+    const hasDecimals = shapeOf(row.source.cells[ownVolume]) === 'decimal';
+    return !isSparse && (isAlike || (look === 'code' && (isFull || hasDecimals)));
+  };
 
   const readElsewhere = (source: SheetRow) => {
     const {cells} = source;
@@ -31,20 +40,8 @@ export const createStrayFinder = (first: Table, {model, series, traitsOf}: Liken
 
   return (source: SheetRow, index: number): Row | undefined => {
     const inPlace = source.cells[ownVolume] ? readInPlace(source, index) : undefined;
-    const traits = inPlace?.isValid ? traitsOf(inPlace) : undefined;
-    const row =
-      traits &&
-      !traits.isSparse &&
-      (traits.isAlike ||
-        (traits.look === 'code' &&
-          (traits.isFull || shapeOf(source.cells[ownVolume]) === 'decimal')))
-        ? inPlace
-        : readElsewhere(source);
-    return row?.isValid &&
-      (row.volume ?? 0) <= LARGE_VOLUME &&
-      !filledTexts(source.cells)
-        .slice(0, 2)
-        .some(text => text.includes(':') || labelIn(text))
+    const row = inPlace?.isValid && looksLikeLog(inPlace) ? inPlace : readElsewhere(source);
+    return row?.isValid && (row.volume ?? 0) <= LARGE_VOLUME && !startsWithLabel(source)
       ? {...row, index, status: 'not-log', reason: 'outside'}
       : undefined;
   };

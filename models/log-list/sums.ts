@@ -38,10 +38,9 @@ export const createSums = () => {
     if (status === 'added') {
       above.keptCount++;
       above.keptVolume += volume;
-      above.largest =
-        volume > above.largest && !warnings.some(warning => warning.startsWith('log'))
-          ? volume
-          : above.largest;
+      if (volume > above.largest && !warnings.some(warning => warning.startsWith('log'))) {
+        above.largest = volume;
+      }
     }
   };
 
@@ -73,7 +72,7 @@ export const createSums = () => {
 
 export type Sums = ReturnType<typeof createSums>;
 
-/** The rows from `start` on that `belongs` takes, if they add up to this volume. */
+/** How many of the rows from `start` on that `belongs` takes add up to this volume, or else 0. */
 export const runOf = (
   volume: Volume,
   rows: Row[],
@@ -81,12 +80,11 @@ export const runOf = (
   belongs: (row: Row) => boolean,
 ) => {
   let [end, sum] = [start, 0];
-  for (
-    let row = rows[end];
-    row?.volume && sum < volume && !isSumOf(volume, sum, end - start) && belongs(row);
-    row = rows[++end]
-  ) {
+  for (let row = rows[end]; row?.volume && sum < volume && belongs(row); row = rows[end]) {
     sum += row.volume;
+    if (isSumOf(volume, sum, ++end - start)) {
+      return end - start;
+    }
   }
-  return isSumOf(volume, sum, end - start) ? rows.slice(start, end) : [];
+  return 0;
 };

@@ -5,7 +5,7 @@ import type {PrintedTotal} from './check-rows';
 import {isLog, type Row, type Warning} from './row';
 
 /** A species or a size that cannot be read costs no log and no m³. */
-export const isGrave = (warning: Warning) => /^(?:log|volume|may-hide)-/.test(warning);
+const isGrave = (warning: Warning) => /^(?:log|volume|may-hide)-/.test(warning);
 
 /** The rows that put a file in doubt. */
 const CAUSES = {
@@ -41,21 +41,15 @@ const claimsOf = (all: PrintedTotal[], rows: Row[]) => {
   const closing = totals.filter((total, at) => hasLogsBetween(totals[at - 1], total));
   const opening = totals.filter((total, at) => hasLogsBetween(total, totals[at + 1]));
   // Of the totals under one label, only the last can be the whole list's.
-  const labelOf = ({index = -1}: PrintedTotal) =>
-    `${rows[index]?.table.left} ${rows[index]?.source.cells.find(cell => /^\D\D/.test(String(cell)))}`.replace(
-      /\d+$/,
-      '',
-    );
+  const labelOf = ({index = -1}: PrintedTotal) => {
+    const label = rows[index]?.source.cells.map(String).find(text => /^\D\D/.test(text ?? ''));
+    return `${rows[index]?.table.left} ${label?.replace(/\d+$/, '')}`;
+  };
   const last = [...new Map(totals.map(total => [labelOf(total), total])).values()];
-  return [
-    ...last.reverse(),
-    ...sumOf(closing),
-    ...(opening.at(-1) === totals.at(-1) || (opening[0] === totals[0] && closing[0] !== totals[0])
-      ? sumOf(opening)
-      : []),
-    ...inTitles,
-    ...sumOf(inTitles),
-  ];
+  const standAboveLogs =
+    opening.at(-1) === totals.at(-1) || (opening[0] === totals[0] && closing[0] !== totals[0]);
+  const sums = [closing, standAboveLogs ? opening : []].flatMap(sumOf);
+  return [...last.reverse(), ...sums, ...inTitles, ...sumOf(inTitles)];
 };
 
 /** Judges the logs that are left once repeats, invalid rows and rows left out are gone. */

@@ -79,7 +79,7 @@ export type ImportRepo = {
   /** The files that have changed anything, newest first. */
   earlierImports(): Promise<EarlierImport[]>;
   /** Leaves the data as if the file had never come, but for the clerk's own entries and their logs. */
-  takeBack(importId: string): Promise<void>;
+  takeBack(importId: string): Promise<unknown>;
   /** `kept` counts the logs that would stay for the clerk's own entries. */
   previewTakeBack(importId: string): Promise<TallyChange & {kept: number}>;
 };

@@ -25,9 +25,9 @@ const importAndReadBack = async (
 ) => {
   const list = await parser.parse(file);
   let mapping = suggestMapping(list);
-  const [logNumber, logPart] = letters.logNumber?.split('+') ?? [];
+  const [first, logPart] = letters.logNumber?.split('+') ?? [];
   for (const field of ['logNumber', 'logPart', 'volume'] as const) {
-    const letter = {...letters, logNumber, logPart}[field];
+    const letter = {...letters, logNumber: first, logPart}[field];
     mapping = letter ? assignColumn(list, mapping, field, columnIndex(letter)) : mapping;
   }
   const isLogsOnly = !!(letters.logNumber ?? letters.volume);

@@ -5,12 +5,12 @@ import type {EntryRepo} from '../../models/repositories';
 import {isSameSession} from '../../models/session';
 import type {Sql} from './connection';
 import type {Database} from './driver';
-import {onlyRow} from './rows';
 import {entryListMethods, readEntries, readSessionFigures, whereFollowing} from './entry-lists';
 import {sessionColumns} from './entry-query';
 import {dismissEntries} from './entry-records';
 import {newId} from './new-id';
 import {findOrCreateParty} from './party-repo';
+import {onlyRow} from './rows';
 import {readSuggestions} from './search';
 import {isUniqueViolation} from './sqlite-errors';
 

@@ -6,9 +6,9 @@ import {
   type PartyKind,
   type Session,
 } from '../../models/entities';
-import type {EntryRepo} from '../../models/repositories';
 import {normaliseLogNumber} from '../../models/log-number';
 import {endingKey} from '../../models/log-search';
+import type {EntryRepo} from '../../models/repositories';
 import {sessionFilter} from '../../models/session';
 import type {SqlValue, Sql} from './connection';
 import type {Database} from './driver';

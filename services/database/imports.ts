@@ -7,7 +7,7 @@ import type {Database} from './driver';
 import {emptyList} from './empty-list';
 import {insertEntries, readKnownEntries, recordEntries, takeBackEntries} from './entry-records';
 import {insertLogs} from './insert-logs';
-import {applyRecords, recordLogs, takeBackLogs} from './log-records';
+import {changeLogs, recordLogs, takeBackLogs} from './log-records';
 import {newId} from './new-id';
 import {readStoredList, readTally} from './stored-list';
 
@@ -18,18 +18,10 @@ const SAVE_BATCH = `
 
 const writeBatch = async (sql: Sql, batch: ImportBatch, onProgress?: Task['onProgress']) => {
   const {id = newId(), fileName, mode, skipped, invalid, headings = {}, isExport = false} = batch;
-  const {
-    logs = [],
-    relisted = [],
-    updated = [],
-    removed = [],
-    entries = [],
-    otherEntries = [],
-  } = batch;
-  const rows = [logs, relisted, updated, removed, entries, entries, otherEntries].reduce(
-    (sum, {length}) => sum + length,
-    0,
-  );
+  const {logs = [], relisted = [], updated = [], removed = [], entries = []} = batch;
+  const named = entries.concat(batch.otherEntries ?? []);
+  const parts = [logs, relisted, updated, removed, entries, named];
+  const rows = parts.reduce((sum, {length}) => sum + length, 0);
   let done = 0;
   // Deleting takes about a third as long as writing.
   const share = mode === 'replace' ? 0.75 : 1;
@@ -41,30 +33,14 @@ const writeBatch = async (sql: Sql, batch: ImportBatch, onProgress?: Task['onPro
     }
     await emptyList(sql, fraction => onProgress?.(fraction * (1 - share)));
   }
-  const counts = [logs.length, skipped, invalid];
-  const at = new Date().toISOString();
-  await sql(SAVE_BATCH, [
-    id,
-    fileName,
-    mode,
-    ...counts,
-    JSON.stringify(headings),
-    Number(isExport),
-    at,
-  ]);
+  const facts = [fileName, mode, logs.length, skipped, invalid, JSON.stringify(headings)];
+  await sql(SAVE_BATCH, [id, ...facts, Number(isExport), new Date().toISOString()]);
   await recordLogs(sql, id, 'listed', relisted, onRows);
-  for (const [action, changed] of [
-    ['updated', updated],
-    ['removed', removed],
-  ] as const) {
-    if (changed.length > 0) {
-      await recordLogs(sql, id, action, changed, onRows);
-      await applyRecords(sql, id, action);
-    }
-  }
+  await changeLogs(sql, id, 'updated', updated, onRows);
+  await changeLogs(sql, id, 'removed', removed, onRows);
   await insertLogs(sql, id, logs, onRows);
   await insertEntries(sql, id, entries, onRows);
-  await recordEntries(sql, id, entries.concat(otherEntries), onRows);
+  await recordEntries(sql, id, named, onRows);
   return id;
 };
 
@@ -78,21 +54,20 @@ const EARLIER_IMPORTS = `
 
 const EDITED = 'SELECT masterLogId AS id FROM LoadEntry WHERE importBatchId = ?1 AND isEdited';
 
-/** Gives the number of entries that stay because they are the clerk's own. */
 const takeBack = async (sql: Sql, id: string) => {
   await sql('UPDATE ImportBatch SET isTakenBack = 1, updated = 0, removed = 0 WHERE id = ?', [id]);
   const edited = await sql<{id: string}>(EDITED, [id]);
   await takeBackEntries(sql, id);
   await takeBackLogs(sql, id);
   const kept = await sql<{id: string}>('SELECT id FROM MasterLog WHERE importBatchId = ?', [id]);
-  return new Set([...edited, ...kept].map(log => log.id)).size;
+  return {kept: new Set([...edited, ...kept].map(log => log.id)).size};
 };
 
 /** Does the write itself and rolls it back, so the preview cannot differ from the result. */
 const preview = <Result>(db: Database, write: (sql: Sql) => Promise<Result>) =>
   db.dryRun(async sql => ({
     before: await readTally(sql),
-    result: await write(sql),
+    ...(await write(sql)),
     after: await readTally(sql),
   }));
 
@@ -100,7 +75,7 @@ export const importMethods = (db: Database): ImportRepo => ({
   storedList: () => db.read(readStoredList),
   knownEntries: () => db.read(readKnownEntries),
   importLogs: (batch, onProgress) => db.write(sql => writeBatch(sql, batch, onProgress)),
-  previewImport: batch => preview(db, sql => writeBatch(sql, batch)),
+  previewImport: batch => preview(db, async sql => ({id: await writeBatch(sql, batch)})),
 
   earlierImports: () =>
     db.read(async sql =>
@@ -108,12 +83,6 @@ export const importMethods = (db: Database): ImportRepo => ({
         ({count, volume, ...file}) => ({...file, logs: {count, volume}}),
       ),
     ),
-  async takeBack(id) {
-    await db.write(sql => takeBack(sql, id));
-  },
-  previewTakeBack: id =>
-    preview(db, sql => takeBack(sql, id)).then(({result, ...change}) => ({
-      ...change,
-      kept: result,
-    })),
+  takeBack: id => db.write(sql => takeBack(sql, id)),
+  previewTakeBack: id => preview(db, sql => takeBack(sql, id)),
 });

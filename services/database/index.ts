@@ -2,10 +2,10 @@ import type {Repositories} from '../../models/app-services';
 import {DamageError, OpenError} from '../../models/errors';
 import type {Connection, Sql} from './connection';
 import {createDatabase, type Database} from './driver';
-import {onlyRow} from './rows';
-import {MIGRATIONS, type MigrationStep} from './migrations';
 import {checkIntegrity} from './integrity';
+import {MIGRATIONS, type MigrationStep} from './migrations';
 import {createRepositories} from './repositories';
+import {onlyRow} from './rows';
 
 const configure = async (sql: Sql) => {
   await sql('PRAGMA foreign_keys = ON');

@@ -13,26 +13,21 @@ const RECORD = `
   REPLACE INTO LogRecord
   SELECT value ->> 0, ?, ?, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM jsonb_each(?)`;
 
-export const recordLogs = (
+type LogWrite<Kind> = (
   sql: Sql,
   batchId: string,
-  action: Action,
+  action: Kind,
   logs: Partial<NewLog>[],
   onRows: OnRows,
-) => {
-  const toRow = (log: Partial<NewLog>) => [
-    log.logNumber,
-    log.volume,
-    log.species,
-    log.lengthCm,
-    log.diameterCm,
-  ];
-  return inPieces(
-    logs,
-    piece => sql(RECORD, [batchId, action, JSON.stringify(piece.map(toRow))]),
-    onRows,
+) => Promise<void>;
+
+const toJson = (logs: Partial<NewLog>[]) =>
+  JSON.stringify(
+    logs.map(log => [log.logNumber, log.volume, log.species, log.lengthCm, log.diameterCm]),
   );
-};
+
+export const recordLogs: LogWrite<Action> = (sql, batchId, action, logs, onRows) =>
+  inPieces(logs, piece => sql(RECORD, [batchId, action, toJson(piece)]), onRows);
 
 const recorded = (actions: string) =>
   `SELECT logNumber FROM LogRecord WHERE importBatchId = ?1 AND action IN (${actions})`;
@@ -52,8 +47,18 @@ const APPLY = {
   removed: `DELETE FROM MasterLog WHERE logNumber IN (${recorded("'removed'")})`,
 };
 
-/** Carries out the updates or removals that a batch has recorded, and counts them. */
-export const applyRecords = async (sql: Sql, batchId: string, action: keyof typeof APPLY) => {
+/** Records a batch's updates or removals, carries them out, and counts them. */
+export const changeLogs: LogWrite<keyof typeof APPLY> = async (
+  sql,
+  batchId,
+  action,
+  logs,
+  onRows,
+) => {
+  if (logs.length === 0) {
+    return;
+  }
+  await recordLogs(sql, batchId, action, logs, onRows);
   await sql(RECORD_ORIGINALS, [batchId]);
   await sql(APPLY[action], [batchId]);
   await sql(`UPDATE ImportBatch SET ${action} = ${action} + changes() WHERE id = ?`, [batchId]);

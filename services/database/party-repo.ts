@@ -5,8 +5,8 @@ import {parsePartyName, partyNameKey} from '../../models/party-name';
 import type {PartyRepo, PartyUsage} from '../../models/repositories';
 import type {Sql} from './connection';
 import type {Database} from './driver';
-import {onlyRow} from './rows';
 import {newId} from './new-id';
+import {onlyRow} from './rows';
 import {isForeignKeyViolation, isUniqueViolation} from './sqlite-errors';
 
 const ENTRY_COUNT = PARTY_KINDS.map(
@@ -22,7 +22,7 @@ const LAST_USED = {
 
 export const byName = (a: Party, b: Party) => compareNaturally(a.name, b.name);
 
-export const listParties = async (sql: Sql, kind: PartyKind) =>
+const listParties = async (sql: Sql, kind: PartyKind) =>
   (await sql<Party>('SELECT id, name FROM Party WHERE kind = ?', [kind])).sort(byName);
 
 export const findOrCreateParty = async (

@@ -1,5 +1,5 @@
 import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
-import type {ScreenLock} from '../../models/screen-lock';
+import type {ScreenLock} from '../../models/device';
 
 let holders = 0;
 

@@ -1,4 +1,4 @@
-import type {ScreenLock} from '../../models/screen-lock';
+import type {ScreenLock} from '../../models/device';
 
 export const screenLock: ScreenLock = {
   stayAwake() {

@@ -9,5 +9,4 @@ export const textField: TextFieldWriter = {
     // People read a long number by its ending.
     element.scrollLeft = element.scrollWidth;
   },
-  select: (input, from, to) => (input as HTMLInputElement).setSelectionRange(from, to),
 };

@@ -32,6 +32,9 @@ export function* splitRows(text: string, separator: string, sheet: SheetBuilder)
     const cells = text.slice(from, to).split(separator, MAX_COLUMNS);
     return to - from > MAX_CELL_LENGTH ? cells.map(textCell) : cells;
   };
+  // Many programs quote every text, though it holds no separator, quote or line break.
+  const mark = `\\u${separator.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  const needlesslyQuoted = new RegExp(`^(?:(?:"[^"${mark}]*"|[^"${mark}]*)(?:${mark}|$))*$`);
 
   /** Where the cell that this quote opens begins, or -1 for an inch mark inside a cell. */
   const cellStart = (quote: number, from: number) => {
@@ -54,6 +57,11 @@ export function* splitRows(text: string, separator: string, sheet: SheetBuilder)
     let mayHideRows = false;
     let end = lineEnd(at);
 
+    const quoted = nextQuote(at) < end && end - at < MAX_CELL_LENGTH && text.slice(at, end);
+    if (quoted && needlesslyQuoted.test(quoted)) {
+      cells = quoted.replaceAll('"', '').split(separator);
+      at = end + 1;
+    }
     for (let open = nextQuote(at); open < end;) {
       const start = cellStart(open, at);
       if (start === -1) {

@@ -12,7 +12,7 @@ export const plainScreens = {
     imported: 'Imported on {{at}}',
     moveFollowing_one: 'Move the {{count}} following entry too',
     moveFollowing_other: 'Move the {{count}} following entries too',
-    following: '{{volume}} m³, up to {{upTo}}',
+    following: '{{volume}}\u00A0m³, up to {{upTo}}',
     lastToMove: 'Last one to move',
   },
   recap: {

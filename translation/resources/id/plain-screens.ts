@@ -12,7 +12,7 @@ export const plainScreens = {
     imported: 'Diimpor {{at}}',
     moveFollowing_one: 'Pindahkan juga {{count}} catatan sesudahnya',
     moveFollowing_other: 'Pindahkan juga {{count}} catatan sesudahnya',
-    following: '{{volume}} m³, sampai {{upTo}}',
+    following: '{{volume}}\u00A0m³, sampai {{upTo}}',
     lastToMove: 'Yang terakhir dipindahkan',
   },
   recap: {
