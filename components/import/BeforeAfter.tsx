@@ -1,17 +1,23 @@
 import {t} from 'i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Totals} from '../../models/entities';
-import type {Tally} from '../../models/repositories';
+import type {StoredLog, Tally} from '../../models/repositories';
 import {addTotals, NO_TOTALS} from '../../models/totals';
 import type {Volume} from '../../models/volume';
 import {layout} from '../../stylesheets';
-import {showVolume} from '../../translation/figures';
+import {showLogVolume, showVolume} from '../../translation/figures';
 import {LogRow} from '../entries/LogRow';
 import {AppText} from '../ui/AppText';
 import {ListRow} from '../ui/ListRow';
 
 export type Change = {name: string; before: Totals; after: Totals};
-export type LogNote = {logNumber: string; volume?: Volume; detail: string | null};
+export type LogNote = {
+  logNumber: string;
+  volume?: Volume;
+  stored?: StoredLog;
+  unit?: string;
+  detail?: string;
+};
 
 /** The grand total and each unit whose total changes, or nothing if none does. */
 export const unitChanges = (before: Tally['units'], after: Tally['units']): Change[] => {
@@ -52,7 +58,18 @@ const BeforeAfter = ({name, before, after}: Change) => (
   />
 );
 
+const LogChange = ({logNumber, volume, stored, unit, detail}: LogNote) => {
+  const change = stored && `${showLogVolume(stored.volume)} → ${showLogVolume(volume ?? 0)} m³`;
+  return (
+    <LogRow
+      logNumber={logNumber}
+      volume={change ? undefined : volume}
+      detail={change ?? detail ?? (unit && t('common.loadedOn', {unit}))}
+    />
+  );
+};
+
 export const renderChange = (item: Change | LogNote) =>
-  'before' in item ? <BeforeAfter {...item} /> : <LogRow {...item} />;
+  'before' in item ? <BeforeAfter {...item} /> : <LogChange {...item} />;
 
 export const asList = (items: (Change | LogNote)[]) => ({items, renderItem: renderChange});

@@ -4,9 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {otherVolumes, toRemoval, toUpdate} from '../../models/import/batches';
 import type {ImportPlan} from '../../models/import/plan';
 import {mayBeOtherLogs} from '../../models/import/revision';
-import type {Volume} from '../../models/volume';
 import {layout} from '../../stylesheets';
-import {showLogVolume} from '../../translation/figures';
 import {useServices} from '../app/services-context';
 import {ActionButton} from '../ui/ActionButton';
 import {Choices} from '../ui/Choices';
@@ -19,12 +17,6 @@ const STEPS = {
   withdrawn: {testID: 'remove-withdrawn', toBatch: toRemoval},
 };
 type Step = keyof typeof STEPS;
-type Log = {logNumber: string; volume: Volume; stored?: Log};
-
-const toNote = ({logNumber, volume, stored}: Log) => ({
-  logNumber,
-  detail: `${stored ? `${showLogVolume(stored.volume)} → ` : ''}${showLogVolume(volume)} m³`,
-});
 
 const styles = StyleSheet.create({
   // Large text sends the button to a line of its own.
@@ -48,7 +40,7 @@ export const Corrections = ({plan, draft, isStale, onChange, onWritten}: Props) 
   const found = useMemo(
     () => ({
       volumes: otherVolumes(plan),
-      withdrawn: plan.withdrawn.filter(({unit}) => unit === null),
+      withdrawn: plan.withdrawn.filter(log => !log.unit),
       needsAnswer: mayBeOtherLogs(plan.rows) && (!plan.hasEntries || otherVolumes(plan).length > 0),
     }),
     [plan],
@@ -62,7 +54,7 @@ export const Corrections = ({plan, draft, isStale, onChange, onWritten}: Props) 
       title: t(`${step}.title`, {count}),
       body: t(`${step}.body`),
       confirmLabel: t(`${step}.confirm`),
-      logs: found[step].map(toNote),
+      logs: found[step],
       preview: repos => repos.logs.previewImport(batch),
       async onConfirm() {
         onChange({batchId: await logs.importLogs(batch)});

@@ -1,4 +1,3 @@
-import {t} from 'i18next';
 import {groupBy} from '../../models/group-by';
 import {unitsAfter, type VolumeSource} from '../../models/import/batches';
 import {hasOtherVolume, type ImportPlan, type PlanRow} from '../../models/import/plan';
@@ -55,14 +54,7 @@ export const noteSections = (plan: ImportPlan, volumes?: VolumeSource): NoteSect
       'lacking',
       plan.lacking.map(({logNumber, session}) => ({logNumber, detail: wholeSession(session)})),
     )
-    .set(
-      'withdrawn',
-      plan.withdrawn.map(({logNumber, volume, unit}) => ({
-        logNumber,
-        volume,
-        detail: unit && t('common.loadedOn', {unit}),
-      })),
-    );
+    .set('withdrawn', plan.withdrawn);
   return ORDER.map(key => ({key, notes: notes.get(key) ?? []})).filter(
     section => section.notes.length > 0,
   );

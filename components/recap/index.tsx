@@ -6,7 +6,6 @@ import {PARTY_KINDS, type DateRange, type PartyKind} from '../../models/entities
 import {shownVolumesAddUp} from '../../models/recap-files';
 import {layout} from '../../stylesheets';
 import {formatDay} from '../../translation/dates';
-import {ExportStatus} from '../app/ExportStatus';
 import {ReadStatus} from '../app/ReadStatus';
 import {useRead} from '../app/use-read';
 import {DayFilter} from '../entries/DayFilter';
@@ -17,14 +16,13 @@ import {EmptyHint} from '../ui/EmptyHint';
 import {Notice} from '../ui/Notice';
 import {Screen} from '../ui/Screen';
 import {RecapBlocks} from './RecapBlocks';
-import {RecapFooter} from './RecapFooter';
-import {useRecapExport} from './use-recap-export';
+import {RecapFooter, type Sharing} from './RecapFooter';
 
 export const RecapScreen = () => {
   const {t} = useTranslation();
   const [groupBy, setGroupBy] = useState<PartyKind>('unit');
   const [range, setRange] = useState<DateRange>({});
-  const exporting = useRecapExport();
+  const [sharing, setSharing] = useState<Sharing>();
   const isRefused = isReversed(range);
   const {data, ...status} = useRead(
     useCallback(({logs}) => logs.recap(groupBy, range), [groupBy, range]),
@@ -76,19 +74,8 @@ export const RecapScreen = () => {
   };
 
   return (
-    <Screen
-      footer={
-        <>
-          <ExportStatus {...exporting} />
-          {recap && <RecapFooter {...{recap, exporting}} />}
-        </>
-      }>
-      <RecapBlocks
-        recap={recap}
-        header={choices}
-        footer={belowBlocks()}
-        onShare={exporting.isBusy ? undefined : exporting.choose}
-      />
+    <Screen footer={<RecapFooter {...{recap, sharing}} onShare={setSharing} />}>
+      <RecapBlocks recap={recap} header={choices} footer={belowBlocks()} onShare={setSharing} />
     </Screen>
   );
 };

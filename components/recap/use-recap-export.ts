@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {getNumberFormatSettings} from 'react-native-localize';
 import {MAX_WORKBOOK_ENTRIES} from '../../models/recap-files';
 import type {Recap, RecapGroup} from '../../models/repositories';
@@ -6,11 +5,9 @@ import {useServices} from '../app/services-context';
 import {useExport, type MakeParcel} from '../app/use-export';
 import {recapParcel, type Format} from '../entries/recap-parcel';
 
-/** The screen holds this, so that an export goes on when the clerk changes the grouping. */
 export const useRecapExport = () => {
   const services = useServices();
   const exporting = useExport(services);
-  const [choosingFor, choose] = useState<RecapGroup | 'all'>();
   // A spreadsheet with a decimal comma takes the CSV's volumes for text.
   const prefersWorkbook = getNumberFormatSettings().decimalSeparator === ',';
 
@@ -27,5 +24,5 @@ export const useRecapExport = () => {
       saveToDevice: () => exporting.save(savesWorkbook ? parcel('workbook', 'csv') : parcel('csv')),
     };
   };
-  return {...exporting, prefersWorkbook, actionsFor, choosingFor, choose};
+  return {...exporting, prefersWorkbook, actionsFor};
 };

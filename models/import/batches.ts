@@ -66,7 +66,7 @@ export const toUpdate = (plan: ImportPlan, file: FileFacts): ImportBatch => ({
 
 export const toRemoval = (plan: ImportPlan, file: FileFacts): ImportBatch => ({
   ...toStep(plan, file),
-  removed: plan.withdrawn.filter(({unit}) => unit === null),
+  removed: plan.withdrawn.filter(log => !log.unit),
 });
 
 /** Each unit's total once the plan is imported. */

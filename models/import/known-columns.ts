@@ -39,9 +39,17 @@ const withHeadings = (list: LogList, headings: ChosenHeadings) => {
 };
 
 const FEWEST_STORED = 3;
+// Lists overlap at their ends or throughout, so the middle of a long one is only sampled.
+const isTried = (_: unknown, at: number, {length}: unknown[]) =>
+  at < 2000 || at >= length - 1000 || at % 25 === 0;
 
 /** How many stored logs these columns hold. None, unless most stand beside their stored volumes. */
-const countStored = async ({rows}: LogList, {columns}: Mapping, {logs}: StoredList, task: Task) => {
+const countStored = async (
+  rows: LogList['rows'],
+  {columns}: Mapping,
+  {logs}: StoredList,
+  task: Task,
+) => {
   const readNumber = logNumberReader(columns);
   const found = new Set<object>();
   const confirmed = new Set<object>();
@@ -70,11 +78,10 @@ export const mapLikeStored = async (list: LogList, stored: StoredList, task: Tas
     return hasPairs ? [single, assignColumn(list, single, 'logPart', column + 1)] : single;
   });
   let best = {mapping: usual, count: 0};
-  for (const mapping of [
-    usual,
-    ...others.filter(({columns}) => columns.volume === usual.columns.volume),
-  ]) {
-    const count = await countStored(list, mapping, stored, task);
+  const rows = list.rows.filter(isTried);
+  const keepsVolume = ({columns}: Mapping) => columns.volume === usual.columns.volume;
+  for (const mapping of [usual, ...others.filter(keepsVolume)]) {
+    const count = await countStored(rows, mapping, stored, task);
     best = count > best.count ? {mapping, count} : best;
   }
   return best.mapping;

@@ -33,8 +33,8 @@ export type ImportPlan = {
   isExport: boolean;
   hasEntries: boolean;
   headings: ChosenHeadings;
-  /** Stored logs that this file drops from a list that it may revise. */
-  withdrawn: StoredLog[];
+  /** Stored logs that this file drops from a list that it may revise, with the loaded ones' units. */
+  withdrawn: (StoredLog & {unit?: string})[];
   /** Entries that an earlier export brought, and that this one lacks. */
   lacking: Omit<FileEntry, 'note'>[];
   before: Tally;

@@ -15,11 +15,9 @@ export const withdrawnLogs = async (rows: Row[], sheet: Sheet, stored: StoredLis
   });
   const withdrawn = new Map<string, StoredLog>();
   await forEachPaced(stored.lists, task, list => {
-    if (list.filter(logNumber => isInFile.has(logNumber)).length * 2 > list.length) {
-      const lacking = list.filter(logNumber => !isInFile.get(logNumber));
-      lacking.forEach(logNumber =>
-        withdrawn.set(logNumber, stored.logs.get(logNumber) as StoredLog),
-      );
+    const lacking = list.filter(log => !isInFile.get(log.logNumber));
+    if (lacking.filter(log => !isInFile.has(log.logNumber)).length * 2 < list.length) {
+      lacking.forEach(log => withdrawn.set(log.logNumber, log));
     }
   });
   // It may stand in a cell that was not read. There, a bare number is more likely a measurement.

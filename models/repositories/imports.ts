@@ -42,12 +42,12 @@ export type ImportBatch = {
 export type Tally = {logs: Totals; units: (Totals & {name: string})[]};
 export type TallyChange = {before: Tally; after: Tally};
 
-export type StoredLog = Pick<NewLog, 'logNumber' | 'volume' | 'species'> & {unit: string | null};
+export type StoredLog = Pick<NewLog, 'logNumber' | 'volume' | 'species'>;
 
 export type StoredList = {
   logs: Map<LogNumber, StoredLog>;
-  /** The numbers of each earlier list. */
-  lists: LogNumber[][];
+  /** The logs of each earlier list. */
+  lists: StoredLog[][];
   headings: ChosenHeadings;
   tally: Tally;
 };

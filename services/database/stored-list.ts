@@ -1,4 +1,5 @@
 import type {Totals} from '../../models/entities';
+import {groupBy} from '../../models/group-by';
 import type {LogNumber} from '../../models/log-number';
 import type {StoredList, StoredLog, Tally} from '../../models/repositories';
 import type {Sql} from './connection';
@@ -14,36 +15,31 @@ export const readTally = async (sql: Sql): Promise<Tally> => ({
   })),
 });
 
-const ADDED = `
+// In one pass over the table, which is several times faster than a look-up for each log.
+const LOGS = `
   SELECT json_group_array(
-    json_object('logNumber', m.logNumber, 'volume', volumeTenThousandths, 'species', species, 'unit', name)
-  ) AS json
-  FROM MasterLog m LEFT JOIN LoadEntry e ON m.isLoaded AND e.masterLogId = m.id
-  LEFT JOIN Party ON Party.id = e.unitId
-  WHERE m.importBatchId = ?`;
+    json_object('logNumber', logNumber, 'volume', volumeTenThousandths, 'species', species,
+      'batch', (SELECT rowid FROM ImportBatch WHERE id = importBatchId))
+  ) AS json FROM MasterLog`;
 
-const LISTED_AGAIN = `
-  SELECT json_group_array(logNumber) AS json FROM LogRecord r CROSS JOIN MasterLog m USING (logNumber)
-  WHERE r.importBatchId = ?1 AND action = 'listed' AND m.importBatchId <> ?1`;
+const LISTS = `
+  SELECT rowid AS batch, headings, (
+    SELECT json_group_array(logNumber) FROM LogRecord WHERE importBatchId = b.id AND action = 'listed'
+  ) AS listed
+  FROM ImportBatch b WHERE NOT (isExport OR isTakenBack) ORDER BY rowid`;
 
 export const readStoredList = async (sql: Sql): Promise<StoredList> => {
-  const stored: StoredList = {
-    logs: new Map(),
-    lists: [],
-    headings: {},
-    tally: await readTally(sql),
-  };
-  const batches = await sql<{id: string; headings: string; isList: number}>(
-    'SELECT id, headings, NOT (isExport OR isTakenBack) AS isList FROM ImportBatch ORDER BY rowid',
+  const all = await selectJson<StoredLog & {batch: number}>(sql, LOGS);
+  const logs = new Map<LogNumber, (typeof all)[number]>();
+  all.forEach(log => logs.set(log.logNumber, log));
+  const added = groupBy(all, ({batch}) => batch);
+  const files = await sql<{batch: number; headings: string; listed: string}>(LISTS);
+  const lists = files.map(({batch, listed}) =>
+    (JSON.parse(listed) as LogNumber[])
+      .flatMap(logNumber => logs.get(logNumber) ?? [])
+      .filter(log => log.batch !== batch)
+      .concat(added.get(batch) ?? []),
   );
-  for (const {id, headings, isList} of batches) {
-    const added = await selectJson<StoredLog>(sql, ADDED, [id]);
-    added.forEach(log => stored.logs.set(log.logNumber, log));
-    if (isList) {
-      const again = await selectJson<LogNumber>(sql, LISTED_AGAIN, [id]);
-      stored.lists.push(added.map(log => log.logNumber).concat(again));
-      stored.headings = headings === '{}' ? stored.headings : JSON.parse(headings);
-    }
-  }
-  return stored;
+  const {headings = '{}'} = files.filter(file => file.headings !== '{}').pop() ?? {};
+  return {logs, lists, headings: JSON.parse(headings), tally: await readTally(sql)};
 };
