@@ -32,7 +32,7 @@ export type ExportOutcome =
 
 /** A written parcel. */
 export type Delivery = {
-  /** Never settles when the clerk chooses an app and then backs out. Several files are saved instead. */
+  /** Never settles if the clerk backs out of the chosen app. Several files are saved instead. */
   share(): Promise<ExportOutcome>;
   /** Lets the clerk choose where on the device the files go. */
   save(): Promise<ExportOutcome>;

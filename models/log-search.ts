@@ -11,7 +11,7 @@ const withoutPunctuation = (text: string) => text.replace(PUNCTUATION, '');
 export const endingKey = (logNumber: LogNumber) =>
   [...withoutPunctuation(logNumber)].reverse().join('');
 
-/** The exact match, prefixes, endings, and the number that the text ends with, each in the order found. */
+/** The exact match, prefixes, endings, and the number that the text ends with. */
 export const rankSuggestions = (found: LogMatch[], typed: LogNumber, limit: number) => {
   const key = endingKey(typed);
   const exact = found.filter(({logNumber}) => logNumber === typed);

@@ -49,15 +49,12 @@ const csvLines = async (entries: CsvEntry[], hasNotes: boolean, task: Task) => {
   // The same few names come on every line.
   const nameCell = memoize(csvText);
   const lines: string[] = [];
-  await forEachPaced(
-    entries,
-    task,
-    ({logNumber, volume, date, route, driver, captain, unit, note}) =>
-      lines.push(
-        `${csvText(logNumber)},${volume === null ? '' : formatLogVolume(volume)},${date},` +
-          `${[route, driver, captain, unit].map(nameCell).join()}${hasNotes ? `,${csvText(note ?? '')}` : ''}\r\n`,
-      ),
-  );
+  await forEachPaced(entries, task, entry => {
+    const volume = entry.volume === null ? '' : formatLogVolume(entry.volume);
+    const names = PARTY_KINDS.map(kind => nameCell(entry[kind])).join();
+    const note = hasNotes ? `,${csvText(entry.note ?? '')}` : '';
+    lines.push(`${csvText(entry.logNumber)},${volume},${entry.date},${names}${note}\r\n`);
+  });
   return lines;
 };
 
@@ -90,13 +87,8 @@ export const savedEntryFiles = async (name: string, entries: CsvEntry[], task: T
     }
     parts.at(-1)?.push(line);
   }
-  return parts.map((lines, at) =>
-    toCsv(
-      parts.length > 1 ? `${name}-${at + 1}-of-${parts.length}` : name,
-      [...EXPORT_COLUMNS, 'note'],
-      lines,
-    ),
-  );
+  const nameOf = (at: number) => (parts.length > 1 ? `${name}-${at + 1}-of-${parts.length}` : name);
+  return parts.map((lines, at) => toCsv(nameOf(at), [...EXPORT_COLUMNS, 'note'], lines));
 };
 
 /** Two groups of 1.005 show 1.01 each and a total of 2.01, which needs a word of explanation. */
@@ -104,16 +96,15 @@ export const shownVolumesAddUp = ({groups, total}: Recap) =>
   groups.reduce((sum, group) => sum + roundToHundredths(group.volume), 0) ===
   roundToHundredths(total.volume);
 
-export type RecapWords = Record<
-  'title' | 'range' | 'exported' | 'grandTotal' | 'roundingNote',
-  string
-> &
-  Record<'rowsSheet' | 'recapSheet' | 'count' | 'groupTotal' | 'clerk' | 'receiver', string> & {
-    labels: Record<PartyKind | 'date', string>;
-    columns: string[];
-    totals: (totals: Totals) => string;
-    day: (day: Day) => string;
-  };
+type Phrase = 'title' | 'range' | 'exported' | 'grandTotal' | 'roundingNote';
+type WorkbookPhrase = 'rowsSheet' | 'recapSheet' | 'count' | 'groupTotal' | 'clerk' | 'receiver';
+
+export type RecapWords = Record<Phrase | WorkbookPhrase, string> & {
+  labels: Record<PartyKind | 'date', string>;
+  columns: string[];
+  totals: (totals: Totals) => string;
+  day: (day: Day) => string;
+};
 
 export const summaryFile = (name: string, recap: Recap, words: RecapWords): TextFile => {
   const line = (label: string, totals: Totals) => `${label}: ${words.totals(totals)}`;
@@ -134,5 +125,7 @@ export const summaryFile = (name: string, recap: Recap, words: RecapWords): Text
 const rangeInName = ({from, to}: DateRange) =>
   [from && `from-${from}`, to && `to-${to}`].filter(Boolean).join('-') || 'all-dates';
 
-export const exportName = ({groupBy, range}: Recap, day: Day, group?: string) =>
-  `recap-${group ? `${groupBy}-${group}`.replace(/\W+/g, '-') : `by-${groupBy}`}-${rangeInName(range)}-exported-${day}`;
+export const exportName = ({groupBy, range}: Recap, day: Day, group?: string) => {
+  const subject = group ? `${groupBy}-${group}` : `by-${groupBy}`;
+  return `recap-${subject}-${rangeInName(range)}-exported-${day}`.replace(/\W+/g, '-');
+};

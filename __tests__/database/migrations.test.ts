@@ -112,3 +112,21 @@ describe('an import of version 2', () => {
     expect(await logs.overview()).toEqual({logCount: 2, loaded: {count: 2, volume: 55_000}});
   });
 });
+
+// Written by version 3: a list of A1 to A5, a revision that corrects A1 and drops A5, an export of
+// A2 and A3, the entry of A3 deleted, and A1 recorded. Never regenerate it.
+test('the version 3 database opens whole, with what each file did', async () => {
+  const {logs, prefs} = await openDatabase(fixture(3));
+  expect(await logs.listEntries({}, {limit: 9})).toMatchObject([
+    {logNumber: 'A1', volume: 15_000, unit: {name: 'BG Sinar 8'}},
+    {logNumber: 'A2', volume: 20_000, unit: {name: 'Rakit 3'}, note: 'Split end'},
+  ]);
+  expect((await prefs.load()).driver.name).toBe('João');
+  expect(await logs.knownEntries()).toContainEqual(
+    expect.objectContaining({state: 'dismissed', logNumbers: ['A3']}),
+  );
+  const [exported, revision] = await logs.earlierImports();
+  await logs.takeBack(revision.id);
+  await logs.takeBack(exported.id);
+  expect(await logs.overview()).toEqual({logCount: 5, loaded: {count: 1, volume: 10_000}});
+});

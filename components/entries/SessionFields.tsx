@@ -21,7 +21,7 @@ export type Picker = 'name' | 'date' | undefined;
 
 type Picking = {kind: PartyKind} | {futureDate: Day} | 'date';
 
-/** The unit, which changes most often, and then the date and the other names, each with its picker. */
+/** The date and the four names, each with its picker. The unit leads: it changes most often. */
 export const SessionFields = ({session, onChange, onPickingChange, children, ...picker}: Props) => {
   const {t} = useTranslation();
   const [picking, setPicking] = useState<Picking>();

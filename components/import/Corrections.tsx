@@ -31,7 +31,7 @@ type Props = {
   onWritten: (step: Step) => void;
 };
 
-/** Add data only adds. Taking a file's volumes, and removing what it drops, are steps of their own. */
+/** Add data only adds. Updating volumes and removing logs are steps of their own. */
 export const Corrections = ({plan, draft, isStale, onChange, onWritten}: Props) => {
   const {t} = useTranslation();
   const {logs} = useServices();

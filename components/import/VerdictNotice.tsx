@@ -13,7 +13,8 @@ const wordDoubt = ({cause, rows}: Doubt) => {
     count,
     rows: numbers.join(', ') + (count > NAMED_ROWS ? '…' : ''),
   });
-  return `${t(`verdict.${cause}`, {count})}: ${where}${volume > 0 ? ` · ${showVolume(volume)}\u00A0m³` : ''}`;
+  const amount = volume > 0 ? ` · ${showVolume(volume)}\u00A0m³` : '';
+  return `${t(`verdict.${cause}`, {count})}: ${where}${amount}`;
 };
 
 const wordTotal = ({logs, total}: Verdict) => {

@@ -51,7 +51,7 @@ export const useNumberField = (input: InputRef) => {
       }
     };
 
-    /** It keeps the number selected, or the next scan would join it. A second tap places the caret. */
+    /** The first tap keeps the number selected, or the next scan would join it. */
     const isFirstTap = () => !!given && !given.isTapped && (given.isTapped = true);
 
     const handlers: TextInputProps & {onMouseDown(event: SyntheticEvent): void} = {

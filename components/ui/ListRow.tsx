@@ -37,20 +37,17 @@ export const ListRow = ({title, detail, description, left, right, action, ...pro
   const styles = useStyles();
   const itemStyle = [styles.item, !!action && styles.beforeAction, props.style];
   const tap = useTapProps({...props, style: itemStyle});
+  const smallPrint = !!detail && (
+    <AppText size="small" tone="muted">
+      {detail}
+    </AppText>
+  );
   return (
     <View style={[layout.row, styles.row]}>
       <List.Item
         {...(props.onPress ? tap : {style: itemStyle, testID: props.testID, accessible: false})}
         title={() => title}
-        description={() =>
-          detail ? (
-            <AppText size="small" tone="muted">
-              {detail}
-            </AppText>
-          ) : (
-            description
-          )
-        }
+        description={() => smallPrint || description}
         left={() => left}
         right={() => right}
         containerStyle={styles.parts}

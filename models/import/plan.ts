@@ -33,7 +33,7 @@ export type ImportPlan = {
   isExport: boolean;
   hasEntries: boolean;
   headings: ChosenHeadings;
-  /** Stored logs that this file drops from a list that it may revise, with the loaded ones' units. */
+  /** The logs that this file drops from a list that it may revise. Loaded ones have a unit. */
   withdrawn: (StoredLog & {unit?: string})[];
   /** Entries that an earlier export brought, and that this one lacks. */
   lacking: Omit<FileEntry, 'note'>[];

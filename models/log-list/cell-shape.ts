@@ -2,7 +2,7 @@ import {cellText} from './cell-text';
 import {isFilled, type Cell, type SheetRow} from './sheet';
 
 /** A `code` has a digit but is no number: a log number, a date, "List 14", "Volume (m3)". */
-export type CellShape = 'empty' | 'word' | 'code' | 'whole' | 'decimal';
+type CellShape = 'empty' | 'word' | 'code' | 'whole' | 'decimal';
 
 const DIGIT = /\d/;
 const NUMBER = /^[-+]?[.,]?\d[\d.,]*(?: ?(?:[cm]?m|m[3³\uFFFD]|cbm|fm))?$/i;

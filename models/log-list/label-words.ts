@@ -13,8 +13,8 @@ const WORDS: Record<Label, string> = {
     'forward forwarded pindahan dipindahkan dibawa ubertrag uebertrag report reporter transporte ' +
     'transportar anterior previous sebelumnya cf bf 承前 接上页 转下页',
   total:
-    'total totals subtotal grandtotal reporttotal ttl sum jumlah subjumlah jml jlh jmlh totaal totale totaux ' +
-    'summe zwischensumme gesamt gesamtsumme insgesamt soma suma somme итого всего ' +
+    'total totals subtotal grandtotal reporttotal ttl sum jumlah subjumlah jml jlh jmlh ' +
+    'totaal totale totaux summe zwischensumme gesamt gesamtsumme insgesamt soma suma somme итого всего ' +
     '合计 小计 总计 共计 累计 合計 小計 總計',
   summary:
     'average avg mean rata rata2 rerata purata moyenne media promedio mittel mittelwert ' +

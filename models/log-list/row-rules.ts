@@ -10,7 +10,7 @@ import {isFilled} from './sheet';
 import {runOf, type Sums} from './sums';
 
 /** A row in its place: among all the rows, and under the logs that `sums` has seen. */
-export type Case = Traits & {row: Row; rows: Row[]; sums: Sums};
+type Case = Traits & {row: Row; rows: Row[]; sums: Sums};
 
 /** `MRT 55` may be a log in any list. */
 export const SHORT_TAG = /^[A-Z]{1,3}\W?\d{1,6}(?:\W?[A-Z]|\W\d\d?)?$/;

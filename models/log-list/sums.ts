@@ -7,7 +7,7 @@ import type {Table} from './tables';
 const MAX_BREAKS = 30;
 
 /** Equal but for figures that were each rounded to 2 decimals. */
-export const isSumOf = (volume: Volume, sum: Volume, count: number) =>
+const isSumOf = (volume: Volume, sum: Volume, count: number) =>
   sum > 0 && Math.abs(volume - sum) <= 100 * Math.sqrt(count);
 
 /** Adds up the logs as they pass, to tell what a later row may be the sum of. */

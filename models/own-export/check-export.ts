@@ -65,7 +65,7 @@ const createSessionReader = async (rows: SheetRow[], {date, names}: ExportColumn
 
 const FOUR_DECIMALS = /^\d+\.\d{4}$/;
 
-/** The app writes a CSV with commas and four decimals, and a workbook with numbers and names as text. */
+/** The app's CSV has commas and four decimals. Its workbook has log numbers and names as text. */
 const isAsExported = (
   {cells}: SheetRow,
   {separator, otherSheets}: Sheet,

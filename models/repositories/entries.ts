@@ -9,7 +9,7 @@ import type {
   Totals,
 } from '../entities';
 
-export type EntryEdit = {
+type EntryEdit = {
   logNumber: string;
   /** A party without an id is created. */
   session: Session;

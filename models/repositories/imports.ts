@@ -78,7 +78,7 @@ export type ImportRepo = {
 
   /** The files that have changed anything, newest first. */
   earlierImports(): Promise<EarlierImport[]>;
-  /** Leaves the data as if the file had never come, but for the clerk's own entries and their logs. */
+  /** Leaves the data as if the file had never come, but for the clerk's own work. */
   takeBack(importId: string): Promise<unknown>;
   /** `kept` counts the logs that would stay for the clerk's own entries. */
   previewTakeBack(importId: string): Promise<TallyChange & {kept: number}>;

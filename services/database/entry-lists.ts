@@ -66,10 +66,8 @@ const readPage = async (sql: Sql, filter: EntryFilter, limit: number) => {
   const page = await newest(whereEntries(filter));
   const key = endingKey(normaliseLogNumber(filter.search ?? ''));
   const exact = key ? await newest(whereEntries({...filter, search: ''}, [IS_EXACT, key])) : [];
-  return [...exact, ...page.filter(({id}) => !exact.some(entry => entry.id === id))].slice(
-    0,
-    limit,
-  );
+  const others = page.filter(({id}) => !exact.some(entry => entry.id === id));
+  return [...exact, ...others].slice(0, limit);
 };
 
 /** The WHERE clause for an entry's following entries, up to a position. */

@@ -10,6 +10,9 @@ export const JOIN_PARTIES = PARTY_KINDS.map(
   kind => `CROSS JOIN Party ${kind} ON ${kind}.id = e.${kind}Id`,
 ).join(' ');
 
+/** A session's date and names, as arguments of `json_object`. */
+export const SESSION_FIELDS = `'date', e.date, ${PARTY_KINDS.map(kind => `'${kind}', ${kind}.name`)}`;
+
 export const sessionColumns = (session: Session) => [
   session.date,
   ...PARTY_KINDS.map(kind => session[kind].id),

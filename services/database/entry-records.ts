@@ -2,13 +2,13 @@ import {PARTY_KINDS} from '../../models/entities';
 import {groupBy} from '../../models/group-by';
 import type {EntryState, FileEntry, KnownEntries, NamedSession} from '../../models/repositories';
 import type {SqlValue, Sql} from './connection';
-import {JOIN_PARTIES} from './entry-query';
+import {JOIN_PARTIES, SESSION_FIELDS} from './entry-query';
 import {inPieces, type OnRows} from './in-pieces';
 import {newId} from './new-id';
-import {findOrCreateParty} from './party-repo';
+import {ENTRY_COUNT, findOrCreateParty} from './party-repo';
 import {selectJson} from './rows';
 
-const SESSION = `json_object('date', e.date, ${PARTY_KINDS.map(kind => `'${kind}', ${kind}.name`).join(', ')})`;
+const SESSION = `json_object(${SESSION_FIELDS})`;
 
 const KNOWN_ENTRIES = `
   SELECT json_group_array(
@@ -18,7 +18,8 @@ const KNOWN_ENTRIES = `
     SELECT ${SESSION} AS session, state, numbers
     FROM (
       SELECT unitId, date, routeId, driverId, captainId,
-        iif(importBatchId IS NULL, 'recorded', 'imported') AS state, json_group_array(logNumber) AS numbers
+        iif(importBatchId IS NULL, 'recorded', 'imported') AS state,
+        json_group_array(logNumber) AS numbers
       FROM LoadEntry GROUP BY 1, 2, 3, 4, 5, 6
     ) e ${JOIN_PARTIES}
     UNION ALL
@@ -31,25 +32,13 @@ const RECORD = `
   INSERT INTO EntryRecord
   SELECT value ->> 0, ?, value ->> 1, value ->> 2, value ->> 3 FROM jsonb_each(?)`;
 
-export const recordEntries = (
-  sql: Sql,
-  batchId: string,
-  entries: (FileEntry & {state?: EntryState})[],
-  onRows?: OnRows,
-) =>
-  inPieces(
-    entries,
-    piece => {
-      const rows = piece.map(({logNumber, session, note, state = 'held'}) => [
-        logNumber,
-        session,
-        note,
-        state,
-      ]);
-      return sql(RECORD, [batchId, JSON.stringify(rows)]);
-    },
-    onRows,
-  );
+type Named = FileEntry & {state?: EntryState};
+
+const toJson = (entries: Named[]) =>
+  JSON.stringify(entries.map(one => [one.logNumber, one.session, one.note, one.state ?? 'held']));
+
+export const recordEntries = (sql: Sql, batchId: string, entries: Named[], onRows?: OnRows) =>
+  inPieces(entries, piece => sql(RECORD, [batchId, toJson(piece)]), onRows);
 
 // A log that is missing gives NULL, and a loaded one meets the unique index. Both fail the import.
 // Ids are counted as those of logs are.
@@ -129,9 +118,9 @@ const HOLD_HEIRS = `
 
 const DELETE_UNUSED_PARTIES = `
   DELETE FROM Party WHERE importBatchId IN (SELECT id FROM ImportBatch WHERE isTakenBack)
-    ${PARTY_KINDS.map(kind => `AND NOT EXISTS (SELECT 1 FROM LoadEntry WHERE ${kind}Id = Party.id)`).join(' ')}
-    AND NOT EXISTS (
-      SELECT 1 FROM Preferences WHERE Party.id IN (lastRouteId, lastDriverId, lastCaptainId, lastUnitId)
+    AND ${ENTRY_COUNT} = 0 AND NOT EXISTS (
+      SELECT 1 FROM Preferences
+      WHERE Party.id IN (lastRouteId, lastDriverId, lastCaptainId, lastUnitId)
     )`;
 
 /** Each entry that a batch brought goes, passes to a later file, or stays as the clerk's own. */

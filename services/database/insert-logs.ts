@@ -15,7 +15,8 @@ const INSERT_LOGS = `
   FROM jsonb_each(?)`;
 
 const OVERWRITE_LOGS = `${INSERT_LOGS} WHERE true ON CONFLICT (logNumber) DO UPDATE SET
-  ${['volumeTenThousandths', 'species', 'lengthCm', 'diameterCm', 'importBatchId'].map(column => `${column} = excluded.${column}`).join(', ')}`;
+  volumeTenThousandths = excluded.volumeTenThousandths, importBatchId = excluded.importBatchId,
+  species = excluded.species, lengthCm = excluded.lengthCm, diameterCm = excluded.diameterCm`;
 
 const toRow = (log: NewLog) => [
   log.logNumber,
@@ -28,18 +29,12 @@ const toRow = (log: NewLog) => [
 ];
 
 const logWriter =
-  (statement: string) => (sql: Sql, batchId: string, logs: NewLog[], onRows?: OnRows) =>
-    inPieces(
-      logs,
-      piece =>
-        sql(statement, [
-          newId(),
-          batchId,
-          new Date().toISOString(),
-          JSON.stringify(piece.map(toRow)),
-        ]),
-      onRows,
-    );
+  (statement: string) => (sql: Sql, batchId: string, logs: NewLog[], onRows?: OnRows) => {
+    const at = new Date().toISOString();
+    const write = (piece: NewLog[]) =>
+      sql(statement, [newId(), batchId, at, JSON.stringify(piece.map(toRow))]);
+    return inPieces(logs, write, onRows);
+  };
 
 /** Fails if one of them is stored already. */
 export const insertLogs = logWriter(INSERT_LOGS);

@@ -9,7 +9,7 @@ import {newId} from './new-id';
 import {onlyRow} from './rows';
 import {isForeignKeyViolation, isUniqueViolation} from './sqlite-errors';
 
-const ENTRY_COUNT = PARTY_KINDS.map(
+export const ENTRY_COUNT = PARTY_KINDS.map(
   kind => `(SELECT COUNT(*) FROM LoadEntry WHERE ${kind}Id = Party.id)`,
 ).join(' + ');
 

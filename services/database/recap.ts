@@ -1,10 +1,10 @@
-import {PARTY_KINDS, type DateRange, type Party, type PartyKind} from '../../models/entities';
+import type {DateRange, Party, PartyKind} from '../../models/entities';
 import {DamageError} from '../../models/errors';
 import type {ExportedEntry, Recap, RecapGroup, RecapRepo} from '../../models/repositories';
 import {addTotals, NO_TOTALS, totalsOf} from '../../models/totals';
 import type {Sql} from './connection';
 import type {Database} from './driver';
-import {ENTRIES_WITH_LOGS, JOIN_PARTIES, whereEntries} from './entry-query';
+import {ENTRIES_WITH_LOGS, JOIN_PARTIES, SESSION_FIELDS, whereEntries} from './entry-query';
 import {byName} from './party-repo';
 import {selectJson} from './rows';
 import {ENTRY_TOTALS, readTotals, toTotals, type TotalsRow} from './totals';
@@ -32,8 +32,7 @@ const NUMBERS = `
 const ENTRIES = `
   SELECT json_group_array(
     json_object('logNumber', m.logNumber, 'volume', m.volumeTenThousandths, 'species', m.species,
-      'lengthCm', m.lengthCm, 'diameterCm', m.diameterCm, 'date', e.date, 'note', e.note,
-      ${PARTY_KINDS.map(kind => `'${kind}', ${kind}.name`).join(', ')})
+      'lengthCm', m.lengthCm, 'diameterCm', m.diameterCm, 'note', e.note, ${SESSION_FIELDS})
     ORDER BY e.position
   ) AS json
   FROM ${ENTRIES_WITH_LOGS} ${JOIN_PARTIES}`;

@@ -22,7 +22,8 @@ const prefixes = (isLoaded: 0 | 1) => `
   SELECT * FROM (
     WITH RECURSIVE sizes(size) AS (
       SELECT length(?1) UNION ALL
-      SELECT (SELECT MIN(length(logNumber)) FROM MasterLog WHERE isLoaded = ${isLoaded} AND length(logNumber) > size)
+      SELECT (SELECT MIN(length(logNumber)) FROM MasterLog
+        WHERE isLoaded = ${isLoaded} AND length(logNumber) > size)
       FROM sizes WHERE size IS NOT NULL
     )
     SELECT id FROM sizes CROSS JOIN MasterLog INDEXED BY MasterLog_prefix

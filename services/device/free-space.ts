@@ -17,6 +17,6 @@ export const refuseFullDisk = async (bytes = 0, cause?: unknown) => {
   }
 };
 
-/** The libraries report a full disk in many ways, some in the phone's language. So look at the disk. */
+/** The libraries report a full disk in many ways and languages, so this looks at the disk. */
 export const blameFullDisk = (error: unknown, bytes?: number) =>
   refuseFullDisk(bytes, error).then(() => Promise.reject(error));

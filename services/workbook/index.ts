@@ -16,16 +16,17 @@ const toRow = (entry: ExportedEntry) => [
   entry.note,
 ];
 
-/** The first sheet is the rows that Import takes back. It opens on the second, which is for print. */
+/** The first sheet is the rows that Import takes back. It opens on the second, for print. */
 export const workbookFile: Exporter['workbookFile'] = async (name, recap, entries, words) => {
   const {breaks, ...printed} = recapSheet(recap, entries, words);
   const rows = {
     sheet: words.rowsSheet,
     data: [COLUMNS, ...entries.flat().map(toRow)],
-    columns: COLUMNS.map(column => ({width: column === 'volumeM3' || column === 'date' ? 12 : 28})),
+    columns: [32, 11, 12, 18, 18, 18, 18, 24].map(width => ({width})),
     stickyRowsCount: 1,
   };
-  const workbook = writeXlsxFile([rows, printed], {features: [pageSetup(breaks)]});
+  const options = {fontFamily: 'Arial', fontSize: 10, features: [pageSetup(breaks)]};
+  const workbook = writeXlsxFile([rows, printed], options);
   return {
     name: `${name}.xlsx`,
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

@@ -4,13 +4,14 @@ import {shownVolumesAddUp, type RecapWords} from '../../models/recap-files';
 import type {ExportedEntry, Recap} from '../../models/repositories';
 import {ONE_M3, roundToHundredths, type Volume} from '../../models/volume';
 
-const WIDTHS = [6, 36, 24, 13, 14, 14];
+const WIDTHS = [6, 34, 20, 14, 15, 14];
 /** Leaves room for a group's names above its logs, and its total and signatures below. */
 const LOGS_PER_PAGE = 40;
 const LINE = {points: 15, characters: 95};
 
 const BOLD = {fontWeight: 'bold'} as const;
 const HEAD = {...BOLD, bottomBorderStyle: 'thin'} as const;
+const FIGURE_HEAD = {...HEAD, align: 'right'} as const;
 const TOTAL = {...BOLD, topBorderStyle: 'thin'} as const;
 
 const across = (columnSpan: number, cell: CellObject): Row => [
@@ -29,8 +30,7 @@ const line = (value: string) =>
 
 const title = (value: string) => across(6, {value, ...BOLD, fontSize: 14, height: 22});
 
-const figureHeads = (labels: string[]): Row =>
-  labels.map(value => ({value, ...HEAD, align: 'right'}));
+const signature = (value: string): CellObject => ({value, topBorderStyle: 'thin', align: 'center'});
 
 const totalsRow = (value: string, {count, volume}: Totals, style = {}): Row => [
   ...across(4, {value, ...style}),
@@ -57,40 +57,30 @@ export const recapSheet = (recap: Recap, entries: ExportedEntry[][], words: Reca
     line(words.range),
     line(words.exported),
     [],
-    [...across(4, {value: words.labels[groupBy], ...HEAD}), ...figureHeads([words.count, 'm³'])],
+    [
+      ...across(4, {value: words.labels[groupBy], ...HEAD}),
+      ...[words.count, 'm³'].map(value => ({value, ...FIGURE_HEAD})),
+    ],
     ...groups.map(group => totalsRow(group.party.name, group)),
     totalsRow(words.grandTotal, total, TOTAL),
     ...(shownVolumesAddUp(recap) ? [] : [line(words.roundingNote)]),
   ];
   const breaks: number[] = [];
-  const signature = (value: string): CellObject => ({
-    value,
-    topBorderStyle: 'thin',
-    align: 'center',
-  });
+  const fields = ['date', ...PARTY_KINDS.filter(kind => kind !== groupBy)] as const;
+  const heads: Row = words.columns.map((value, at) => ({value, ...(at < 3 ? HEAD : FIGURE_HEAD)}));
 
   groups.forEach((group, at) => {
     const logs = entries[at] ?? [];
-    const facts = (['date', ...PARTY_KINDS.filter(kind => kind !== groupBy)] as const).map(
-      field => {
-        const values = [...new Set(logs.map(entry => entry[field]))];
-        return line(
-          `${words.labels[field]}: ${(field === 'date' ? values.sort().map(words.day) : values).join(', ')}`,
-        );
-      },
-    );
+    const facts = fields.map(field => {
+      const values = [...new Set(logs.map(entry => entry[field]))];
+      const shown = field === 'date' ? values.sort().map(words.day) : values;
+      return line(`${words.labels[field]}: ${shown.join(', ')}`);
+    });
+    const name = title(`${words.labels[groupBy]}: ${group.party.name}`);
     logs.forEach((entry, index) => {
       if (index % LOGS_PER_PAGE === 0) {
         breaks.push(data.length);
-        data.push(
-          title(`${words.labels[groupBy]}: ${group.party.name}`),
-          ...(index === 0 ? facts : []),
-          [],
-          [
-            ...words.columns.slice(0, 3).map(value => ({value, ...HEAD})),
-            ...figureHeads(words.columns.slice(3)),
-          ],
-        );
+        data.push(name, ...(index === 0 ? facts : []), [], heads);
       }
       data.push(logRow(entry, index));
     });

@@ -36,7 +36,7 @@ export const VERSION_3 = [
     ) STRICT`,
   'CREATE INDEX EntryRecord_logNumber ON EntryRecord (logNumber)',
 
-  // Version 2 gave an imported entry the time of its batch, and kept nothing else of where it came from.
+  // In version 2, an imported entry is known only by having the time of its batch.
   `UPDATE LoadEntry SET importBatchId = b.id, isEdited = updatedAt <> createdAt
    FROM ImportBatch b WHERE b.at = createdAt`,
   'CREATE INDEX LoadEntry_batch ON LoadEntry (importBatchId)',
