@@ -56,7 +56,7 @@ describe('corrected volumes', () => {
   test('are left alone by Import, whose summary still offers them', async () => {
     await start();
     await importFile('corrected.csv', `${CORRECTED}\nA4,1`);
-    await see('The list has 1.0000 m³.');
+    await see('In the list before this file: 1.0000 m³.');
     await tapId('update-volumes');
     await screen.findAllByText('3.00 → 3.51 m³');
     await tapId('confirm');

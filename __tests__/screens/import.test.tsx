@@ -173,7 +173,7 @@ test('the summary lists warnings and differing volumes, and only a screenful of 
   await prepare({A1: 10_000, A2: 20_000});
   await startApp();
   await importFile('list.csv', 'Tag,Vol\nA1,1.1\nA2,2\nA3,0');
-  await see('The list has 1.0000 m³.');
+  await see('In the list before this file: 1.0000 m³.');
   await see('The volume is 0.');
   expect(screen.getAllByText(/^Row \d/)).toHaveLength(2);
   await tap('Back to Home');

@@ -225,6 +225,21 @@ describe('another phone’s export', () => {
     await see('LG-8');
   });
 
+  test('knows this phone’s own entries under their name before a rename', async () => {
+    const {parties, session} = await phoneWith([LIST], [1, 2]);
+    await parties.rename((await session()).unit.id, 'Sinar Delapan');
+    await preview(exportOf([1, 2]));
+    expect([countOf('recorded'), screen.queryByTestId('notes-clash')]).toEqual(['2', null]);
+  });
+
+  test('names a log that the clerk has put on an imported entry', async () => {
+    const {logs} = await phoneWith([LIST, exportOf([1, 2])]);
+    const [entry] = await logs.entriesOf(['LG-2']);
+    await logs.editEntry(entry.id, {logNumber: 'LG-3', session: entry, note: ''});
+    await preview(exportOf([1, 2, 3]));
+    expect(['imported', 'dismissed', 'recorded'].map(countOf)).toEqual(['1', '1', '1']);
+  });
+
   test.each([
     ['The file’s volumes: 6.20 m³', '5.00', '6.20'],
     ['The list’s volumes: 3.60 m³', '2.40', '3.60'],

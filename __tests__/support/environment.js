@@ -10,6 +10,11 @@ const setTimeZone = (zone = originalZone) => {
   }
 };
 
+// A worker with nothing left to do skips freeing its heap, which can outlast Jest's half second.
+if (process.send) {
+  process.once('beforeExit', () => process.exit());
+}
+
 // Code inside Jest's sandbox can neither import an ES module nor change the real environment.
 module.exports = class extends ReactNativeEnvironment {
   async setup() {

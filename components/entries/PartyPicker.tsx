@@ -26,8 +26,8 @@ type Props = {
   onClear?: () => void;
   /** A new name comes without an id, to be stored with the edit that it is for. */
   isDraft?: boolean;
-  /** Enter has ended a text that is no name, and so may be a scan. */
-  onMiss?: (text: string) => void;
+  /** Enter has ended a text that is no name. Resolves to whether it was a scan. */
+  onMiss?: (text: string) => Promise<boolean>;
   onDismiss: () => void;
 };
 
@@ -77,17 +77,19 @@ export const PartyPicker = inPortal((props: Props) => {
 
   const typedName = tidyText(typed);
   const typedInFull = names.find(name => partyNameKey(name) === partyNameKey(typed));
-  const enter = () => {
-    const name = isFirst ? typedName : typedInFull;
-    if (name) {
-      return pick(name);
+  const enter = async () => {
+    if (typedInFull || !typedName) {
+      return typedInFull && pick(typedInFull);
     }
-    if (typedName) {
-      buzz('refused');
-      // A second scan lands behind the first.
-      onMiss?.(missed && typed.startsWith(missed) ? typed.slice(missed.length) : typed);
-      setMissed(typed);
+    // A second scan lands behind the first.
+    const isScan = onMiss?.(
+      missed && typed.startsWith(missed) ? typed.slice(missed.length) : typed,
+    );
+    if (isFirst && !(await isScan)) {
+      return pick(typedName);
     }
+    buzz('refused');
+    setMissed(typed);
   };
   const save = canCreate && (
     <ActionButton

@@ -40,7 +40,7 @@ export const PlanFigures = memo(({plan, volumes, isStale}: Props) => {
   const figures = [
     {
       testID: 'plan-added',
-      label: t(plan.hasEntries ? 'ownExport.toAdd' : 'import.toAdd'),
+      label: t(plan.hasEntries ? 'ownExport.toAdd' : 'import.toAdd', {count: added.count}),
       value: added.count,
     },
     {testID: 'plan-volume', label: 'm³', value: showVolume(added.volume)},

@@ -31,12 +31,16 @@ const styles = StyleSheet.create({roomy: {paddingVertical: 8}, above: {paddingBo
 const Recording = ({preferences}: {preferences: Preferences}) => {
   const {t} = useTranslation();
   const waiting = useLoadEntry(state => state.waiting);
-  const {undo} = useActions();
+  const {undo, dismissResult} = useActions();
   const [isChanging, setChanging] = useState(false);
   const picker = useLoadEntry(state => state.picker);
-  const isRefused = useLoadEntry(state => state.result?.status === 'refused');
+  const hasResult = useLoadEntry(state => !!state.result);
   const [dialog, setDialog] = useState<'refusals' | LoadEntry>();
   const closeDialog = () => setDialog(undefined);
+  const showRefusals = () => {
+    dismissResult();
+    setDialog('refusals');
+  };
   const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
   const isTall = useWindowDimensions().height >= TALL_FROM;
   const session = completeSession(preferences);
@@ -50,7 +54,11 @@ const Recording = ({preferences}: {preferences: Preferences}) => {
       }}
     />
   );
-  const focusRule = {holds: !dialog && !waiting && picker !== 'name', isSilent: !!picker};
+  const focusRule = {
+    isUnderDialog: !!(dialog ?? waiting),
+    yields: picker === 'name',
+    isSilent: !!picker,
+  };
 
   return (
     <Screen>
@@ -64,7 +72,7 @@ const Recording = ({preferences}: {preferences: Preferences}) => {
           />
           <View style={[layout.row, layout.gutters, isTall && styles.roomy]}>
             <SessionTotals />
-            <RefusalCount onPress={() => setDialog('refusals')} />
+            <RefusalCount onPress={showRefusals} />
           </View>
           <View style={isTall && styles.above}>
             <ResultBand testID="last-result" />
@@ -79,7 +87,7 @@ const Recording = ({preferences}: {preferences: Preferences}) => {
           {panel}
         </ScrollView>
       )}
-      {picker && isRefused && (
+      {(picker || dialog === 'refusals') && hasResult && (
         <Portal>
           <SafeAreaView aria-hidden style={layout.untouchable}>
             <ResultBand />

@@ -49,7 +49,7 @@ export type Actions = {
   readFigures(): Promise<void>;
   setPicker(picker: Picker): void;
   /** For text that went into a picker's own field. */
-  refuseIfLog(text: string): Promise<void>;
+  refuseIfLog(text: string): Promise<boolean>;
   dismissResult(): void;
   clearRefusals(): void;
 };
@@ -192,7 +192,7 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
       },
 
       async changePreferences(change) {
-        const {preferences} = get();
+        const {preferences, picker} = get();
         if (!preferences) {
           return;
         }
@@ -202,6 +202,7 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
         }
         // A scan may follow at once. Before there is a field, the picker stays until it is saved.
         if (shownSession()) {
+          set({picker: undefined});
           showPreferences(changed);
         }
         try {
@@ -211,6 +212,7 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
             showPreferences(changed);
           }
         } catch (error) {
+          set({picker});
           if (get().preferences === changed) {
             showPreferences(saved);
           }
@@ -272,9 +274,11 @@ export const createLoadEntryStore = (repos: Repositories, onOutcome: (outcome: O
         const {matches} = await repos.logs
           .suggest(logNumber, 1)
           .catch(() => ({matches: [{logNumber}]}));
-        if (matches[0]?.logNumber === logNumber) {
+        const isLog = matches[0]?.logNumber === logNumber;
+        if (isLog) {
           refuse({logNumber}, 'picking');
         }
+        return isLog;
       },
 
       dismissResult: () => set({result: null}),

@@ -6,8 +6,9 @@ import type {ScreenProps} from '../app/routes';
 export type InputRef = RefObject<ComponentRef<typeof TextInput> | null>;
 
 export type FocusRule = {
-  /** The field takes the focus back whenever it loses it. Otherwise it lets a dialog have it. */
-  holds: boolean;
+  isUnderDialog: boolean;
+  /** The dialog has a field of its own, which alone may take the focus. */
+  yields: boolean;
   /** Under a picker, the field takes a scanner's keys without raising the keyboard. */
   isSilent: boolean;
 };
@@ -20,7 +21,11 @@ const focusOn = (input: RefObject<{focus(options: object): void} | null>) =>
   input.current?.focus({preventScroll: true});
 
 /** The one owner of the log number field's focus. */
-export const useFieldFocus = (input: InputRef, {holds, isSilent}: FocusRule, onTab: () => void) => {
+export const useFieldFocus = (
+  input: InputRef,
+  {isUnderDialog, yields, isSilent}: FocusRule,
+  onTab: () => void,
+) => {
   const navigation = useNavigation<ScreenProps<'LoadEntry'>['navigation']>();
   const mayLeave = useRef(false);
   const wasSilent = useRef(false);
@@ -39,7 +44,7 @@ export const useFieldFocus = (input: InputRef, {holds, isSilent}: FocusRule, onT
         focusOn(input);
       }
     });
-  }, [input, holds, isSilent, navigation]);
+  }, [input, isUnderDialog, isSilent, navigation]);
 
   const handlers: TextInputProps = {
     // Tab ends a scan. Shift+Tab stays a keyboard user's way out of the field.
@@ -51,8 +56,11 @@ export const useFieldFocus = (input: InputRef, {holds, isSilent}: FocusRule, onT
         onTab();
       }
     },
-    onBlur: () => {
-      if (holds && !mayLeave.current && navigation.isFocused()) {
+    onBlur: ({nativeEvent}) => {
+      // In a browser any tap takes the focus, and the event tells where to.
+      const {relatedTarget: next} = nativeEvent as {relatedTarget?: {tagName: string} | null};
+      const isTaken = yields && (next === undefined || next?.tagName === 'INPUT');
+      if (!isTaken && !mayLeave.current && navigation.isFocused()) {
         focusOn(input);
       }
       mayLeave.current = false;

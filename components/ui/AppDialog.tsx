@@ -83,7 +83,8 @@ export const AppDialog = <Item,>({
       {children}
     </>
   );
-  const scrolling = {keyboardShouldPersistTaps: 'handled', tabIndex: 0} as const;
+  // A tap on its text must not take the focus from a field that a scanner types into.
+  const scrolling = {keyboardShouldPersistTaps: 'always', tabIndex: 0} as const;
 
   return (
     <View style={styles.room} onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>

@@ -39,7 +39,9 @@ export const createEntryMatcher = (knownEntries: KnownEntries) => {
     const same = all.filter(known => keyOf(known.session) === keyOf(session));
     // A record that is held has the file's names, whatever they are called here by now.
     if (loaded && same.some(known => known === loaded || known.state === 'held')) {
-      return {status: 'skipped', group: loaded.state, here};
+      // With none, the clerk has put an imported entry on this log.
+      const group = all.some(({state}) => state === 'held') ? loaded.state : 'recorded';
+      return {status: 'skipped', group, here};
     }
     if (same.some(({state}) => state === 'dismissed')) {
       return {status: here ? 'skipped' : isWanted ? 'added' : 'left-out', group: 'dismissed', here};

@@ -5,6 +5,7 @@ import {parsePartyName, partyNameKey} from '../../models/party-name';
 import type {PartyRepo, PartyUsage} from '../../models/repositories';
 import type {Sql} from './connection';
 import type {Database} from './driver';
+import {JOIN_PARTIES, SESSION_FIELDS} from './entry-query';
 import {newId} from './new-id';
 import {onlyRow} from './rows';
 import {isForeignKeyViolation, isUniqueViolation} from './sqlite-errors';
@@ -19,6 +20,12 @@ const LAST_USED = {
   captain: 'lastCaptainId',
   unit: 'lastUnitId',
 };
+
+// Exports that have left the phone still have the old name, and may come back.
+const RECORD_OLD_NAMES = `
+  INSERT INTO EntryRecord SELECT e.logNumber, NULL, json_object(${SESSION_FIELDS}), NULL, 'held'
+  FROM LoadEntry e ${JOIN_PARTIES}
+  WHERE e.importBatchId IS NULL AND ? IN (routeId, driverId, captainId, unitId)`;
 
 export const byName = (a: Party, b: Party) => compareNaturally(a.name, b.name);
 
@@ -58,6 +65,7 @@ export const createPartyRepo = (db: Database): PartyRepo => ({
   rename: (id, typed) =>
     db.write(async sql => {
       const name = parsePartyName(typed);
+      await sql(RECORD_OLD_NAMES, [id]);
       try {
         await sql('UPDATE Party SET name = ?, nameKey = ? WHERE id = ?', [
           name,
@@ -77,6 +85,7 @@ export const createPartyRepo = (db: Database): PartyRepo => ({
           [id, intoId],
         ),
       );
+      await sql(RECORD_OLD_NAMES, [id]);
       await sql(`UPDATE LoadEntry SET ${kind}Id = ?, updatedAt = ? WHERE ${kind}Id = ?`, [
         intoId,
         new Date().toISOString(),

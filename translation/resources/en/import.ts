@@ -55,7 +55,7 @@ export const importing = {
     replaceRun: 'Replace all with {{added}}',
     both: '{{first}} and {{second}}',
     leftOutCount: 'Left out {{count}}',
-    storedVolume: 'The list has {{kept}}\u00A0m³.',
+    storedVolume: 'In the list before this file: {{kept}}\u00A0m³.',
     allRows: 'All rows',
     leaveOutAll: 'Leave out all {{count}}',
     takeInAll: 'Import all {{count}} anyway',
@@ -99,7 +99,7 @@ export const importing = {
     staying_one: '{{count}} loaded log stays.',
     staying_other: '{{count}} loaded logs stay.',
     addBody:
-      'All will be as if this file had never come. Only entries that you recorded or edited here stay, with their logs.',
+      'All will be as if this file had never come. Entries that you recorded or edited here stay, with their logs. So does what another import also has.',
     replaceBody:
       'What this file brought goes, and what Replace all deleted stays deleted. Entries that you recorded or edited here stay, with their logs.',
     list: 'The log list',
@@ -115,7 +115,8 @@ export const importing = {
     savedAgain: 'A spreadsheet has saved this export again',
     savedAgainHint:
       'It may have changed volumes, or 0012 to 12. Use the original file if you have it.',
-    toAdd: 'entries to add',
+    toAdd_one: 'entry to add',
+    toAdd_other: 'entries to add',
     withEntries: 'With its load entries',
     whichVolumes: 'Which grand total is right?',
     fileVolumes: 'The file’s volumes: {{total}}\u00A0m³',

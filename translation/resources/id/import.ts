@@ -55,7 +55,7 @@ export const importing = {
     replaceRun: 'Ganti semua dengan {{added}}',
     both: '{{first}} dan {{second}}',
     leftOutCount: 'Tidak diikutkan {{count}}',
-    storedVolume: 'Di daftar tercatat {{kept}}\u00A0m³.',
+    storedVolume: 'Di daftar sebelum file ini: {{kept}}\u00A0m³.',
     allRows: 'Semua baris',
     leaveOutAll: 'Abaikan semua ({{count}})',
     takeInAll: 'Tetap impor semua ({{count}})',
@@ -99,7 +99,7 @@ export const importing = {
     staying_one: '{{count}} batang yang sudah dimuat tetap ada.',
     staying_other: '{{count}} batang yang sudah dimuat tetap ada.',
     addBody:
-      'Semua kembali seolah file ini tidak pernah diimpor. Hanya catatan muat yang Anda buat atau ubah di sini yang tetap ada, beserta kayunya.',
+      'Semua kembali seolah file ini tidak pernah diimpor. Catatan muat yang Anda buat atau ubah di sini tetap ada, beserta kayunya. Begitu pula yang juga ada di impor lain.',
     replaceBody:
       'Isi file ini dihapus, dan yang terhapus oleh Ganti semua tidak kembali. Catatan muat yang Anda buat atau ubah di sini tetap ada, beserta kayunya.',
     list: 'Daftar kayu',
@@ -114,7 +114,8 @@ export const importing = {
     inFile: 'Di file: {{session}}',
     savedAgain: 'Ekspor ini telah disimpan ulang oleh spreadsheet',
     savedAgainHint: 'Volume mungkin berubah, atau 0012 menjadi 12. Gunakan file aslinya jika ada.',
-    toAdd: 'catatan muat baru',
+    toAdd_one: 'catatan muat baru',
+    toAdd_other: 'catatan muat baru',
     withEntries: 'Dengan catatan muatnya',
     whichVolumes: 'Total keseluruhan mana yang benar?',
     fileVolumes: 'Volume dari file: {{total}}\u00A0m³',
