@@ -46,7 +46,7 @@ export type Exporter = {
     entries: ExportedEntry[][],
     words: RecapWords,
   ): Promise<OutgoingFile>;
-  /** Rejects with the error of the disk, or of the file's pieces. */
+  /** Rejects with the error of the disk. */
   write(parcel: Parcel): Promise<Delivery>;
   /** Deletes exports that are some days old, and the copies of picked files. */
   clearCache(): Promise<void>;

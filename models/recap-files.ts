@@ -9,6 +9,7 @@ import {createPacer, type Task} from './task';
 import {formatLogVolume, roundToHundredths, type Volume} from './volume';
 
 export const EXPORT_COLUMNS = ['logNumber', 'volumeM3', 'date', ...PARTY_KINDS] as const;
+export const COLUMNS_WITH_NOTE = [...EXPORT_COLUMNS, 'note'];
 
 /** An entry rescued from damaged data may have lost its volume. */
 export type CsvEntry = NamedSession & {
@@ -88,7 +89,7 @@ export const savedEntryFiles = async (name: string, entries: CsvEntry[], task: T
     parts.at(-1)?.push(line);
   }
   const nameOf = (at: number) => (parts.length > 1 ? `${name}-${at + 1}-of-${parts.length}` : name);
-  return parts.map((lines, at) => toCsv(nameOf(at), [...EXPORT_COLUMNS, 'note'], lines));
+  return parts.map((lines, at) => toCsv(nameOf(at), COLUMNS_WITH_NOTE, lines));
 };
 
 /** Two groups of 1.005 show 1.01 each and a total of 2.01, which needs a word of explanation. */

@@ -8,6 +8,7 @@ import {
   exportName,
   MAX_WORKBOOK_ENTRIES,
   readEntries,
+  savedEntryFiles,
   summaryFile,
   type RecapWords,
 } from '../../models/recap-files';
@@ -39,7 +40,7 @@ const wordsOf = ({groupBy, range}: Recap, day: RecapWords['day']): RecapWords =>
   day,
 });
 
-export type Format = 'csv' | 'workbook' | 'summary';
+export type Format = 'csv' | 'workbook' | 'saved-entries' | 'summary';
 
 /** The recap in these formats, dated today. Given a group, it holds nothing of the others. */
 export const recapParcel = async (
@@ -49,21 +50,24 @@ export const recapParcel = async (
   {group, ...task}: Task & {group?: RecapGroup} = {},
 ): Promise<Parcel> => {
   const recap = group ? {...whole, groups: [group], total: group} : whole;
-  const [hasCsv, hasWorkbook] = [formats.includes('csv'), formats.includes('workbook')];
-  if (hasWorkbook && recap.total.count > MAX_WORKBOOK_ENTRIES) {
+  if (formats.includes('workbook') && recap.total.count > MAX_WORKBOOK_ENTRIES) {
     throw new FileError({code: 'too-many-entries', cause: 'range'});
   }
   const name = exportName(recap, today(), group?.party.name);
-  const entries = hasCsv || hasWorkbook ? await readEntries(logs, recap, partOf(task, 0, 0.5)) : [];
-  return {
-    files: [
-      ...(hasWorkbook
-        ? [await exporter.workbookFile(name, recap, entries, wordsOf(recap, formatDay))]
-        : []),
-      ...(hasCsv ? [await csvFile(name, entries.flat(), partOf(task, 0.5, 1))] : []),
-    ],
-    summary: formats.includes('summary')
-      ? summaryFile(name, recap, wordsOf(recap, String))
-      : undefined,
-  };
+  const needsEntries = formats.some(format => format !== 'summary');
+  const entries = needsEntries ? await readEntries(logs, recap, partOf(task, 0, 0.5)) : [];
+  const parcel: Parcel = {files: []};
+  if (formats.includes('workbook')) {
+    parcel.files.push(await exporter.workbookFile(name, recap, entries, wordsOf(recap, formatDay)));
+  }
+  if (formats.includes('csv')) {
+    parcel.files.push(await csvFile(name, entries.flat(), partOf(task, 0.5, 1)));
+  }
+  if (formats.includes('saved-entries')) {
+    parcel.files.push(...(await savedEntryFiles(name, entries.flat(), partOf(task, 0.5, 1))));
+  }
+  if (formats.includes('summary')) {
+    parcel.summary = summaryFile(name, recap, wordsOf(recap, String));
+  }
+  return parcel;
 };

@@ -1,7 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {today} from '../../models/day';
-import {exportName, readEntries, savedEntryFiles} from '../../models/recap-files';
-import {partOf} from '../../models/task';
 import {ExportStatus} from '../app/ExportStatus';
 import {useServices} from '../app/services-context';
 import {useExport, type MakeParcel} from '../app/use-export';
@@ -13,16 +10,13 @@ export const useExportAllEntries = () => {
   const {t} = useTranslation();
   const services = useServices();
   const {share, ...state} = useExport(services);
-  const parcel: MakeParcel = async task => {
-    const recap = await services.logs.recap('unit', {});
-    const entries = await readEntries(services.logs, recap, partOf(task, 0, 0.5));
-    const files = await savedEntryFiles(
-      exportName(recap, today()),
-      entries.flat(),
-      partOf(task, 0.5, 1),
+  const parcel: MakeParcel = async task =>
+    recapParcel(
+      services,
+      await services.logs.recap('unit', {}),
+      ['saved-entries', 'summary'],
+      task,
     );
-    return {...(await recapParcel(services, recap, ['summary'])), files};
-  };
 
   const controls = (
     <>

@@ -2,7 +2,7 @@ import {t} from 'i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Totals} from '../../models/entities';
 import type {StoredLog, Tally} from '../../models/repositories';
-import {addTotals, NO_TOTALS} from '../../models/totals';
+import {NO_TOTALS, sumTotals} from '../../models/totals';
 import type {Volume} from '../../models/volume';
 import {layout} from '../../stylesheets';
 import {showLogVolume, showVolume} from '../../translation/figures';
@@ -27,9 +27,11 @@ export const unitChanges = (before: Tally['units'], after: Tally['units']): Chan
     .filter(
       unit => unit.before.count !== unit.after.count || unit.before.volume !== unit.after.volume,
     );
-  const sum = (units: Totals[]) => units.reduce(addTotals, NO_TOTALS);
   return changed.length > 0
-    ? [{name: t('recap.grandTotal'), before: sum(before), after: sum(after)}, ...changed]
+    ? [
+        {name: t('recap.grandTotal'), before: sumTotals(before), after: sumTotals(after)},
+        ...changed,
+      ]
     : [];
 };
 

@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {otherVolumes, toRemoval, toUpdate} from '../../models/import/batches';
+import {otherVolumes, removableLogs, toRemoval, toUpdate} from '../../models/import/batches';
 import type {ImportPlan} from '../../models/import/plan';
 import {mayBeOtherLogs} from '../../models/import/revision';
 import {layout} from '../../stylesheets';
@@ -37,14 +37,11 @@ export const Corrections = ({plan, draft, isStale, onChange, onWritten}: Props) 
   const {logs} = useServices();
   const [asking, setAsking] = useState<Question>();
   const [done, setDone] = useState<string>();
-  const found = useMemo(
-    () => ({
-      volumes: otherVolumes(plan),
-      withdrawn: plan.withdrawn.filter(log => !log.unit),
-      needsAnswer: mayBeOtherLogs(plan.rows) && (!plan.hasEntries || otherVolumes(plan).length > 0),
-    }),
-    [plan],
-  );
+  const found = useMemo(() => {
+    const volumes = otherVolumes(plan);
+    const needsAnswer = mayBeOtherLogs(plan.rows) && (!plan.hasEntries || volumes.length > 0);
+    return {volumes, withdrawn: removableLogs(plan), needsAnswer};
+  }, [plan]);
 
   const ask = (step: Step) => {
     const batch = STEPS[step].toBatch(plan, draft);

@@ -3,11 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {hasOtherVolume, type PlanRow} from '../../models/import/plan';
 import {cellText} from '../../models/log-list/cell-text';
 import {rowText} from '../../models/log-list/row';
-import type {NamedSession} from '../../models/repositories';
 import {shorten} from '../../models/text';
 import {layout} from '../../stylesheets';
 import {showLogVolume} from '../../translation/figures';
-import {describeSession} from '../entries/describe-session';
+import {describeWithUnit} from '../entries/describe-session';
 import {LogNumberText} from '../entries/LogNumberText';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
@@ -19,9 +18,6 @@ export const isTaken = ({status}: PlanRow) => status === 'added' || status === '
 
 /** An entry whose log is loaded here is neither added nor changed, whatever the clerk says. */
 export const canOverride = (row: PlanRow) => row.isValid && !row.here;
-
-export const wholeSession = (session: NamedSession) =>
-  `${session.unit} · ${describeSession(session)}`;
 
 const styles = StyleSheet.create({title: {alignItems: 'baseline', rowGap: 0}});
 
@@ -47,8 +43,8 @@ const linesOf = (row: PlanRow) => {
         kept: showLogVolume(repeats.volume ?? 0),
       }),
     hasOtherVolume(row) && t('import.storedVolume', {kept: showLogVolume(row.stored.volume)}),
-    here && t('ownExport.here', {session: wholeSession(here)}),
-    session && t('ownExport.inFile', {session: wholeSession(session)}),
+    here && t('ownExport.here', {session: describeWithUnit(here)}),
+    session && t('ownExport.inFile', {session: describeWithUnit(session)}),
   ].filter(Boolean);
 };
 

@@ -3,7 +3,7 @@ import {t} from 'i18next';
 import {useState} from 'react';
 import {toImport, unitsAfter, volumeConflicts} from '../../models/import/batches';
 import {withStatus, type ImportPlan} from '../../models/import/plan';
-import {addTotals, NO_TOTALS} from '../../models/totals';
+import {sumTotals} from '../../models/totals';
 import {Confirmation} from '../app/ConfirmDialog';
 import {useServices} from '../app/services-context';
 import {useWrite} from '../app/use-write';
@@ -28,7 +28,7 @@ export const wordAdded = (plan: ImportPlan) => {
 export const wordDeleted = ({before}: ImportPlan) =>
   t('import.both', {
     first: t('common.logs', {count: before.logs.count}),
-    second: t('common.entries', {count: before.units.reduce(addTotals, NO_TOTALS).count}),
+    second: t('common.entries', {count: sumTotals(before.units).count}),
   });
 
 type DialogProps = {plan: ImportPlan; onConfirm: () => Promise<void>; onDismiss: () => void};

@@ -1,8 +1,8 @@
 import {groupBy} from '../../models/group-by';
 import {unitsAfter, type VolumeSource} from '../../models/import/batches';
 import {hasOtherVolume, type ImportPlan, type PlanRow} from '../../models/import/plan';
+import {describeWithUnit} from '../entries/describe-session';
 import {unitChanges, type Change, type LogNote} from './BeforeAfter';
-import {wholeSession} from './NoteRow';
 
 /** A row of the file, a change of a total, or a log that the file lacks. */
 export type Note = PlanRow | Change | LogNote;
@@ -52,7 +52,7 @@ export const noteSections = (plan: ImportPlan, volumes?: VolumeSource): NoteSect
     .set('totals', plan.hasEntries ? unitChanges(plan.before.units, unitsAfter(plan, volumes)) : [])
     .set(
       'lacking',
-      plan.lacking.map(({logNumber, session}) => ({logNumber, detail: wholeSession(session)})),
+      plan.lacking.map(({logNumber, session}) => ({logNumber, detail: describeWithUnit(session)})),
     )
     .set('withdrawn', plan.withdrawn);
   return ORDER.map(key => ({key, notes: notes.get(key) ?? []})).filter(

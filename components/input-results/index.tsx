@@ -7,7 +7,7 @@ import {shorten, tidyText} from '../../models/text';
 import {ReadStatus} from '../app/ReadStatus';
 import type {ScreenProps} from '../app/routes';
 import {usePages} from '../app/use-pages';
-import {describeSession} from '../entries/describe-session';
+import {describeWithUnit} from '../entries/describe-session';
 import {LogRow} from '../entries/LogRow';
 import {changeFilter, setLastEdit, useResultsStore} from '../entries/results-store';
 import {EmptyHint} from '../ui/EmptyHint';
@@ -19,10 +19,7 @@ const EntryRow = memo(({entry, onOpen}: {entry: LoadEntry; onOpen: (entry: LoadE
   <LogRow
     logNumber={entry.logNumber}
     volume={entry.volume}
-    detail={[
-      `${entry.unit.name} · ${describeSession(entry)}`,
-      shorten(tidyText(entry.note ?? ''), 60),
-    ]
+    detail={[describeWithUnit(entry), shorten(tidyText(entry.note ?? ''), 60)]
       .filter(Boolean)
       .join('\n')}
     onPress={() => onOpen(entry)}

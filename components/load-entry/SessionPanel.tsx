@@ -51,7 +51,6 @@ export const SessionPanel = ({preferences, onDone}: Props) => {
               key={index}
               label={parties.unit.name}
               detail={describeParties(parties)}
-              isChosen={false}
               onPress={() => switchTo(parties)}
             />
           ))}

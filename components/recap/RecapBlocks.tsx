@@ -43,7 +43,7 @@ type Props = {
   recap: Recap | undefined;
   header: ReactElement;
   footer?: ReactElement;
-  onShare?: (group: RecapGroup) => void;
+  onShare: (group: RecapGroup) => void;
 };
 
 export const RecapBlocks = ({recap, header, footer, onShare}: Props) => {
@@ -76,8 +76,7 @@ export const RecapBlocks = ({recap, header, footer, onShare}: Props) => {
                 <IconButton
                   icon="export-variant"
                   label={t('recap.share', {name: group.party.name})}
-                  disabled={!onShare}
-                  onPress={() => onShare?.(group)}
+                  onPress={() => onShare(group)}
                 />
               }
             />

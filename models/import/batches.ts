@@ -3,7 +3,7 @@ import {groupBy} from '../group-by';
 import {isLog} from '../log-list/row';
 import {partyNameKey} from '../party-name';
 import type {FileEntry, ImportBatch, Tally} from '../repositories';
-import {addTotals, NO_TOTALS, totalsOf} from '../totals';
+import {sumTotals, totalsOf} from '../totals';
 import {hasOtherVolume, withStatus, type ImportPlan, type PlanRow} from './plan';
 
 /** Whose volume an export's new entry takes, where the two differ. */
@@ -20,6 +20,9 @@ export const volumeConflicts = (plan: ImportPlan) =>
 /** Skipped logs whose volumes an update would change. */
 export const otherVolumes = (plan: ImportPlan) =>
   withStatus(plan, 'skipped').filter(hasOtherVolume);
+
+/** Loaded logs stay, whatever a revision says. */
+export const removableLogs = (plan: ImportPlan) => plan.withdrawn.filter(log => !log.unit);
 
 /** Whichever step comes first records the stored logs that the file lists. */
 const toStep = (plan: ImportPlan, file: FileFacts): ImportBatch => ({
@@ -66,7 +69,7 @@ export const toUpdate = (plan: ImportPlan, file: FileFacts): ImportBatch => ({
 
 export const toRemoval = (plan: ImportPlan, file: FileFacts): ImportBatch => ({
   ...toStep(plan, file),
-  removed: plan.withdrawn.filter(log => !log.unit),
+  removed: removableLogs(plan),
 });
 
 /** Each unit's total once the plan is imported. */
@@ -79,7 +82,7 @@ export const unitsAfter = (plan: ImportPlan, volumes?: VolumeSource): Tally['uni
   const all = [...(plan.mode === 'add' ? plan.before.units : []), ...incoming];
   return [...groupBy(all, ({name}) => partyNameKey(name)).values()].map(same => ({
     name: same[0]?.name ?? '',
-    ...same.reduce(addTotals, NO_TOTALS),
+    ...sumTotals(same),
   }));
 };
 

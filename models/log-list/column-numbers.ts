@@ -1,4 +1,4 @@
-import {filledTexts} from './cell-shape';
+import {filledTexts, hasDigit} from './cell-shape';
 import {columnLetter} from './cell-text';
 import type {SheetRow} from './sheet';
 
@@ -25,6 +25,6 @@ export const looksLikeColumnNumbers = (cells: SheetRow['cells']) => {
     marks.includes('1') &&
     marks.length >= Math.max(2, texts.length - 1) &&
     // An added column may hold a word, but any other number is a log's measurement.
-    texts.every(text => !/\d/.test(text) || Number(markOf(text)) <= texts.length + MAX_GAPS)
+    texts.every(text => !hasDigit(text) || Number(markOf(text)) <= texts.length + MAX_GAPS)
   );
 };

@@ -70,6 +70,9 @@ export const findHeader = (allRows: SheetRow[]): Header => {
   const known = nearest(options.filter(isKnown));
   // One line of figures under its labels is a title, if a longer table follows.
   const header = known.find(({records}) => records.length > 1) ?? known[0];
+  if (header) {
+    return header;
+  }
 
   const coversRecords = ({start, headings, records: [record]}: Option) => {
     const isInTable = (column: number) => isFilled(record?.cells[column]);
@@ -81,7 +84,7 @@ export const findHeader = (allRows: SheetRow[]): Header => {
   };
   const headless = {...NO_HEADER, records: recordsUnder(NO_HEADER, rows)};
   const size = ({records}: Option) => records.flatMap(({cells}) => cells.filter(isNumber)).length;
-  return header ?? maxBy([...nearest(options.filter(coversRecords)), headless], size) ?? NO_HEADER;
+  return maxBy([...nearest(options.filter(coversRecords)), headless], size) ?? NO_HEADER;
 };
 
 export const hasKnownHeader = (rows: SheetRow[]) =>

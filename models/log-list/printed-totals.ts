@@ -3,7 +3,7 @@ import {filledTexts, isNumber, shapeOf} from './cell-shape';
 import {meaningsOf} from './column-words';
 import {namesVolume} from './headings';
 import {labelIn} from './label-words';
-import {cellsOf, type Row} from './row';
+import {cellsOf, mergeOverVolume, type Row} from './row';
 import type {SheetRow} from './sheet';
 import {readTotalVolume} from './volume-cell';
 
@@ -34,13 +34,12 @@ export const labelledVolumes = (cells: SheetRow['cells']): Volume[] => {
 
 /** A total's figure: in the volume's column, merged over it, or else within its label. */
 export const figureOf = (row: Row): Volume | undefined => {
-  const {cells, merges} = row.source;
+  const {cells} = row.source;
   const {volume, length, diameter} = row.table.columns;
-  const merged = merges?.find(({left, right}) => left < volume && right >= volume);
   const isLoose = (column: number) =>
     column !== length && column !== diameter && shapeOf(cells[column]) === 'decimal';
   return (
-    readTotalVolume(cells[merged?.left ?? volume]) ??
+    readTotalVolume(cells[mergeOverVolume(row)?.left ?? volume]) ??
     labelledVolumes(cellsOf(row).filter(cell => !isNumber(cell)))[0] ??
     readTotalVolume(cells[[volume - 1, volume + 1].find(isLoose) ?? -1])
   );

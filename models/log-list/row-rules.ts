@@ -5,7 +5,7 @@ import {looksLikeColumnNumbers} from './column-numbers';
 import {namesLog, readHeading} from './headings';
 import {labelIn} from './label-words';
 import {lookOf, patternOf, type Traits} from './likeness';
-import {cellsOf, type Row, type Warning} from './row';
+import {cellsOf, mergeOverVolume, type Row, type Warning} from './row';
 import {isFilled} from './sheet';
 import {runOf, type Sums} from './sums';
 
@@ -79,7 +79,7 @@ export const isMeantAsLog = ({row, rows, sums, count, isAlike, isSparse}: Case) 
   const {volume} = table.columns;
   const isUnderTotal = !!sums.above.total;
   const isBill = isUnderTotal && isSparse && cellsOf(row).some(isNumber);
-  if (source.merges?.some(({left, right}) => left < volume && right >= volume)) {
+  if (mergeOverVolume(row)) {
     return false;
   }
   if (isAlike ? !(count && isSparse && isUnderTotal) : SHORT_TAG.test(logNumber) && !isBill) {

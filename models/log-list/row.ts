@@ -49,4 +49,8 @@ export const isLog = <Any extends Row>(row: Any): row is Any & NewLog =>
 
 export const cellsOf = ({source, table}: Row) => source.cells.slice(table.left, table.right);
 
+/** The merged cell that reaches over the volume's column from its left. */
+export const mergeOverVolume = ({source, table: {columns}}: Row) =>
+  source.merges?.find(({left, right}) => left < columns.volume && right >= columns.volume);
+
 export const rowText = (row: Row) => filledTexts(cellsOf(row)).join(' | ');

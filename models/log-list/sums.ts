@@ -6,9 +6,11 @@ import type {Table} from './tables';
 /** Totals nest, so one may reach back over several bands and subtotals. */
 const MAX_BREAKS = 30;
 
-/** Equal but for figures that were each rounded to 2 decimals. */
+/** How far the sum of this many figures may be out, if each was rounded to 2 decimals. */
+export const roundingGap = (count: number): Volume => 100 * Math.sqrt(count);
+
 const isSumOf = (volume: Volume, sum: Volume, count: number) =>
-  sum > 0 && Math.abs(volume - sum) <= 100 * Math.sqrt(count);
+  sum > 0 && Math.abs(volume - sum) <= roundingGap(count);
 
 /** Adds up the logs as they pass, to tell what a later row may be the sum of. */
 export const createSums = () => {

@@ -3,6 +3,7 @@ import {totalsOf} from '../totals';
 import {ONE_M3, type Volume} from '../volume';
 import type {PrintedTotal} from './check-rows';
 import {isLog, type Row, type Warning} from './row';
+import {roundingGap} from './sums';
 
 /** A species or a size that cannot be read costs no log and no m³. */
 const isGrave = (warning: Warning) => /^(?:log|volume|may-hide)-/.test(warning);
@@ -71,8 +72,7 @@ export const judgeFile = (rows: Row[], printed: PrintedTotal[], more: Doubt[] = 
   const gapOf = ({volume}: PrintedTotal) => Math.abs(volume - logs.volume);
   // The office may have summed before it rounded.
   const matches = (claim: PrintedTotal) =>
-    gapOf(claim) === 0 ||
-    (gapOf(claim) <= 100 * Math.sqrt(logs.count) && gapOf(claim) < smallest / 2);
+    gapOf(claim) === 0 || (gapOf(claim) <= roundingGap(logs.count) && gapOf(claim) < smallest / 2);
   // "Total logs" may put its count in the volume's column.
   const [nearest] = claimsOf(
     totals.filter(one => one.volume !== logs.count * ONE_M3 || matches(one) || totals.length > 2),

@@ -1,7 +1,7 @@
 import type {DateRange, Party, PartyKind} from '../../models/entities';
 import {DamageError} from '../../models/errors';
 import type {ExportedEntry, Recap, RecapGroup, RecapRepo} from '../../models/repositories';
-import {addTotals, NO_TOTALS, totalsOf} from '../../models/totals';
+import {sumTotals, totalsOf} from '../../models/totals';
 import type {Sql} from './connection';
 import type {Database} from './driver';
 import {ENTRIES_WITH_LOGS, JOIN_PARTIES, SESSION_FIELDS, whereEntries} from './entry-query';
@@ -22,7 +22,7 @@ export const readRecap = async (sql: Sql, groupBy: PartyKind, range: DateRange):
   const groups = rows
     .sort(byName)
     .map(row => ({party: {id: row.id, name: row.name}, ...toTotals(row)}));
-  return {groupBy, range, groups, total: groups.reduce(addTotals, NO_TOTALS)};
+  return {groupBy, range, groups, total: sumTotals(groups)};
 };
 
 const NUMBERS = `

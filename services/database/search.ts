@@ -1,5 +1,5 @@
 import type {LogMatch, Totals} from '../../models/entities';
-import {normaliseLogNumber, type LogNumber} from '../../models/log-number';
+import {MAX_LOG_NUMBER_LENGTH, normaliseLogNumber, type LogNumber} from '../../models/log-number';
 import {endingKey, rankSuggestions} from '../../models/log-search';
 import type {SearchRepo} from '../../models/repositories';
 import type {Sql} from './connection';
@@ -44,7 +44,7 @@ const SUGGEST = `
   ORDER BY m.isLoaded, m.endingKey = ?2 DESC, m.naturalKey, m.logNumber`;
 
 export const readSuggestions = async (sql: Sql, typed: LogNumber, limit: number) => {
-  const tails = Array.from(typed.slice(-100), (_, at) => typed.slice(-1 - at));
+  const tails = Array.from(typed.slice(-MAX_LOG_NUMBER_LENGTH), (_, at) => typed.slice(-1 - at));
   const params = [typed, endingKey(typed) || null, limit + 1, JSON.stringify(tails)];
   return rankSuggestions(await sql<LogMatch>(SUGGEST, params), typed, limit);
 };

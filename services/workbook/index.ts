@@ -1,12 +1,10 @@
 import writeXlsxFile from 'write-excel-file/universal-single-thread';
 import type {Exporter} from '../../models/device';
 import {PARTY_KINDS} from '../../models/entities';
-import {EXPORT_COLUMNS} from '../../models/recap-files';
+import {COLUMNS_WITH_NOTE} from '../../models/recap-files';
 import type {ExportedEntry} from '../../models/repositories';
 import {pageSetup} from './page-setup';
 import {logVolumeCell, recapSheet} from './recap-sheet';
-
-const COLUMNS = [...EXPORT_COLUMNS, 'note'];
 
 const toRow = (entry: ExportedEntry) => [
   entry.logNumber,
@@ -21,7 +19,7 @@ export const workbookFile: Exporter['workbookFile'] = async (name, recap, entrie
   const {breaks, ...printed} = recapSheet(recap, entries, words);
   const rows = {
     sheet: words.rowsSheet,
-    data: [COLUMNS, ...entries.flat().map(toRow)],
+    data: [COLUMNS_WITH_NOTE, ...entries.flat().map(toRow)],
     columns: [32, 11, 12, 18, 18, 18, 18, 24].map(width => ({width})),
     stickyRowsCount: 1,
   };
